@@ -1,0 +1,57 @@
+import 'tsx/cjs';
+
+import type { ExpoConfig } from 'expo/config';
+
+import { COLORS } from './constants/design-tokens';
+import { permissionTexts } from './locales/app/en/permission-texts';
+import { LANGUAGES } from './locales/languages';
+import { version } from './package.json';
+import { withBackupExclusion } from './plugins/with-backup-exclusion';
+import { withBriefImport } from './plugins/with-brief-import';
+
+const APP_IDENTIFIER = 'app.sidelight.mobile';
+
+const { camera: cameraPermission, microphone: microphonePermission, photos: photosPermission } = permissionTexts;
+
+const config: ExpoConfig = {
+  name: 'Sidelight',
+  slug: 'sidelight',
+  scheme: 'sidelight',
+  version,
+  platforms: ['ios', 'android'],
+  // The navigator holds every screen but the recorder in portrait.
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APP_IDENTIFIER },
+  android: {
+    package: APP_IDENTIFIER,
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: COLORS.light.featured },
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  plugins: [
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: COLORS.dark.background },
+    ],
+    ['expo-camera', { cameraPermission, microphonePermission, barcodeScannerEnabled: false }],
+    ['expo-audio', { microphonePermission, enableBackgroundPlayback: false, enableBackgroundRecording: false }],
+    ['expo-image-picker', { cameraPermission, microphonePermission, photosPermission }],
+    [
+      'expo-media-library',
+      { photosPermission, savePhotosPermission: permissionTexts.savePhotos, granularPermissions: [] },
+    ],
+    [
+      'expo-speech-recognition',
+      { microphonePermission, speechRecognitionPermission: permissionTexts.speechRecognition },
+    ],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    ['expo-localization', { supportsRTL: true, supportedLocales: LANGUAGES }],
+    'expo-sqlite',
+    'expo-video',
+    'react-native-quick-crypto',
+  ],
+};
+
+export default withBriefImport(withBackupExclusion(config));
