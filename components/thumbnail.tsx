@@ -1,0 +1,35 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { Icon, mergeClassNames, type IconName } from '@/components/ui';
+import { useServices } from '@/hooks/use-services';
+
+interface ThumbnailProps extends Pick<ViewProps, 'className' | 'style' | 'children'> {
+  /** The stored image's path. Null shows `fallbackIcon`. */
+  path: string | null;
+  fallbackIcon?: IconName;
+}
+
+/** A stored image, cropped to fill the size that `className` gives. Children lie on top of it. */
+export function Thumbnail({ path, fallbackIcon = 'film-outline', className, style, children }: ThumbnailProps) {
+  const { files } = useServices();
+  return (
+    <View
+      className={mergeClassNames('items-center justify-center overflow-hidden rounded-xl bg-surfaceMuted', className)}
+      style={style}
+    >
+      {path ? (
+        <Image
+          alt=""
+          source={files.getUri(path)}
+          recyclingKey={path}
+          contentFit="cover"
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <Icon name={fallbackIcon} size={22} color="textMuted" />
+      )}
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useI18n } from '@/hooks/use-i18n';
+
+import { Button, type ButtonProps } from './button';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+
+interface EmptyStateProps {
+  /** A drawing, or the name of an icon to show in a medallion. */
+  illustration: IconName | ReactElement;
+  title: string;
+  message: string;
+  action?: ButtonProps;
+  secondaryAction?: ButtonProps;
+}
+
+function Medallion({ icon }: { icon: IconName }) {
+  return (
+    <View className="rounded-full bg-accent/10 p-4">
+      <View className="rounded-full bg-accent/15 p-5">
+        <Icon name={icon} size={36} color="accentText" />
+      </View>
+    </View>
+  );
+}
+
+export function EmptyState({ illustration, title, message, action, secondaryAction }: EmptyStateProps) {
+  return (
+    <View className="grow justify-center gap-5 py-6">
+      <View className="items-center">
+        {typeof illustration === 'string' ? <Medallion icon={illustration} /> : illustration}
+      </View>
+      <View className="gap-2 px-3">
+        <Text role="heading" variant="title" className="text-center">
+          {title}
+        </Text>
+        <Text color="textMuted" className="text-center">
+          {message}
+        </Text>
+      </View>
+      <View className="gap-3">
+        {action && <Button {...action} />}
+        {secondaryAction && <Button variant="secondary" {...secondaryAction} />}
+      </View>
+    </View>
+  );
+}
+
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }) {
+  const { t, formatError } = useI18n();
+  return (
+    <View role="alert" className="grow">
+      <EmptyState
+        illustration="alert-circle-outline"
+        title={t('common.error.title')}
+        message={formatError(error)}
+        action={{ label: t('common.action.retry'), onPress: onRetry }}
+      />
+    </View>
+  );
+}

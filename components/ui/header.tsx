@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useI18n } from '@/hooks/use-i18n';
+
+import { IconButton } from './icon-button';
+import { Text } from './text';
+
+interface HeaderProps {
+  title: string;
+  /** `close` suits a task that slides up; `back` suits a screen that is pushed. */
+  leading?: 'back' | 'close';
+  trailing?: ReactNode;
+}
+
+export function Header({ title, leading = 'back', trailing }: HeaderProps) {
+  const { t } = useI18n();
+  const navigation = useNavigation();
+  // The sides grow equally from their content's width, which centres the title whenever it has room.
+  const sideClassName = 'min-w-11 shrink-0 grow flex-row items-center';
+  return (
+    <View className="min-h-14 flex-row items-center gap-1 px-2">
+      <View className={sideClassName}>
+        <IconButton
+          icon={leading === 'back' ? 'chevron-back' : 'close'}
+          label={t(`common.action.${leading}`)}
+          onPress={() => navigation.goBack()}
+        />
+      </View>
+      <Text
+        role="heading"
+        variant="headline"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+        className="shrink text-center"
+      >
+        {title}
+      </Text>
+      <View className={`${sideClassName} justify-end`}>{trailing}</View>
+    </View>
+  );
+}
+
+/** The header of a root tab. */
+export function LargeHeader({ title, trailing }: Omit<HeaderProps, 'leading'>) {
+  return (
+    <View className="min-h-14 flex-row items-center justify-between gap-2 px-4 pb-1">
+      <Text
+        role="heading"
+        variant="display"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.2}
+        className="shrink"
+      >
+        {title}
+      </Text>
+      <View className="flex-row items-center gap-1">{trailing}</View>
+    </View>
+  );
+}

@@ -1,0 +1,92 @@
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADII, SCREEN_MARGIN, TRANSITION_DURATION_MS } from '@/constants/design-tokens';
+import { useHardwareBack } from '@/hooks/use-hardware-back';
+import { useI18n } from '@/hooks/use-i18n';
+import { useTheme } from '@/hooks/use-theme';
+
+import { IconButton } from './icon-button';
+import { DismissibleBackdrop, FixedBackdrop, SheetBackground, SheetHandle } from './sheet-parts';
+import { Text } from './text';
+import { ThemeScope } from './theme-scope';
+
+interface SheetProps {
+  title: string;
+  /** Must unmount the sheet. */
+  onClose(): void;
+  /** False ignores a swipe and a tap on the backdrop, which protects typed text. */
+  isDismissible?: boolean;
+  children: ReactNode;
+}
+
+const ANIMATION_CONFIG = { duration: TRANSITION_DURATION_MS };
+
+/**
+ * A bottom sheet that is open while it is mounted: `{isEditing && <Sheet … />}`.
+ * Its content renders at the app's root, one commit after its owner. So it reads no context that a screen provides,
+ * and a text field whose state the owner holds takes `defaultValue`, since a late `value` would move the cursor.
+ */
+export function Sheet({ title, onClose, isDismissible = true, children }: SheetProps) {
+  const { t } = useI18n();
+  const { colors, colorScheme } = useTheme();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    modalRef.current?.present();
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
+  useHardwareBack(onClose);
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // The default makes the sheet one accessibility element, which hides its controls on iOS.
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={title}
+      stackBehavior="push"
+      topInset={insets.top + SCREEN_MARGIN}
+      animationConfigs={ANIMATION_CONFIG}
+      enablePanDownToClose={isDismissible}
+      // A pan on the content would take the drags of sliders and trim handles.
+      enableContentPanningGesture={false}
+      backdropComponent={isDismissible ? DismissibleBackdrop : FixedBackdrop}
+      backgroundComponent={SheetBackground}
+      backgroundStyle={{ backgroundColor: colors.background, borderRadius: RADII.sheet }}
+      handleComponent={SheetHandle}
+      // The library also reports the closing animation that follows an unmount, when another sheet may be open.
+      onDismiss={() => isMountedRef.current && onClose()}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <ThemeScope colorScheme={colorScheme}>
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            className="gap-3 px-4"
+            style={{ paddingBottom: Math.max(keyboardHeight, insets.bottom) + SCREEN_MARGIN }}
+          >
+            <View className="flex-row items-center justify-between gap-3">
+              <Text role="heading" variant="title" numberOfLines={3} className="shrink">
+                {title}
+              </Text>
+              <IconButton icon="close" label={t('common.action.close')} className="-me-2" onPress={onClose} />
+            </View>
+            {children}
+          </View>
+        </ThemeScope>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}

@@ -1,0 +1,79 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { FONT_FAMILIES } from '@/constants/design-tokens';
+import { useTheme } from '@/hooks/use-theme';
+
+import { mergeClassNames } from './class-names';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  /** Keeps the label for screen readers only, where the placeholder or the sheet's title says the same. */
+  isLabelHidden?: boolean;
+  hint?: string;
+  error?: string;
+  icon?: IconName;
+  /** A unit or a button inside the field. */
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({ label, isLabelHidden, hint, error, icon, trailing, className, ...props }: TextFieldProps) {
+  const { colors, colorScheme } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const borderClassName = error ? 'border-danger' : isFocused ? 'border-accent' : 'border-border';
+  const note = error ?? hint;
+  return (
+    <View className="gap-1.5">
+      {!isLabelHidden && (
+        <Text aria-hidden variant="secondary" weight="semibold" color="textMuted" className="self-start">
+          {label}
+        </Text>
+      )}
+      <View
+        className={mergeClassNames(
+          'flex-row items-center gap-2 rounded-card border bg-surface px-3.5',
+          borderClassName,
+        )}
+      >
+        {icon && <Icon name={icon} size={18} color="textMuted" />}
+        <TextInput
+          aria-label={label}
+          keyboardAppearance={colorScheme}
+          placeholderTextColor={colors.textMuted}
+          selectionColor={colors.accent}
+          maxFontSizeMultiplier={2}
+          textAlignVertical={props.multiline ? 'top' : 'center'}
+          className={mergeClassNames(
+            'min-h-[50px] min-w-0 flex-1 py-3 text-text outline-none',
+            props.multiline && 'min-h-24',
+            className,
+          )}
+          style={{ fontFamily: FONT_FAMILIES.regular, fontSize: 16 }}
+          {...props}
+          onFocus={(event) => {
+            setIsFocused(true);
+            props.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            props.onBlur?.(event);
+          }}
+        />
+        {trailing}
+      </View>
+      {!!note && (
+        <Text
+          role={error ? 'alert' : undefined}
+          variant="secondary"
+          color={error ? 'danger' : 'textMuted'}
+          className="self-start"
+        >
+          {note}
+        </Text>
+      )}
+    </View>
+  );
+}
