@@ -1,0 +1,119 @@
+CREATE TABLE `briefs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`source_type` text NOT NULL,
+	`raw_text` text NOT NULL,
+	`script` text NOT NULL,
+	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `briefs_projectId_unique` ON `briefs` (`project_id`);--> statement-breakpoint
+CREATE TABLE `checklist_items` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`order` integer NOT NULL,
+	`label` text NOT NULL,
+	`kind` text NOT NULL,
+	`topic` text,
+	`done` integer DEFAULT false NOT NULL,
+	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `checklist_items_project` ON `checklist_items` (`project_id`);--> statement-breakpoint
+CREATE TABLE `requirements` (
+	`project_id` text PRIMARY KEY NOT NULL,
+	`deadline` text,
+	`framing` text,
+	`max_file_mb` real,
+	`ratios` text NOT NULL,
+	`max_duration_sec` integer,
+	`min_duration_sec` integer,
+	`subtitles_required` integer DEFAULT false NOT NULL,
+	`file_name_rule` text,
+	`submit_to` text,
+	`reminder_enabled` integer DEFAULT false NOT NULL,
+	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `drafts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`take_id` text NOT NULL,
+	`content_json` text NOT NULL,
+	`previous_content_json` text,
+	`corrupt` integer DEFAULT false NOT NULL,
+	`created_at` integer NOT NULL,
+	`last_saved_at` integer NOT NULL,
+	FOREIGN KEY (`take_id`) REFERENCES `takes`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `drafts_take` ON `drafts` (`take_id`);--> statement-breakpoint
+CREATE TABLE `exported_files` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`draft_id` text,
+	`ratio` text NOT NULL,
+	`path` text NOT NULL,
+	`thumbnail_path` text,
+	`size_bytes` integer NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`draft_id`) REFERENCES `drafts`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `exported_files_project` ON `exported_files` (`project_id`);--> statement-breakpoint
+CREATE TABLE `required_files` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`order` integer NOT NULL,
+	`label` text NOT NULL,
+	`kind` text NOT NULL,
+	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `required_files_project` ON `required_files` (`project_id`);--> statement-breakpoint
+CREATE TABLE `projects` (
+	`id` text PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`role` text DEFAULT '' NOT NULL,
+	`shared_at` integer,
+	`archived_at` integer,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `rehearsals` (
+	`project_id` text PRIMARY KEY NOT NULL,
+	`my_role` text,
+	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `script_lines` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`order` integer NOT NULL,
+	`speaker` text NOT NULL,
+	`text` text NOT NULL,
+	`spoken_duration_ms` integer,
+	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `script_lines_project` ON `script_lines` (`project_id`,`order`);--> statement-breakpoint
+CREATE TABLE `takes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`label` text NOT NULL,
+	`kind` text DEFAULT 'scene' NOT NULL,
+	`file_path` text NOT NULL,
+	`thumbnail_path` text,
+	`size_bytes` integer NOT NULL,
+	`duration_sec` real NOT NULL,
+	`width` integer NOT NULL,
+	`height` integer NOT NULL,
+	`preferred` integer DEFAULT false NOT NULL,
+	`mic_peak_db` real,
+	`cue_times` text,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `takes_project` ON `takes` (`project_id`);
