@@ -1,0 +1,4 @@
+export type BackupRoutes = {
+  BackupExport: { projectId: string };
+  BackupImport: undefined;
+};

@@ -1,0 +1,7 @@
+export const briefScreens = <></>;
+export function BriefTab(_: { projectId: string }) {
+  return null;
+}
+export function BriefBackgroundTasks() {
+  return null;
+}

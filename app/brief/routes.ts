@@ -1,0 +1,4 @@
+export type BriefRoutes = {
+  /** Without `projectId`, confirming the brief creates a project. */
+  BriefImport: { projectId?: string };
+};

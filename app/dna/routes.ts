@@ -1,0 +1,3 @@
+export type DnaRoutes = {
+  CastingDna: { projectId: string };
+};

@@ -1,0 +1,4 @@
+export type EditorRoutes = {
+  Editor: { draftId: string; tool?: 'trim' | 'reframe' | 'subtitles' };
+  LanguageModels: undefined;
+};

@@ -1,0 +1,4 @@
+export const presentationScreens = <></>;
+export function PresentationTab(_: { projectId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export type PresentationRoutes = {
+  PerformerDetails: undefined;
+};

@@ -1,0 +1,4 @@
+export type ProfileRoutes = {
+  HostedProfile: undefined;
+  DeleteAccount: undefined;
+};

@@ -1,0 +1,4 @@
+export const recorderScreens = <></>;
+export function RecordingRecovery() {
+  return null;
+}

@@ -1,0 +1,7 @@
+export const rehearsalScreens = <></>;
+export function RehearsalTab(_: { projectId: string }) {
+  return null;
+}
+export function DefaultVoiceRow() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export type RehearsalRoutes = {
+  ScriptEditor: { projectId: string };
+};

@@ -1,0 +1,4 @@
+export const roomsScreens = <></>;
+export function ShareTab() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export type RoomsRoutes = {
+  AddToRoom: { exportIds: string[] };
+};

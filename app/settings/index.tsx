@@ -1,0 +1,4 @@
+export const settingsScreens = <></>;
+export function SettingsTab() {
+  return null;
+}

@@ -1,0 +1,5 @@
+export type SettingsRoutes = {
+  Privacy: undefined;
+  Licenses: undefined;
+  LocalStorage: undefined;
+};

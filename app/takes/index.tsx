@@ -1,0 +1,4 @@
+export const takesScreens = <></>;
+export function TakesTab(_: { projectId: string }) {
+  return null;
+}

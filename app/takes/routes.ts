@@ -1,0 +1,3 @@
+export type TakesRoutes = {
+  TakesCompare: { projectId: string };
+};
