@@ -1,0 +1,33 @@
+import '@expo/metro-runtime';
+
+import { createNavigationContainerRef } from '@react-navigation/native';
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from '@/app/app';
+import type { RootRoutes } from '@/app/navigation/routes';
+import { createQueryClient } from '@/app/query-client';
+
+import { createPreviewControls } from './preview-controls';
+import { createBrowserServices } from './stand-ins';
+
+/** A browser scrolls clipped containers to a field that gets focus, which would displace a sheet that is sliding in. */
+function disableScrollOnFocus(): void {
+  const { focus } = HTMLElement.prototype;
+  HTMLElement.prototype.focus = function (options) {
+    focus.call(this, { ...options, preventScroll: true });
+  };
+}
+
+async function startPreview(): Promise<void> {
+  const props = {
+    services: await createBrowserServices(),
+    queryClient: createQueryClient(),
+    navigationRef: createNavigationContainerRef<RootRoutes>(),
+  };
+  window.sidelight = createPreviewControls(props);
+  registerRootComponent(() => createElement(App, props));
+}
+
+disableScrollOnFocus();
+void startPreview();

@@ -1,0 +1,6 @@
+import type { CoreServices } from '@/services/core/types';
+import type { VoiceServices } from '@/services/voice/types';
+
+export function createBrowserVoiceServices(core: CoreServices): VoiceServices {
+  return {};
+}

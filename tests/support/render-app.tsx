@@ -1,0 +1,32 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { App } from '@/app/app';
+import { createQueryClient } from '@/app/query-client';
+
+export { createTestServices } from './services';
+
+/** Renders the whole app with `services`, then opens the route `routeName` if one is given. */
+export async function renderApp(services, routeName?, routeParams?) {
+  const navigationRef = createNavigationContainerRef();
+  const queryClient = createQueryClient();
+  // A finite gcTime leaves timers that keep Jest's process alive.
+  const { queries, mutations } = queryClient.getDefaultOptions();
+  queryClient.setDefaultOptions({
+    queries: { ...queries, gcTime: Infinity },
+    mutations: { ...mutations, gcTime: Infinity },
+  });
+  render(<App services={services} queryClient={queryClient} navigationRef={navigationRef} />);
+  await screen.findByRole('tab', { name: 'Projects' }, { timeout: 30_000 });
+  if (routeName) await act(async () => navigationRef.navigate(routeName, routeParams));
+  return { navigationRef, queryClient };
+}
+
+export async function pressControl(name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+export async function typeText(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}

@@ -1,0 +1,6 @@
+import type { CoreServices } from '@/services/core/types';
+import type { MediaServices } from '@/services/media/types';
+
+export function createTestMediaServices(core: CoreServices): MediaServices {
+  return { MediaEngineHost: () => null };
+}

@@ -1,0 +1,6 @@
+import type { CoreServices } from '@/services/core/types';
+import type { SharingServices } from '@/services/sharing/types';
+
+export function createTestSharingServices(core: CoreServices): SharingServices {
+  return {};
+}
