@@ -4,7 +4,7 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const globals = require('globals');
 
-const COMMON_DIRECTORIES = ['constants', 'locales', 'shared', 'assets'];
+const COMMON_DIRECTORIES = ['constants', 'locales', 'shared', 'assets', 'global.css'];
 /** For each source directory, the directories that it may import besides itself and COMMON_DIRECTORIES. */
 const ALLOWED_IMPORTS = {
   app: ['components', 'hooks', 'db', 'services', 'lib'],

@@ -2,3 +2,6 @@ export const presentationScreens = <></>;
 export function PresentationTab(_: { projectId: string }) {
   return null;
 }
+export function ChecklistAttachmentButton(_: { item: import('@/db/schema').ChecklistItem }) {
+  return null;
+}
