@@ -1,0 +1,16 @@
+import { accountEndpoints } from './account';
+import { authEndpoints } from './auth';
+import { noteEndpoints } from './notes';
+import { roomEndpoints } from './rooms';
+import { videoEndpoints } from './videos';
+
+export const ENDPOINTS = {
+  ...authEndpoints,
+  ...accountEndpoints,
+  ...roomEndpoints,
+  ...videoEndpoints,
+  ...noteEndpoints,
+};
+
+export type Endpoints = typeof ENDPOINTS;
+export type EndpointName = keyof Endpoints;
