@@ -84,6 +84,13 @@ CREATE TABLE `projects` (
 CREATE TABLE `rehearsals` (
 	`project_id` text PRIMARY KEY NOT NULL,
 	`my_role` text,
+	`voice_id` text,
+	`character_voices` text DEFAULT '[]' NOT NULL,
+	`is_detector_enabled` integer DEFAULT false NOT NULL,
+	`silence_ms` integer DEFAULT 1200 NOT NULL,
+	`silence_db` real DEFAULT -45 NOT NULL,
+	`is_looping` integer DEFAULT false NOT NULL,
+	`hide_mode` text DEFAULT 'visible' NOT NULL,
 	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
@@ -93,6 +100,10 @@ CREATE TABLE `script_lines` (
 	`order` integer NOT NULL,
 	`speaker` text NOT NULL,
 	`text` text NOT NULL,
+	`directions` text DEFAULT '[]' NOT NULL,
+	`action` text DEFAULT '' NOT NULL,
+	`is_skipped` integer DEFAULT false NOT NULL,
+	`recording_path` text,
 	`spoken_duration_ms` integer,
 	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
 );
