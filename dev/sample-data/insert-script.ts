@@ -1,10 +1,9 @@
 import type { Database } from '@/db/database';
-import { scriptLines } from '@/db/schema';
+import { replaceScriptLines } from '@/db/script-lines';
 
 import type { SampleProject } from './sample-projects';
 
 export function insertSampleScript(database: Database, sample: SampleProject): void {
-  for (const [order, [speaker, text]] of sample.script.entries()) {
-    database.insert(scriptLines).values({ projectId: sample.id, order, speaker, text }).run();
-  }
+  const lines = sample.script.map(([speaker, text]) => ({ speaker, text }));
+  replaceScriptLines(database, sample.id, lines);
 }

@@ -31,7 +31,16 @@ export interface Microphone {
   listen(onChunk: (chunk: PcmChunk) => void): Promise<() => Promise<void>>;
 }
 
+export interface AudioOutput {
+  /** Makes speech and files audible, also in silent mode. It would end a camera's sound recording on iOS. */
+  activate(): Promise<void>;
+  /** Resolves when the file at `uri` has ended or `stop` is called. */
+  play(uri: string): Promise<void>;
+  stop(): void;
+}
+
 export interface VoiceServices {
   speech: SpeechSynthesizer;
   microphone: Microphone;
+  audioOutput: AudioOutput;
 }

@@ -1,6 +1,10 @@
 import type { CoreServices } from '@/services/core/types';
 import type { VoiceServices } from '@/services/voice/types';
 
-export function createBrowserVoiceServices(core: CoreServices): VoiceServices {
-  return {};
+import { createBrowserAudioOutput } from './browser-audio-output';
+import { browserMicrophone } from './browser-microphone';
+import { browserSpeech } from './browser-speech';
+
+export function createBrowserVoiceServices(_core: CoreServices): VoiceServices {
+  return { speech: browserSpeech, microphone: browserMicrophone, audioOutput: createBrowserAudioOutput() };
 }
