@@ -50,23 +50,42 @@ CREATE INDEX `drafts_take` ON `drafts` (`take_id`);--> statement-breakpoint
 CREATE TABLE `exported_files` (
 	`id` text PRIMARY KEY NOT NULL,
 	`project_id` text NOT NULL,
+	`required_file_id` text,
 	`draft_id` text,
 	`ratio` text NOT NULL,
+	`file_name` text NOT NULL,
 	`path` text NOT NULL,
 	`thumbnail_path` text,
+	`subtitle_path` text,
 	`size_bytes` integer NOT NULL,
+	`duration_ms` integer NOT NULL,
+	`width` integer NOT NULL,
+	`height` integer NOT NULL,
+	`has_burnt_in_subtitles` integer DEFAULT false NOT NULL,
+	`has_slate` integer DEFAULT false NOT NULL,
 	`created_at` integer NOT NULL,
 	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`required_file_id`) REFERENCES `required_files`(`id`) ON UPDATE no action ON DELETE set null,
 	FOREIGN KEY (`draft_id`) REFERENCES `drafts`(`id`) ON UPDATE no action ON DELETE set null
 );
 --> statement-breakpoint
 CREATE INDEX `exported_files_project` ON `exported_files` (`project_id`);--> statement-breakpoint
+CREATE TABLE `required_file_clips` (
+	`required_file_id` text NOT NULL,
+	`order` integer NOT NULL,
+	`draft_id` text NOT NULL,
+	PRIMARY KEY(`required_file_id`, `order`),
+	FOREIGN KEY (`required_file_id`) REFERENCES `required_files`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`draft_id`) REFERENCES `drafts`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `required_files` (
 	`id` text PRIMARY KEY NOT NULL,
 	`project_id` text NOT NULL,
 	`order` integer NOT NULL,
 	`label` text NOT NULL,
 	`kind` text NOT NULL,
+	`custom_name` text,
 	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
