@@ -1,0 +1,71 @@
+import type { CaptionStyle, Crop } from '@/lib/draft/draft';
+import type { Size } from '@/lib/export/crop';
+import type { Ratio } from '@/shared/ratio';
+
+/** The sample rate of extracted audio, which is mono. */
+export const PCM_SAMPLE_RATE = 16_000;
+/** The longest window that one `extractAudio` call returns. */
+export const MAX_AUDIO_WINDOW_MS = 60_000;
+
+/** `width` and `height` are the upright display size, after rotation and pixel aspect ratio. */
+export interface MediaInfo extends Size {
+  durationMs: number;
+  sizeBytes: number;
+  frameRate: number;
+  hasAudio: boolean;
+}
+
+export interface FrameSampleRequest {
+  uri: string;
+  /** Source times in ascending order. */
+  timesMs: number[];
+  /** The size of each returned frame. The whole upright picture is stretched to it. */
+  size: Size;
+}
+
+export interface SampledFrame extends Size {
+  atMs: number;
+  /** RGBA, row by row. */
+  data: Uint8Array;
+}
+
+export interface CoverRequest {
+  uri: string;
+  /** Source time. The cover is the frame that is on screen then. */
+  atMs: number;
+  ratio: Ratio;
+  crop: Crop;
+  name?: string;
+  role?: string;
+}
+
+export interface AudioWindowRequest {
+  uri: string;
+  startMs: number;
+  /** At most MAX_AUDIO_WINDOW_MS after `startMs`. */
+  endMs: number;
+}
+
+export interface CaptionRequest {
+  text: string;
+  lang: string;
+  ratio: Ratio;
+  style: Pick<CaptionStyle, 'preset' | 'scale'>;
+}
+
+/** `width` and `height` are fractions of the output frame: pass them to `getCaptionRect` for the placement. */
+export interface CaptionImage extends Size {
+  /** A PNG data URI. */
+  uri: string;
+}
+
+export interface RenderedFile extends Size {
+  path: string;
+  sizeBytes: number;
+}
+
+export interface ExportedVideo extends RenderedFile {
+  ratio: Ratio;
+  durationMs: number;
+  isPacketCopy: boolean;
+}
