@@ -1,6 +1,75 @@
-import type { CoreServices } from '@/services/core/types';
-import type { SharingServices } from './types';
+import { Directory, File, Paths } from 'expo-file-system';
+import { Asset, requestPermissionsAsync } from 'expo-media-library';
+import { shareAsync } from 'expo-sharing';
+import Share from 'react-native-share';
 
-export function createPhoneSharingServices(core: CoreServices): SharingServices {
-  return {};
+import { findUnusedFileName } from '@/lib/file-name/safe-file-name';
+import { CancelledError, PermissionDeniedError } from '@/lib/user-error';
+import type { CoreServices } from '@/services/core/types';
+
+import type { OutgoingFile, SharingServices } from './types';
+
+/** The error codes with which iOS and Android report a dismissed directory picker. */
+const PICKER_CANCELLED_CODES: unknown[] = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];
+
+async function pickDirectory(): Promise<Directory> {
+  try {
+    return await Directory.pickDirectoryAsync();
+  } catch (error) {
+    const isCancelled = error instanceof Error && 'code' in error && PICKER_CANCELLED_CODES.includes(error.code);
+    throw isCancelled ? new CancelledError() : error;
+  }
+}
+
+function recreateCacheDirectory(name: string): Directory {
+  const directory = new Directory(Paths.cache, name);
+  if (directory.exists) directory.delete();
+  directory.create();
+  return directory;
+}
+
+export function createPhoneSharingServices({ files }: CoreServices): SharingServices {
+  /** Copies `file` under its outgoing name. `directory` is in the cache, all that react-native-share serves on Android. */
+  async function createNamedCopy({ path, name }: OutgoingFile, directory: Directory): Promise<File> {
+    const copy = new File(directory, name);
+    await new File(files.getUri(path)).copy(copy);
+    return copy;
+  }
+
+  async function withNamedCopy(file: OutgoingFile, saveCopy: (copy: File) => Promise<unknown>): Promise<void> {
+    const directory = recreateCacheDirectory('saving');
+    try {
+      await saveCopy(await createNamedCopy(file, directory));
+    } finally {
+      directory.delete();
+    }
+  }
+
+  return {
+    sharing: {
+      async shareFiles(outgoingFiles) {
+        // An Android app reads the files after the sheet has closed, so the copies stay until the next share.
+        const directory = recreateCacheDirectory('sharing');
+        const copies = await Promise.all(outgoingFiles.map((file) => createNamedCopy(file, directory)));
+        const [firstCopy] = copies;
+        if (firstCopy && copies.length === 1)
+          return shareAsync(firstCopy.uri, { mimeType: outgoingFiles[0]?.mimeType });
+        const { success } = await Share.open({ urls: copies.map((copy) => copy.uri), failOnCancel: false });
+        if (!success) throw new CancelledError();
+      },
+      async saveToGallery(outgoingFiles) {
+        const { granted } = await requestPermissionsAsync(true, []);
+        if (!granted) throw new PermissionDeniedError('photos');
+        for (const file of outgoingFiles) await withNamedCopy(file, (copy) => Asset.create(copy.uri));
+      },
+      async saveToDirectory(outgoingFiles) {
+        const directory = await pickDirectory();
+        for (const file of outgoingFiles) {
+          const usedNames = directory.list().map((entry) => entry.name);
+          const name = findUnusedFileName(file.name, usedNames);
+          await withNamedCopy({ ...file, name }, (copy) => copy.copy(directory));
+        }
+      },
+    },
+  };
 }

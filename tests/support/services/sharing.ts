@@ -1,6 +1,11 @@
 import type { CoreServices } from '@/services/core/types';
-import type { SharingServices } from '@/services/sharing/types';
 
-export function createTestSharingServices(core: CoreServices): SharingServices {
-  return {};
+export function createTestSharingServices(_core: CoreServices) {
+  return {
+    sharing: {
+      shareFiles: jest.fn().mockResolvedValue(undefined),
+      saveToGallery: jest.fn().mockResolvedValue(undefined),
+      saveToDirectory: jest.fn().mockResolvedValue(undefined),
+    },
+  };
 }

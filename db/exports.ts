@@ -1,0 +1,32 @@
+import { desc, eq, inArray, sql } from 'drizzle-orm';
+
+import type { Database } from './database';
+import { exportedFiles, type ExportedFile } from './schema';
+
+/** Returns the exports of one project, or of every project, newest first. A cover has the ratio `cover`. */
+export function listExports(database: Database, projectId?: string): ExportedFile[] {
+  return database
+    .select()
+    .from(exportedFiles)
+    .where(projectId === undefined ? undefined : eq(exportedFiles.projectId, projectId))
+    .orderBy(desc(exportedFiles.createdAt), desc(sql`rowid`))
+    .all();
+}
+
+/** Returns the exports with `exportIds` that still exist, in that order. */
+export function listExportsByIds(database: Database, exportIds: string[]): ExportedFile[] {
+  const rows = database.select().from(exportedFiles).where(inArray(exportedFiles.id, exportIds)).all();
+  return exportIds.flatMap((exportId) => rows.find((row) => row.id === exportId) ?? []);
+}
+
+export function insertExport(database: Database, values: typeof exportedFiles.$inferInsert): ExportedFile {
+  return database.insert(exportedFiles).values(values).returning().get();
+}
+
+export function renameExport(database: Database, exportId: string, fileName: string): void {
+  database.update(exportedFiles).set({ fileName }).where(eq(exportedFiles.id, exportId)).run();
+}
+
+export function deleteExportRows(database: Database, exportIds: string[]): void {
+  database.delete(exportedFiles).where(inArray(exportedFiles.id, exportIds)).run();
+}
