@@ -1,0 +1,99 @@
+import { createPlane, estimateQuantile, getQuantile, type Plane } from './plane';
+
+/** The largest camera movement between two samples that is compensated, in pixels. */
+const MAX_SHIFT = 5;
+const SEARCH_STRIDE = 3;
+/** Caps one pixel's cost, so that the moving subject does not decide the camera's shift. */
+const MAX_PIXEL_COST = 16;
+const MIN_NOISE_LEVEL = 2;
+const FULL_DIFFERENCE = 16;
+/** A pixel with this gradient counts as an edge when the alignment error is measured. */
+const MIN_EDGE_GRADIENT = 8;
+
+function computeShiftCost(luma: Plane, reference: Plane, shiftX: number, shiftY: number): number {
+  const { width, height, values } = luma;
+  const referenceValues = reference.values;
+  const indexOffset = shiftY * width + shiftX;
+  const margin = MAX_SHIFT + 1;
+  let cost = 0;
+  for (let y = margin; y < height - margin; y += SEARCH_STRIDE) {
+    const rowEnd = (y + 1) * width - margin;
+    for (let index = y * width + margin + (y % 2); index < rowEnd; index += SEARCH_STRIDE) {
+      const difference = (values[index] ?? 0) - (referenceValues[index + indexOffset] ?? 0);
+      const magnitude = difference < 0 ? -difference : difference;
+      cost += magnitude < MAX_PIXEL_COST ? magnitude : MAX_PIXEL_COST;
+    }
+  }
+  return cost;
+}
+
+/** Returns the offset, from -0.5 to 0.5, of the minimum of a V through three neighbouring costs. */
+function interpolateMinimum(before: number, middle: number, after: number): number {
+  const slope = Math.max(before, after) - middle;
+  return slope > 0 && middle <= Math.min(before, after) ? (before - after) / (2 * slope) : 0;
+}
+
+/** Returns the sub-pixel shift at which `reference` best matches `luma`, found by descent from no shift. */
+function estimateCameraShift(luma: Plane, reference: Plane) {
+  const getCost = (x: number, y: number) => computeShiftCost(luma, reference, x, y);
+  let best = { x: 0, y: 0, cost: getCost(0, 0) };
+  for (const step of [2, 2, 1]) {
+    const origin = best;
+    for (const x of [origin.x - step, origin.x, origin.x + step]) {
+      for (const y of [origin.y - step, origin.y, origin.y + step]) {
+        const cost = getCost(x, y);
+        if (cost < best.cost) best = { x, y, cost };
+      }
+    }
+  }
+  const { x, y, cost } = best;
+  return {
+    x: x + interpolateMinimum(getCost(x - 1, y), cost, getCost(x + 1, y)),
+    y: y + interpolateMinimum(getCost(x, y - 1), cost, getCost(x, y + 1)),
+  };
+}
+
+/** Returns each pixel's difference from `reference` after the camera's shift, and each pixel's gradient. */
+function compareAligned(luma: Plane, reference: Plane) {
+  const { width, height, values } = luma;
+  const shift = estimateCameraShift(luma, reference);
+  const [wholeX, wholeY] = [Math.floor(shift.x), Math.floor(shift.y)];
+  const [fractionX, fractionY] = [shift.x - wholeX, shift.y - wholeY];
+  const [differences, gradients] = [createPlane(luma), createPlane(luma)];
+  const source = reference.values;
+  const [startX, endX] = [Math.max(1, -wholeX), width - 1 - Math.max(0, wholeX)];
+  for (let y = Math.max(1, -wholeY); y < height - 1 - Math.max(0, wholeY); y++) {
+    for (let index = y * width + startX; index < y * width + endX; index++) {
+      const offset = index + wholeY * width + wholeX;
+      const upper = (source[offset] ?? 0) * (1 - fractionX) + (source[offset + 1] ?? 0) * fractionX;
+      const lower = (source[offset + width] ?? 0) * (1 - fractionX) + (source[offset + width + 1] ?? 0) * fractionX;
+      const value = values[index] ?? 0;
+      differences.values[index] = value - upper * (1 - fractionY) - lower * fractionY;
+      gradients.values[index] =
+        Math.max(Math.abs(value - (values[index - 1] ?? 0)), Math.abs(value - (values[index + 1] ?? 0))) +
+        Math.max(Math.abs(value - (values[index - width] ?? 0)), Math.abs(value - (values[index + width] ?? 0)));
+    }
+  }
+  const exposureChange = estimateQuantile(differences, 0.5);
+  differences.values = differences.values.map((difference) => Math.abs(difference - exposureChange));
+  return { differences, gradients: gradients.values };
+}
+
+/** Returns, from 0 to 1, how much each pixel changed since `reference`, beyond camera shake, exposure and noise. */
+export function computeMotion(luma: Plane, reference: Plane): Plane {
+  const { differences, gradients } = compareAligned(luma, reference);
+  const noiseLevel = Math.max(MIN_NOISE_LEVEL, 4 * estimateQuantile(differences, 0.5));
+  // Shake that the shift missed changes every edge in proportion to its gradient.
+  const edgeErrors: number[] = [];
+  for (let index = 0; index < gradients.length; index += SEARCH_STRIDE) {
+    const gradient = gradients[index] ?? 0;
+    if (gradient > MIN_EDGE_GRADIENT) edgeErrors.push((differences.values[index] ?? 0) / gradient);
+  }
+  const edgeTolerance = Math.min(0.6, 4 * getQuantile(edgeErrors, 0.4));
+  const motion = createPlane(luma);
+  for (let index = 0; index < gradients.length; index++) {
+    const excess = (differences.values[index] ?? 0) - noiseLevel - edgeTolerance * (gradients[index] ?? 0);
+    if (excess > 0) motion.values[index] = Math.min(1, excess / FULL_DIFFERENCE);
+  }
+  return motion;
+}
