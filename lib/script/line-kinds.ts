@@ -1,0 +1,77 @@
+import {
+  CJK_CHARACTER,
+  containsHeaderLabel,
+  endsSentence,
+  isHeaderLabel,
+  isUpperCase,
+  splitWords,
+} from './text-features';
+import { END_MARKERS, SCENE_WORDS, SIDES_TITLES, START_MARKERS } from './vocabulary';
+
+/** `title` announces the sides, `label` is a header line of the brief, and `text` is anything that may be dialogue. */
+export type LineKind = 'heading' | 'title' | 'start' | 'end' | 'action' | 'label' | 'rule' | 'text';
+
+const MAX_HEADING_LENGTH = 100;
+const MAX_TITLE_WORD_COUNT = 5;
+const MAX_CJK_TITLE_LENGTH = 14;
+
+const SLUG_LINE =
+  /^(?:(?:\d+[A-Z]?[.)]?|[-–]) +)*(?:INT|EXT|EST|I\/E|INNEN|AUSSEN|INTERIOR|EXTERIOR|INTERNO|ESTERNO|ИНТ|НАТ|ЭКСТ)[./ ]/;
+const NUMBERED_SCENE = new RegExp(
+  `^[[(【]?(?:(?:${SCENE_WORDS.join('|')})\\.? ?[#№]?(?:[\\d०-९٠-٩０-９]|(?:[ivx]+|one|two|three)\\b)|s ?# ?\\d|#\\d+\\.|第.{1,4}[场場幕]|[○〇◯])`,
+  'i',
+);
+const TRANSITION =
+  /^(?:FADE (?:IN|OUT|TO)|(?:\w+ )?CUT TO|DISSOLVE TO|BLACKOUT|INTERCUT|BACK TO|CLOSE ON|ANGLE ON|OMITTED)\b|^[△▲Δ▷]/;
+const RULE = /^[-=_~—–─]{2,}$/;
+const MARKER_DECORATION = /[-=_<>→←▶►◄▼▲[\]()【】#:/|—–\d]+/g;
+const MARKER_SUFFIX = / (?:here|(?:of )?(?:scene|sides|sc\.?)|aquí|ici|hier|qui|aqui)$/;
+const LABEL = /^(?:[-•·▪■●※] ?)?([^:：]{1,32}?) ?[:：]/;
+
+const START_MARKER_SET = new Set(START_MARKERS);
+const END_MARKER_SET = new Set(END_MARKERS);
+const SIDES_TITLE_SET = new Set(SIDES_TITLES);
+const CJK_SIDES_TITLES = SIDES_TITLES.filter((title) => CJK_CHARACTER.test(title));
+
+function getMarkerKind(text: string): LineKind | undefined {
+  if (text.length > 40) return undefined;
+  const marker = text.replace(MARKER_DECORATION, ' ').trim().toLowerCase().replace(MARKER_SUFFIX, '');
+  // "Start" or "Stop" without decoration or capitals is a word of a wrapped sentence.
+  if (marker === text.toLowerCase() && text !== text.toUpperCase()) return undefined;
+  if (START_MARKER_SET.has(marker)) return 'start';
+  return END_MARKER_SET.has(marker) ? 'end' : undefined;
+}
+
+function isSidesTitle(text: string): boolean {
+  const endsWithColon = /[:：]$/.test(text);
+  if (!endsWithColon && (/[:：「]/.test(text) || endsSentence(text))) return false;
+  if (CJK_CHARACTER.test(text)) {
+    return (
+      (endsWithColon || text.length <= MAX_CJK_TITLE_LENGTH) && CJK_SIDES_TITLES.some((title) => text.includes(title))
+    );
+  }
+  const words = splitWords(text);
+  if (endsWithColon) return words.some((word) => SIDES_TITLE_SET.has(word));
+  const titleWords = isUpperCase(text) || words.length <= 2 ? words : words.slice(0, 1);
+  return words.length <= MAX_TITLE_WORD_COUNT && titleWords.some((word) => SIDES_TITLE_SET.has(word));
+}
+
+/** Returns the text before the colon of a header line. */
+export const getLabel = (text: string) => LABEL.exec(text)?.[1];
+
+function isHeaderLine(text: string): boolean {
+  const label = getLabel(text);
+  return label !== undefined && (isHeaderLabel(label) || (containsHeaderLabel(label) && !endsSentence(text)));
+}
+
+export function classifyLine(text: string): LineKind {
+  if (RULE.test(text)) return 'rule';
+  const markerKind = getMarkerKind(text);
+  if (markerKind) return markerKind;
+  if (TRANSITION.test(text)) return 'action';
+  if (text.length <= MAX_HEADING_LENGTH) {
+    if (SLUG_LINE.test(text) || NUMBERED_SCENE.test(text)) return 'heading';
+    if (isSidesTitle(text)) return 'title';
+  }
+  return isHeaderLine(text) ? 'label' : 'text';
+}

@@ -1,0 +1,40 @@
+import { groupBy } from '@/lib/collections';
+
+import type { SourceLine } from './source-lines';
+import { endsSentence, isUpperCase } from './text-features';
+
+const MAX_MARGIN_LENGTH = 140;
+const PAGE_NUMBER =
+  /^[-–— ]*\d{1,3}[A-Z]?\.?[-–— ]*$|^\d{1,3} ?\/ ?\d{1,3}$|(?:^|[\s(])(?:page|página|pág\.|pagina|seite|стр\.|страница|पृष्ठ|صفحة|p\.) ?\d{1,3}(?: ?(?:of|de|sur|von|di|из|من|\/) ?\d{1,3})?\)?$|^第? ?\d{1,3} ?(?:页|頁|ページ|쪽)|\S {4,}\d{1,3}[A-Z]?\.$/i;
+const CONTINUATION =
+  /^\((?:more|continued|cont['’]d|más|sigue|continúa|suite|à suivre|weiter|mehr|segue|continua|mais)\)$|^(?:\d+[A-Z]? +)?CONTINUED:?(?: \(\d+\))?(?: +\d+[A-Z]?\.?)?$/i;
+const REVISION_HEADER = /\b(?:rev\.|revised|revisions?|draft)\W.{0,20}\d{1,2}[/.]\d{1,2}[/.]\d{2}/i;
+const WATERMARK =
+  /^(?:©|copyright\b|scanned (?:with|by)\b|property of\b|sides by\b)|\b(?:do not (?:copy|distribute|duplicate)|(?:audition|casting) (?:use|purposes) only|not for distribution)\b|^confiden[tc]i[ae]l\b|^vertraulich$/i;
+
+const isPageMark = ({ text }: SourceLine) =>
+  text.length <= MAX_MARGIN_LENGTH && (PAGE_NUMBER.test(text) || CONTINUATION.test(text) || REVISION_HEADER.test(text));
+
+const isWatermark = ({ text }: SourceLine) =>
+  text.length <= MAX_MARGIN_LENGTH && WATERMARK.test(text) && (!endsSentence(text) || isUpperCase(text));
+
+/** Returns the indices of lines that repeat, digits aside, and only ever beside a page mark: running heads and names. */
+function findRunningHeads(lines: SourceLine[], isMargin: boolean[]): number[] {
+  const indices = lines.map((_, index) => index).filter((index) => !isMargin[index]);
+  const groups = groupBy(indices, (index) => lines[index]?.text.replace(/\d+/g, '0') ?? '');
+  const isAtPageEdge = (index: number) =>
+    index === 0 || index === lines.length - 1 || isMargin[index - 1] || isMargin[index + 1];
+  return [...groups]
+    .filter(([text, group]) => group.length > 1 && !endsSentence(text) && !text.endsWith(')') && !text.endsWith('」'))
+    .filter(([, group]) => group.every(isAtPageEdge))
+    .flatMap(([, group]) => group);
+}
+
+/** Removes page numbers, running heads, (MORE) and watermarks, and flags the line after each. */
+export function removePageMargins(lines: SourceLine[]): SourceLine[] {
+  const isMargin = lines.map((line) => isPageMark(line) || isWatermark(line));
+  for (const index of findRunningHeads(lines, isMargin)) isMargin[index] = true;
+  return lines
+    .map((line, index) => (isMargin[index - 1] ? { ...line, followsPageBreak: true } : line))
+    .filter((_, index) => !isMargin[index]);
+}
