@@ -1,3 +1,5 @@
+export { useReader } from './use-reader';
+
 export const rehearsalScreens = <></>;
 export function RehearsalTab(_: { projectId: string }) {
   return null;

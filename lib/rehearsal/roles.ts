@@ -1,0 +1,33 @@
+export const listSpeakers = (lines: readonly { speaker: string }[]): string[] => [
+  ...new Set(lines.map((line) => line.speaker)),
+];
+
+const splitName = (name: string) =>
+  name
+    .toLowerCase()
+    .split(/[\s,()（）]+/)
+    .filter(Boolean);
+
+/** Returns the speaker that the user plays: `chosenRole` while the script has it, else the one `projectRole` names. */
+export function resolveRole(
+  speakers: readonly string[],
+  chosenRole: string | null,
+  projectRole: string,
+): string | null {
+  if (chosenRole !== null && speakers.includes(chosenRole)) return chosenRole;
+  if (speakers.length === 1) return speakers[0] ?? null;
+  const roleWords = splitName(projectRole);
+  return (
+    speakers.find((speaker) => splitName(speaker).join() === roleWords.join()) ??
+    speakers.find((speaker) => splitName(speaker).every((word) => roleWords.includes(word))) ??
+    null
+  );
+}
+
+/** Turns a cue in capitals, "DR. ABARA", into "Dr. Abara" for use in a sentence. */
+export function formatSpeakerName(speaker: string): string {
+  if (speaker !== speaker.toUpperCase()) return speaker;
+  return speaker
+    .toLowerCase()
+    .replace(/(^|[\s'’-])(\S)/g, (_, before: string, letter: string) => before + letter.toUpperCase());
+}
