@@ -9,6 +9,8 @@ const ES_MODULE_PACKAGES = [
   '@gorhom',
   '@shopify',
   'jose',
+  'subsrt-ts',
+  '@exodus/bytes',
   'make-plural',
 ];
 

@@ -9,6 +9,7 @@ import { drafts, takes, type Take } from './schema';
 export interface Draft {
   id: string;
   take: Take;
+  createdAt: Date;
   lastSavedAt: Date;
   /** Null when the stored content is corrupt. */
   content: DraftContent | null;
@@ -28,8 +29,8 @@ const selectDrafts = (database: Database) =>
   database.select().from(drafts).innerJoin(takes, eq(takes.id, drafts.takeId));
 
 function toDraft(row: { drafts: typeof drafts.$inferSelect; takes: Take }): Draft {
-  const { id, lastSavedAt, contentJson } = row.drafts;
-  return { id, take: row.takes, lastSavedAt, content: parseContent(contentJson) };
+  const { id, createdAt, lastSavedAt, contentJson } = row.drafts;
+  return { id, take: row.takes, createdAt, lastSavedAt, content: parseContent(contentJson) };
 }
 
 export function findDraft(database: Database, draftId: string): Draft | null {

@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, NavigationContainer, type NavigationContainerRef } from '@react-navigation/native';
 import { useMemo, type Ref } from 'react';
 
+import { AccountBackgroundTasks } from '@/app/account';
 import { BriefBackgroundTasks } from '@/app/brief';
 import { RecordingRecovery } from '@/app/recorder';
 import { useI18n } from '@/hooks/use-i18n';
@@ -25,6 +26,7 @@ export function NavigationRoot({ navigationRef }: { navigationRef?: NavigationRe
         <RootNavigator />
         <BriefBackgroundTasks />
         <RecordingRecovery />
+        <AccountBackgroundTasks />
       </BottomSheetModalProvider>
     </NavigationContainer>
   );

@@ -1,4 +1,8 @@
-export const takesScreens = <></>;
-export function TakesTab(_: { projectId: string }) {
-  return null;
-}
+import { Stack } from '@/app/navigation/stack';
+
+import { TakesCompareScreen } from './takes-compare-screen';
+
+export { TakesTab } from './takes-tab';
+export { useAddTake, useDeleteTake } from './use-takes';
+
+export const takesScreens = <Stack.Screen name="TakesCompare" component={TakesCompareScreen} />;

@@ -12,16 +12,28 @@ interface IconButtonProps {
   variant?: keyof typeof BUTTON_VARIANTS;
   color?: ColorName;
   size?: 'regular' | 'large';
+  /** Makes the button a toggle that announces this state. */
+  isChecked?: boolean;
   disabled?: boolean;
   className?: string;
   onPress(): void;
 }
 
-export function IconButton({ icon, variant, color, size = 'regular', className, ...props }: IconButtonProps) {
+export function IconButton({
+  icon,
+  variant,
+  color,
+  size = 'regular',
+  isChecked,
+  className,
+  ...props
+}: IconButtonProps) {
   const appearance = variant && BUTTON_VARIANTS[variant];
   const sizeClassName = size === 'large' ? 'h-16 w-16' : 'h-11 w-11';
   return (
     <Touchable
+      role={isChecked === undefined ? 'button' : 'checkbox'}
+      aria-checked={isChecked}
       className={mergeClassNames(
         'items-center justify-center rounded-full',
         sizeClassName,

@@ -21,7 +21,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Seg
         const isSelected = option.value === value;
         return (
           <Touchable
-            key={option.label}
+            key={String(option.value)}
             role="radio"
             aria-checked={isSelected}
             label={option.label}

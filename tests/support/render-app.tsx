@@ -1,8 +1,9 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
 import { App } from '@/app/app';
 import { createQueryClient } from '@/app/query-client';
+import { useConfirmation } from '@/hooks/use-confirmation';
 
 export { createTestServices } from './services';
 
@@ -29,4 +30,10 @@ export async function pressControl(name, role = 'button') {
 
 export async function typeText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Presses the button `name` in the confirm dialog, which renders after every other control. */
+export async function confirmDialog(name) {
+  await waitFor(() => expect(useConfirmation.getState().pending).not.toBeNull());
+  await act(async () => fireEvent.press(screen.getAllByRole('button', { name }).at(-1)));
 }

@@ -1,0 +1,77 @@
+import { insertDraft } from '@/db/drafts';
+import type { Take } from '@/db/schema';
+import { deleteTakeRows, insertTake, listTakes } from '@/db/takes';
+import { createId } from '@/lib/id';
+import { getProjectPath } from '@/lib/project/paths';
+import type { TakeKind } from '@/lib/requirements/requirements';
+import { UserError } from '@/lib/user-error';
+import type { AppTranslate } from '@/locales/app';
+import type { Services } from '@/services/services';
+import { MEGABYTE, SECOND_MS } from '@/shared/units';
+
+type TakeServices = Pick<Services, 'database' | 'files' | 'mediaEngine' | 'thumbnails'>;
+
+export interface NewTake extends Partial<Pick<Take, 'kind' | 'micPeakDb' | 'cueTimes'>> {
+  projectId: string;
+  sourceUri: string;
+}
+
+const THUMBNAIL_TIME_MS = 1000;
+
+/** Returns "Take N" or "Slate N", numbered after the existing takes of `kind` and unlike any existing label. */
+function createLabel(existingTakes: Take[], kind: TakeKind, t: AppTranslate): string {
+  const labels = new Set(existingTakes.map((take) => take.label));
+  const formatLabel = (number: number) => t(`takes.label.${kind}`, { number });
+  let number = existingTakes.filter((take) => take.kind === kind).length + 1;
+  while (labels.has(formatLabel(number))) number += 1;
+  return formatLabel(number);
+}
+
+/** Copies the video at `sourceUri` into the project as a take with one draft. A failure stores nothing. */
+export async function addTake(services: TakeServices, t: AppTranslate, newTake: NewTake): Promise<Take> {
+  const { database, files, mediaEngine, thumbnails } = services;
+  const { projectId, sourceUri, kind = 'scene', micPeakDb, cueTimes } = newTake;
+  const { durationMs, width, height, sizeBytes } = await mediaEngine.probe(sourceUri);
+  if ((await files.getFreeBytes()) < sizeBytes) {
+    throw new UserError('takes.notEnoughSpace', { size: Math.ceil(sizeBytes / MEGABYTE) });
+  }
+
+  const id = createId();
+  // iOS opens a video only under a video extension, and reads both MP4 and MOV content under this one.
+  const filePath = getProjectPath(projectId, 'takes', `${id}.mp4`);
+  const thumbnailPath = getProjectPath(projectId, 'takes', `${id}.jpg`);
+  try {
+    await files.importFile(sourceUri, filePath);
+    // A take without a thumbnail shows an icon, which is better than losing the take.
+    const [thumbnail] = await Promise.allSettled([
+      thumbnails.save(files.getUri(filePath), Math.min(THUMBNAIL_TIME_MS, durationMs / 2), thumbnailPath),
+    ]);
+    return database.transaction((transaction) => {
+      const take = insertTake(transaction, {
+        id,
+        projectId,
+        kind,
+        micPeakDb,
+        cueTimes,
+        filePath,
+        sizeBytes,
+        width,
+        height,
+        label: createLabel(listTakes(transaction, projectId), kind, t),
+        thumbnailPath: thumbnail.status === 'fulfilled' ? thumbnailPath : null,
+        durationSec: durationMs / SECOND_MS,
+      });
+      insertDraft(transaction, take);
+      return take;
+    });
+  } catch (error) {
+    await Promise.all([files.remove(filePath), files.remove(thumbnailPath)]);
+    throw error;
+  }
+}
+
+export async function deleteTake({ database, files }: TakeServices, take: Take): Promise<void> {
+  deleteTakeRows(database, take.id);
+  await files.remove(take.filePath);
+  if (take.thumbnailPath) await files.remove(take.thumbnailPath);
+}

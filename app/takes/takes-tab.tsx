@@ -1,0 +1,122 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { useRootNavigation } from '@/app/navigation/stack';
+import { PerformerIllustration } from '@/components/performer-illustration';
+import { ProjectHeader } from '@/components/project-header';
+import {
+  ActionSheet,
+  Button,
+  Card,
+  CardSeparator,
+  EmptyState,
+  LIST_CONTENT_STYLE,
+  Screen,
+  Skeleton,
+  Text,
+  type SheetAction,
+} from '@/components/ui';
+import { listDrafts } from '@/db/drafts';
+import { useI18n } from '@/hooks/use-i18n';
+import { useLocalQuery } from '@/hooks/use-local-data';
+import { groupBy } from '@/lib/collections';
+
+import { TakeCard } from './take-card';
+import { TakeSheet } from './take-sheet';
+import { useTakes } from './use-takes';
+import { useVideoImport } from './use-video-import';
+
+function PendingTakeCard() {
+  const { t } = useI18n();
+  return (
+    <Card accessible role="progressbar" aria-label={t('takes.adding')} className="mb-3 flex-row items-center p-2.5">
+      <Skeleton className="h-[84px] w-28 rounded-xl" />
+      <Text weight="semibold" color="textMuted" className="flex-1">
+        {t('takes.adding')}
+      </Text>
+    </Card>
+  );
+}
+
+export function TakesTab({ projectId }: { projectId: string }) {
+  const { t } = useI18n();
+  const navigation = useRootNavigation();
+  const takes = useTakes(projectId);
+  const drafts = useLocalQuery(['drafts', projectId], (database) => listDrafts(database, projectId));
+  const videoImport = useVideoImport(projectId);
+  const [isChoosingSource, setIsChoosingSource] = useState(false);
+  const [openTakeId, setOpenTakeId] = useState<string | null>(null);
+  const openTake = takes.find((take) => take.id === openTakeId);
+  const draftsByTakeId = groupBy(drafts, (draft) => draft.take.id);
+  const isEmpty = takes.length === 0 && !videoImport.isPending;
+
+  const sourceActions: SheetAction[] = [
+    { title: t('takes.fromGallery'), icon: 'images-outline', onPress: () => videoImport.mutate('gallery') },
+    { title: t('takes.fromFiles'), icon: 'folder-open-outline', onPress: () => videoImport.mutate('files') },
+  ];
+  const compareButton = takes.length > 1 && (
+    <Button
+      size="small"
+      variant="secondary"
+      label={t('takes.compare.action')}
+      className="me-2"
+      onPress={() => navigation.navigate('TakesCompare', { projectId })}
+    />
+  );
+  const footer = (
+    <View className="flex-row flex-wrap gap-3">
+      <Button
+        variant="secondary"
+        label={t('takes.addVideo')}
+        isLoading={videoImport.isPending}
+        className="grow"
+        onPress={() => setIsChoosingSource(true)}
+      />
+      <Button
+        icon="videocam"
+        label={t('takes.record')}
+        className="grow"
+        onPress={() => navigation.navigate('Recorder', { projectId })}
+      />
+    </View>
+  );
+
+  return (
+    <Screen
+      isScrollable={isEmpty}
+      header={<ProjectHeader projectId={projectId} trailing={compareButton} />}
+      footer={footer}
+    >
+      {isEmpty ? (
+        <EmptyState
+          illustration={<PerformerIllustration className="h-36 w-64" />}
+          title={t('takes.empty.title')}
+          message={t('takes.empty.message')}
+        />
+      ) : (
+        <FlashList
+          data={takes}
+          keyExtractor={(take) => take.id}
+          renderItem={({ item }) => (
+            <TakeCard
+              take={item}
+              draftCount={draftsByTakeId.get(item.id)?.length ?? 0}
+              onPress={() => setOpenTakeId(item.id)}
+            />
+          )}
+          ListHeaderComponent={videoImport.isPending ? PendingTakeCard : null}
+          ItemSeparatorComponent={CardSeparator}
+          contentContainerStyle={LIST_CONTENT_STYLE}
+          maintainVisibleContentPosition={{ disabled: true }}
+        />
+      )}
+      {isChoosingSource && (
+        <ActionSheet title={t('takes.addVideo')} actions={sourceActions} onClose={() => setIsChoosingSource(false)} />
+      )}
+      {openTake && (
+        <TakeSheet take={openTake} drafts={draftsByTakeId.get(openTake.id) ?? []} onClose={() => setOpenTakeId(null)} />
+      )}
+    </Screen>
+  );
+}

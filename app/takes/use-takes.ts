@@ -1,0 +1,25 @@
+import type { Take } from '@/db/schema';
+import { listTakes, setTakePreferred } from '@/db/takes';
+import { useI18n } from '@/hooks/use-i18n';
+import { useLocalMutation, useLocalQuery } from '@/hooks/use-local-data';
+
+import { addTake, deleteTake, type NewTake } from './take-storage';
+
+export const useTakes = (projectId: string) =>
+  useLocalQuery(['takes', projectId], (database) => listTakes(database, projectId));
+
+/** Returns a function that stores a video as a take. Its caller reports a rejection. */
+export function useAddTake(): (newTake: NewTake) => Promise<Take> {
+  const { t } = useI18n();
+  return useLocalMutation((services, newTake: NewTake) => addTake(services, t, newTake), { showsErrorInline: true })
+    .mutateAsync;
+}
+
+/** Returns a function that deletes a take with its files. Its caller reports a rejection. */
+export function useDeleteTake(): (take: Take) => Promise<void> {
+  return useLocalMutation(deleteTake, { showsErrorInline: true }).mutateAsync;
+}
+
+export function usePreferredToggle(): (take: Take) => void {
+  return useLocalMutation(({ database }, take: Take) => setTakePreferred(database, take, !take.preferred)).mutate;
+}
