@@ -47,7 +47,7 @@ const config: ExpoConfig = {
       { microphonePermission, speechRecognitionPermission: permissionTexts.speechRecognition },
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
-    ['expo-localization', { supportsRTL: true, supportedLocales: LANGUAGES }],
+    ['expo-localization', { supportedLocales: LANGUAGES }],
     'expo-sqlite',
     'expo-video',
     'react-native-quick-crypto',

@@ -21,3 +21,7 @@ export function updateProject(database: Database, projectId: string, changes: Pa
 export function deleteProjectRows(database: Database, projectId: string): void {
   database.delete(projects).where(eq(projects.id, projectId)).run();
 }
+
+export function listProjects(database: Database): Project[] {
+  return database.select().from(projects).all();
+}

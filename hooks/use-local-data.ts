@@ -7,7 +7,8 @@ import type { Services } from '@/services/services';
 import { useErrorReporter } from './use-error-reporter';
 import { useServices } from './use-services';
 
-const LOCAL_QUERY_KEY = 'local';
+/** The first element of the key of each query that a local mutation refreshes. */
+export const LOCAL_QUERY_KEY = 'local';
 
 /**
  * Reads the phone's database synchronously, and again after each local mutation.

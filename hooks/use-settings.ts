@@ -22,4 +22,7 @@ export const useSettings = create<Settings>()(
   persist(() => settingsSchema.parse({}), createPersistOptions('settings', settingsSchema)),
 );
 
-export const updateSettings = (changes: Partial<Settings>) => useSettings.setState(changes);
+/** Applies `changes` at once, and resolves when they are stored. */
+export async function updateSettings(changes: Partial<Settings>): Promise<void> {
+  await useSettings.setState(changes);
+}

@@ -1,9 +1,11 @@
 import { drizzle } from 'drizzle-orm/expo-sqlite';
+import { reloadAppAsync } from 'expo';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { openSettings, openURL } from 'expo-linking';
+import { getLocales } from 'expo-localization';
 import { openDatabaseSync } from 'expo-sqlite';
 import { openBrowserAsync } from 'expo-web-browser';
-import { Share } from 'react-native';
+import { I18nManager, Share } from 'react-native';
 
 import { DRIZZLE_OPTIONS } from '@/db/database';
 import { createId } from '@/lib/id';
@@ -22,6 +24,12 @@ const phoneSystemActions: SystemActions = {
   },
   async shareText(text) {
     await Share.share({ message: text });
+  },
+  async setLayoutDirection(direction) {
+    const isRtl = (direction === 'system' ? getLocales()[0].textDirection : direction) === 'rtl';
+    I18nManager.allowRTL(direction !== 'ltr');
+    I18nManager.forceRTL(direction === 'rtl');
+    if (isRtl !== I18nManager.isRTL) await reloadAppAsync();
   },
   keepScreenAwake() {
     const tag = createId();

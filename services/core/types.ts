@@ -36,6 +36,8 @@ export interface SystemActions {
   openAppSettings(): Promise<void>;
   openUrl(url: string): Promise<void>;
   shareText(text: string): Promise<void>;
+  /** Mirrors the native views or stops doing so. A change restarts the phone app, so settings are saved first. */
+  setLayoutDirection(direction: 'ltr' | 'rtl' | 'system'): Promise<void>;
   /** Keeps the screen on until the returned function is called. */
   keepScreenAwake(): () => void;
 }

@@ -28,6 +28,7 @@ export async function createTestCoreServices() {
       openAppSettings: jest.fn().mockResolvedValue(undefined),
       openUrl: jest.fn().mockResolvedValue(undefined),
       shareText: jest.fn().mockResolvedValue(undefined),
+      setLayoutDirection: jest.fn().mockResolvedValue(undefined),
       keepScreenAwake: jest.fn(() => jest.fn()),
     },
     DateTimePicker: jest.fn(() => null),

@@ -11,6 +11,8 @@ const browserSystemActions: SystemActions = {
   openAppSettings: async () => window.alert('On a phone, this opens the settings of Sidelight.'),
   openUrl: async (url) => void window.open(url, '_blank', 'noopener'),
   shareText: async (text) => window.alert(text),
+  // A browser mirrors the layout from the root view's `direction` style alone.
+  setLayoutDirection: async () => {},
   keepScreenAwake: () => () => {},
 };
 
