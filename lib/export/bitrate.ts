@@ -5,6 +5,7 @@ import type { Size } from './crop';
 import { FULL_SIZES } from './safe-zone';
 
 export const MAX_FRAME_RATE = 30;
+const MIN_SMOOTH_FRAME_RATE = 23.9;
 export const MAX_SHORT_SIDE = 1080;
 
 /** `bitrate` applies without a size limit. Below `minBitrate` the picture breaks up, so the next level takes over. */
@@ -83,4 +84,17 @@ export function computeMaxDurationMs(maxSizeBytes: number): number {
 export function selectAudioBitrate(mediaBitrate: number): number {
   if (mediaBitrate >= 2_000_000) return MAX_AUDIO_BITRATE;
   return mediaBitrate >= 700_000 ? 96_000 : MIN_AUDIO_BITRATE;
+}
+
+/** Returns the largest size within `size` whose sides are multiples of 16, which some Android encoders require. */
+export function getAlignedFrameSize(ratio: Ratio, size: Size): Size {
+  const { step, maxShortSide } = ratio === '4:5' ? { step: 64, maxShortSide: 1024 } : { step: 144, maxShortSide: 720 };
+  const stepCount = Math.floor(Math.min(getShortSide(size), maxShortSide) / step);
+  return getFrameSize(ratio, Math.max(1, stepCount) * step);
+}
+
+/** Returns the output's frame rate: the source's, else a whole fraction of it that is still smooth, else the maximum. */
+export function selectFrameRate(sourceFrameRate: number): number {
+  const frameRate = sourceFrameRate / Math.ceil(sourceFrameRate / MAX_FRAME_RATE);
+  return frameRate === sourceFrameRate || frameRate >= MIN_SMOOTH_FRAME_RATE ? frameRate : MAX_FRAME_RATE;
 }

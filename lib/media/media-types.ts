@@ -1,6 +1,7 @@
 import type { CaptionStyle, Crop } from '@/lib/draft/draft';
 import type { Size } from '@/lib/export/crop';
 import type { Ratio } from '@/shared/ratio';
+import { SECOND_MS } from '@/shared/units';
 
 /** The sample rate of extracted audio, which is mono. */
 export const PCM_SAMPLE_RATE = 16_000;
@@ -15,18 +16,11 @@ export interface MediaInfo extends Size {
   hasAudio: boolean;
 }
 
-export interface FrameSampleRequest {
+/** A range of a video file, in source time. */
+export interface SourceRange {
   uri: string;
-  /** Source times in ascending order. */
-  timesMs: number[];
-  /** The size of each returned frame. The whole upright picture is stretched to it. */
-  size: Size;
-}
-
-export interface SampledFrame extends Size {
-  atMs: number;
-  /** RGBA, row by row. */
-  data: Uint8Array;
+  startMs: number;
+  endMs: number;
 }
 
 export interface CoverRequest {
@@ -37,13 +31,6 @@ export interface CoverRequest {
   crop: Crop;
   name?: string;
   role?: string;
-}
-
-export interface AudioWindowRequest {
-  uri: string;
-  startMs: number;
-  /** At most MAX_AUDIO_WINDOW_MS after `startMs`. */
-  endMs: number;
 }
 
 export interface CaptionRequest {
@@ -69,3 +56,6 @@ export interface ExportedVideo extends RenderedFile {
   durationMs: number;
   isPacketCopy: boolean;
 }
+
+export const getPcmSampleCount = ({ startMs, endMs }: Omit<SourceRange, 'uri'>) =>
+  Math.round(((endMs - startMs) * PCM_SAMPLE_RATE) / SECOND_MS);

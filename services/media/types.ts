@@ -2,21 +2,25 @@ import type { ComponentType } from 'react';
 
 import type { ExportPlan } from '@/lib/export/plan';
 import type {
-  AudioWindowRequest,
   CaptionImage,
   CaptionRequest,
   CoverRequest,
   ExportedVideo,
-  FrameSampleRequest,
   MediaInfo,
   RenderedFile,
-  SampledFrame,
+  SourceRange,
 } from '@/lib/media/media-types';
+import type { SubjectSample } from '@/lib/subject/subject';
 import type { Ratio } from '@/shared/ratio';
 
 export interface CancelOptions {
   /** Aborting rejects the call with CancelledError, after its unfinished files are removed. */
   signal?: AbortSignal;
+}
+
+export interface ProgressOptions extends CancelOptions {
+  /** Receives a fraction from 0 to 1. */
+  onProgress?(fraction: number): void;
 }
 
 export interface ExportProgress {
@@ -39,15 +43,12 @@ export interface ExportOptions extends CancelOptions {
 export interface MediaEngine {
   /** Rejects a file that is no video, is truncated, cannot be decoded on this device or exceeds TAKE_LIMITS. */
   probe(uri: string, options?: CancelOptions): Promise<MediaInfo>;
-  /** Returns one small, exact frame per time. `trackSubject` feeds the subject estimator with it. */
-  sampleFrames(
-    request: FrameSampleRequest,
-    options?: CancelOptions & { onProgress?(fraction: number): void },
-  ): Promise<SampledFrame[]>;
+  /** Samples small frames of `range` and returns where the subject is in each. The frames stay in the engine. */
+  locateSubject(range: SourceRange, options?: ProgressOptions): Promise<SubjectSample[]>;
   /** Writes an exact frame as a JPEG to the FileStore path `outputPath`. */
   renderCover(request: CoverRequest & { outputPath: string }, options?: CancelOptions): Promise<RenderedFile>;
-  /** Returns the window as mono PCM at PCM_SAMPLE_RATE. It is silence where the file has no audio. */
-  extractAudio(request: AudioWindowRequest, options?: CancelOptions): Promise<Int16Array>;
+  /** Returns at most MAX_AUDIO_WINDOW_MS as mono PCM at PCM_SAMPLE_RATE, with silence where the file has no audio. */
+  extractAudio(range: SourceRange, options?: CancelOptions): Promise<Int16Array>;
   /** Returns the image that the export burns in for one cue. */
   renderCaption(request: CaptionRequest, options?: CancelOptions): Promise<CaptionImage>;
   /** Writes one MP4 file per output of `plan`. Rejects with SizeLimitError when a measured file cannot be made to fit. */
@@ -55,6 +56,7 @@ export interface MediaEngine {
 }
 
 export const THUMBNAIL_MAX_SIDE = 480;
+export const THUMBNAIL_QUALITY = 0.8;
 
 /** Small upright JPEGs for lists and filmstrips. Android snaps `atMs` to a key frame. */
 export interface Thumbnails {

@@ -1,0 +1,56 @@
+import { createRef, type RefObject } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { WebView } from 'react-native-webview';
+import { create } from 'zustand';
+
+import { createId } from '@/lib/id';
+import { ENGINE_PAGE_URL } from '@/lib/media/protocol';
+
+import type { EnginePageListener, OpenEnginePage } from './engine-connection';
+
+interface PageState extends EnginePageListener {
+  id: string;
+  webViewRef: RefObject<WebView | null>;
+}
+
+// The system suspends a WebView that is detached or has no size.
+const styles = StyleSheet.create({
+  hidden: { position: 'absolute', width: 1, height: 1, opacity: 0.01, overflow: 'hidden', pointerEvents: 'none' },
+});
+
+/** Returns a component that holds a WebView of `html` while a page is open, and the function that opens one. */
+export function createWebViewHost(html: string) {
+  const usePage = create<{ page: PageState | null }>(() => ({ page: null }));
+  const source = { html, baseUrl: ENGINE_PAGE_URL };
+
+  const openPage: OpenEnginePage = (listener) => {
+    const webViewRef = createRef<WebView>();
+    usePage.setState({ page: { ...listener, id: createId(), webViewRef } });
+    return {
+      postMessage: (text) => webViewRef.current?.postMessage(text),
+      close: () => usePage.setState({ page: null }),
+    };
+  };
+
+  function MediaEngineHost() {
+    const { page } = usePage();
+    if (!page) return null;
+    const { id, webViewRef, onMessage, onTerminated } = page;
+    return (
+      <View style={styles.hidden} aria-hidden>
+        <WebView
+          // Android cannot reuse a WebView whose process has ended.
+          key={id}
+          ref={webViewRef}
+          source={source}
+          onMessage={({ nativeEvent }) => onMessage(nativeEvent.data)}
+          onContentProcessDidTerminate={onTerminated}
+          onRenderProcessGone={onTerminated}
+          onError={onTerminated}
+        />
+      </View>
+    );
+  }
+
+  return { openPage, MediaEngineHost };
+}
