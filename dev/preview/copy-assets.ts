@@ -7,6 +7,7 @@ const PACKAGE_FILES = [
   'sql.js/dist/sql-wasm-browser.wasm',
   'pdfjs-dist/build/pdf.min.mjs',
   'pdfjs-dist/build/pdf.worker.min.mjs',
+  'tesseract.js/dist/tesseract.esm.min.js',
   'tesseract.js/dist/worker.min.js',
   'tesseract.js-core/tesseract-core-simd-lstm.wasm.js',
   '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz',

@@ -1,17 +1,12 @@
+import { appendBriefText } from '@/db/briefs';
 import type { Database } from '@/db/database';
-import { briefs, checklistItems, requirements } from '@/db/schema';
+import { saveRequirements } from '@/db/requirements';
 import { EMPTY_REQUIREMENTS } from '@/lib/requirements/requirements';
 
 import type { SampleProject } from './sample-projects';
 
 export function insertSampleBrief(database: Database, sample: SampleProject): void {
-  const projectId = sample.id;
-  database.insert(briefs).values({ projectId, sourceType: 'text', rawText: sample.briefText, script: 'latin' }).run();
-  database
-    .insert(requirements)
-    .values({ ...EMPTY_REQUIREMENTS, ...sample.requirements, projectId })
-    .run();
-  for (const [order, [topic, label]] of sample.checklist.entries()) {
-    database.insert(checklistItems).values({ projectId, order, kind: 'custom', topic, label }).run();
-  }
+  const checklist = sample.checklist.map(([topic, label]) => ({ id: topic, topic, label }));
+  appendBriefText(database, sample.id, 'text', sample.briefText);
+  saveRequirements(database, sample.id, { ...EMPTY_REQUIREMENTS, ...sample.requirements }, checklist);
 }

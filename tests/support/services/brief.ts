@@ -1,6 +1,15 @@
-import type { CoreServices } from '@/services/core/types';
 import type { BriefServices } from '@/services/brief/types';
+import type { CoreServices } from '@/services/core/types';
 
-export function createTestBriefServices(core: CoreServices): BriefServices {
-  return {};
+export function createTestBriefServices(_core: CoreServices): BriefServices {
+  return {
+    textRecognizer: { recognize: jest.fn().mockResolvedValue({ blocks: [] }) },
+    pdfReader: { open: jest.fn().mockRejectedValue(new Error('The file is not a PDF')) },
+    incomingShares: { subscribe: jest.fn(() => jest.fn()) },
+    reminders: {
+      requestPermission: jest.fn().mockResolvedValue(undefined),
+      replaceAll: jest.fn().mockResolvedValue(undefined),
+      subscribeToTaps: jest.fn(() => jest.fn()),
+    },
+  };
 }

@@ -1,0 +1,67 @@
+import { View } from 'react-native';
+
+import { Icon, Notice, ProgressBar, Text } from '@/components/ui';
+import { useI18n } from '@/hooks/use-i18n';
+import { useServices } from '@/hooks/use-services';
+import type { ReadingProgress } from '@/lib/recognition/read-brief';
+import { PermissionDeniedError, UserError } from '@/lib/user-error';
+
+import { BriefIllustration } from './brief-illustration';
+
+export function ImportIntro({ title, message }: { title: string; message: string }) {
+  return (
+    <View className="gap-2 px-3">
+      <BriefIllustration />
+      <Text role="heading" variant="title" className="pt-3 text-center">
+        {title}
+      </Text>
+      <Text color="textMuted" isTabular aria-live="polite" className="text-center">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+export function ReadingState({ progress }: { progress: ReadingProgress | null }) {
+  const { t } = useI18n();
+  const message = progress
+    ? t('brief.import.progress', { page: progress.pageIndex + 1, total: progress.pageCount })
+    : t('common.loading');
+  return (
+    <View className="grow justify-center gap-5 px-6">
+      <ImportIntro title={t('brief.import.reading')} message={message} />
+      <ProgressBar
+        label={t('brief.import.reading')}
+        fraction={progress ? (progress.pageIndex + 0.5) / progress.pageCount : 0}
+      />
+    </View>
+  );
+}
+
+export function ImportErrorNotice({ error }: { error: unknown }) {
+  const { t, formatError } = useI18n();
+  const { system } = useServices();
+  if (error instanceof UserError && error.messageKey === 'brief.error.unsupportedScript') {
+    return <Notice tone="danger" title={formatError(error)} message={t('brief.error.supportedScripts')} />;
+  }
+  const settingsAction = { label: t('common.action.openSettings'), onPress: () => system.openAppSettings() };
+  return (
+    <Notice
+      tone="danger"
+      message={formatError(error)}
+      action={error instanceof PermissionDeniedError ? settingsAction : undefined}
+    />
+  );
+}
+
+export function PrivacyNote() {
+  const { t } = useI18n();
+  return (
+    <View className="flex-row items-center justify-center gap-1.5 pt-1">
+      <Icon name="lock-closed-outline" size={14} color="textMuted" />
+      <Text variant="secondary" color="textMuted" className="shrink">
+        {t('brief.import.privacy')}
+      </Text>
+    </View>
+  );
+}

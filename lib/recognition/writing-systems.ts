@@ -1,0 +1,52 @@
+import type { WritingSystem } from './types';
+
+export type NonLatinSystem = Exclude<WritingSystem, 'latin'>;
+
+interface WritingSystemProfile {
+  characterPattern: RegExp;
+  languageCodes: string[];
+  /** Matches sequences that are frequent in real text and rare in a model's output for another script. */
+  frequentPattern: RegExp;
+}
+
+export const NON_LATIN_PROFILES: Record<NonLatinSystem, WritingSystemProfile> = {
+  chinese: {
+    characterPattern: /[\u4e00-\u9fff]/g,
+    languageCodes: ['zh'],
+    frequentPattern:
+      /[的是不了在有我你他她这這个個们們来來到时時为為和要就会會可以说說请請年月日前后後分角色演员員试試镜鏡视視频頻截止发發吗嗎么麼没沒]/g,
+  },
+  japanese: {
+    characterPattern: /[\u3041-\u30ff\u4e00-\u9fff]/g,
+    languageCodes: ['ja'],
+    frequentPattern: /[のはをにがでとたてますださいなかるれ]|[\u30a1-\u30ff]{3,}/g,
+  },
+  korean: {
+    characterPattern: /[\uac00-\ud7a3]/g,
+    languageCodes: ['ko'],
+    frequentPattern: /[이다는에을를의가은하고지한로서기일사요니어해주세상영]/g,
+  },
+  devanagari: {
+    characterPattern: /[\u0900-\u0963]/g,
+    languageCodes: ['hi', 'mr', 'ne', 'sa'],
+    frequentPattern: /है|के|की|का|में|से|को|और|ने|ना|ता|या|कर|तक|आहे|ला|मा/g,
+  },
+};
+
+export const LATIN_LETTER_PATTERN = /[A-Za-z\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u024f\u1e00-\u1eff]/g;
+const KANA_PATTERN = /[\u3041-\u30ff]/;
+const DETECTION_SAMPLE_LENGTH = 5000;
+
+export const countMatches = (text: string, pattern: RegExp) => text.match(pattern)?.length ?? 0;
+
+/** Returns the writing system of most letters at the start of `text`. */
+export function detectWritingSystem(text: string): WritingSystem | 'other' {
+  const sample = text.slice(0, DETECTION_SAMPLE_LENGTH);
+  const letterCount = countMatches(sample, /[\p{L}\p{M}]/gu);
+  const isMajority = (pattern: RegExp) => countMatches(sample, pattern) * 2 > letterCount;
+  if (isMajority(LATIN_LETTER_PATTERN)) return 'latin';
+  if (isMajority(NON_LATIN_PROFILES.korean.characterPattern)) return 'korean';
+  if (isMajority(NON_LATIN_PROFILES.devanagari.characterPattern)) return 'devanagari';
+  if (!isMajority(NON_LATIN_PROFILES.japanese.characterPattern)) return 'other';
+  return KANA_PATTERN.test(sample) ? 'japanese' : 'chinese';
+}

@@ -1,0 +1,27 @@
+import { extractTextFromPage, getPageCount } from 'expo-pdf-text-extract';
+import PdfPageImage from 'react-native-pdf-page-image';
+
+import { PDF_RENDER_SCALE, type PdfReader } from '@/lib/recognition/types';
+
+const isPasswordError = (error: unknown) =>
+  error instanceof Error &&
+  'code' in error &&
+  (error.code === 'PASSWORD_REQUIRED' || error.code === 'INCORRECT_PASSWORD');
+
+export const phonePdfReader: PdfReader = {
+  async open(uri, password) {
+    try {
+      return {
+        pageCount: await getPageCount(uri, password),
+        // The text extractor counts pages from 1 and the renderer from 0.
+        readPageText: (pageIndex) => extractTextFromPage(uri, pageIndex + 1, password),
+        renderPage: async (pageIndex) => (await PdfPageImage.generate(uri, pageIndex, PDF_RENDER_SCALE)).uri,
+        // Closing deletes the rendered images.
+        close: () => PdfPageImage.close(uri),
+      };
+    } catch (error) {
+      if (isPasswordError(error)) return null;
+      throw error;
+    }
+  },
+};
