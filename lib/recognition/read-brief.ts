@@ -57,12 +57,19 @@ async function readPages(pages: PageReader[], { onProgress, signal }: ReadBriefO
     throwIfCancelled(signal);
     onProgress({ pageIndex, pageCount: pages.length });
     const pageText = await readPage();
-    characterCount += pageText.length;
+    if (pageText === '') continue;
+    characterCount += pageText.length + (pageTexts.length > 0 ? PAGE_SEPARATOR.length : 0);
     assertCharacterCount(characterCount);
-    if (pageText) pageTexts.push(pageText);
+    pageTexts.push(pageText);
   }
   throwIfCancelled(signal);
   return pageTexts;
+}
+
+function createNoTextError(sources: BriefSource[], openPdfs: OpenPdf[]): UserError {
+  if (sources.every(({ type }) => type === 'text')) return new UserError('brief.error.emptyText');
+  const isProtected = openPdfs.some((pdf) => pdf.isProtected);
+  return new UserError(isProtected ? 'brief.error.protectedScan' : 'brief.error.unsupportedScript');
 }
 
 /** Reads `sources`, in order, into one text. Rejects with a UserError if they exceed a limit or give no text. */
@@ -85,13 +92,7 @@ export async function readBrief(sources: BriefSource[], options: ReadBriefOption
     }
     const pageTexts = await readPages(pages, options);
     const [firstSource] = sources;
-    if (!firstSource || (sources.every(({ type }) => type === 'text') && pageTexts.length === 0)) {
-      throw new UserError('brief.error.emptyText');
-    }
-    if (pageTexts.length === 0) {
-      const isProtected = openPdfs.some((pdf) => pdf.isProtected);
-      throw new UserError(isProtected ? 'brief.error.protectedScan' : 'brief.error.unsupportedScript');
-    }
+    if (!firstSource || pageTexts.length === 0) throw createNoTextError(sources, openPdfs);
     const skippedPageCount = pages.length - pageTexts.length;
     return { sourceType: firstSource.type, text: pageTexts.join(PAGE_SEPARATOR), skippedPageCount };
   } finally {
