@@ -1,9 +1,15 @@
+import { Stack, TASK_SCREEN_OPTIONS } from '@/app/navigation/stack';
+
+import { PasteSidesScreen } from './paste-sides-screen';
+import { ScriptEditorScreen } from './script-editor-screen';
+
+export { DefaultVoiceRow } from './default-voice-row';
+export { RehearsalTab } from './rehearsal-tab';
 export { useReader } from './use-reader';
 
-export const rehearsalScreens = <></>;
-export function RehearsalTab(_: { projectId: string }) {
-  return null;
-}
-export function DefaultVoiceRow() {
-  return null;
-}
+export const rehearsalScreens = (
+  <>
+    <Stack.Screen name="ScriptEditor" component={ScriptEditorScreen} />
+    <Stack.Screen name="PasteSides" component={PasteSidesScreen} options={TASK_SCREEN_OPTIONS} />
+  </>
+);

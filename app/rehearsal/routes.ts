@@ -1,3 +1,4 @@
 export type RehearsalRoutes = {
   ScriptEditor: { projectId: string };
+  PasteSides: { projectId: string };
 };

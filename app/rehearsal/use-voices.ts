@@ -12,8 +12,6 @@ export function useVoices() {
   const { data, isPending, refetch } = useQuery({
     queryKey: ['voices'],
     queryFn: () => speech.listVoices(),
-    networkMode: 'always',
-    retry: false,
   });
   useAppStateChange((status) => {
     if (status === 'active') void refetch();

@@ -31,3 +31,9 @@ export function formatSpeakerName(speaker: string): string {
     .toLowerCase()
     .replace(/(^|[\s'’-])(\S)/g, (_, before: string, letter: string) => before + letter.toUpperCase());
 }
+
+export const MAX_SPEAKER_LENGTH = 40;
+
+/** Returns the speaker whose name is `typedName` in any letter case. */
+export const matchSpeaker = (speakers: readonly string[], typedName: string): string | undefined =>
+  speakers.find((speaker) => speaker.toLowerCase() === typedName.trim().toLowerCase());

@@ -1,0 +1,44 @@
+import { useRootNavigation } from '@/app/navigation/stack';
+import { ProjectHeader } from '@/components/project-header';
+import { Button, EmptyState, Screen } from '@/components/ui';
+import { useI18n } from '@/hooks/use-i18n';
+
+import { RehearsalView } from './rehearsal-view';
+import { SidesIllustration } from './sides-illustration';
+import { useReader } from './use-reader';
+
+export function RehearsalTab({ projectId }: { projectId: string }) {
+  const { t } = useI18n();
+  const navigation = useRootNavigation();
+  const reader = useReader(projectId);
+  const isEmpty = reader.lines.length === 0;
+  const recordButton = (
+    <Button
+      size="small"
+      label={t('rehearsal.record')}
+      className="me-2"
+      onPress={() => navigation.navigate('Recorder', { projectId })}
+    />
+  );
+  return (
+    <Screen header={<ProjectHeader projectId={projectId} trailing={recordButton} />} isScrollable={isEmpty}>
+      {isEmpty ? (
+        <EmptyState
+          illustration={<SidesIllustration />}
+          title={t('rehearsal.empty.title')}
+          message={t('rehearsal.empty.message')}
+          action={{
+            label: t('rehearsal.paste.title'),
+            onPress: () => navigation.navigate('PasteSides', { projectId }),
+          }}
+          secondaryAction={{
+            label: t('rehearsal.editor.title'),
+            onPress: () => navigation.navigate('ScriptEditor', { projectId }),
+          }}
+        />
+      ) : (
+        <RehearsalView projectId={projectId} reader={reader} />
+      )}
+    </Screen>
+  );
+}
