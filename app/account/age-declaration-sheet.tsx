@@ -1,0 +1,44 @@
+import { useState } from 'react';
+
+import { Button, CheckboxRow, Notice, RowGroup, Sheet, Text } from '@/components/ui';
+import { useApiMutation } from '@/hooks/use-api';
+import { useI18n } from '@/hooks/use-i18n';
+import { useServices } from '@/hooks/use-services';
+import { useSessionActions } from '@/hooks/use-session';
+
+/** Returns the mutation that records the 18+ declaration, together with the store's age signal. */
+export function useAgeDeclaration(onDeclared?: () => void) {
+  const { requestAgeSignal } = useServices();
+  const { saveAccount } = useSessionActions();
+  return useApiMutation(
+    async (callApi) => callApi('updateAccount', { body: { declared18: true, ageSignal: await requestAgeSignal() } }),
+    {
+      showsErrorInline: true,
+      onSuccess(account) {
+        saveAccount(account);
+        onDeclared?.();
+      },
+    },
+  );
+}
+
+export function AgeDeclarationSheet({ onClose }: { onClose(): void }) {
+  const { t, formatError } = useI18n();
+  const [isChecked, setIsChecked] = useState(false);
+  const declaration = useAgeDeclaration(onClose);
+  return (
+    <Sheet title={t('account.hosting.adult')} onClose={onClose}>
+      <Text color="textMuted">{t('account.hosting.declarationMessage')}</Text>
+      <RowGroup>
+        <CheckboxRow title={t('account.hosting.declaration')} value={isChecked} onChange={setIsChecked} />
+      </RowGroup>
+      {declaration.error && <Notice tone="danger" message={formatError(declaration.error)} />}
+      <Button
+        label={t('account.hosting.confirm')}
+        disabled={!isChecked}
+        isLoading={declaration.isPending}
+        onPress={() => declaration.mutate()}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,67 @@
+import { View } from 'react-native';
+
+import { Button, Header, Icon, Notice, Screen, SegmentedControl, Text } from '@/components/ui';
+import { useI18n } from '@/hooks/use-i18n';
+import type { AuthStep } from '@/lib/account/auth-form';
+import { isRefusal } from '@/services/cloud/api-errors';
+
+import { AuthFields } from './auth-fields';
+import { ResendButton } from './resend-button';
+import { useAuthFlow } from './use-auth-flow';
+
+const STEP_APPEARANCES = {
+  signIn: { icon: 'person-outline', submitKey: 'account.signIn' },
+  signUp: { icon: 'person-add-outline', submitKey: 'account.signUp' },
+  verify: { icon: 'mail-open-outline', submitKey: 'account.verify' },
+  recover: { icon: 'key-outline', submitKey: 'account.sendCode' },
+  reset: { icon: 'key-outline', submitKey: 'account.savePassword' },
+} as const;
+
+/** The screen that signs in, signs up, verifies an email and recovers access. */
+export function AuthFlow({ initialStep = 'signIn' }: { initialStep?: AuthStep }) {
+  const { t, formatError } = useI18n();
+  const flow = useAuthFlow(initialStep);
+  const { step, error } = flow;
+  const { icon, submitKey } = STEP_APPEARANCES[step];
+  const modes = (['signIn', 'signUp'] as const).map((value) => ({ value, label: t(`account.${value}`) }));
+
+  return (
+    <Screen
+      header={<Header title={t('account.title')} />}
+      footer={
+        <>
+          {error && !isRefusal(error, 'invalid_code') && <Notice tone="danger" message={formatError(error)} />}
+          <Button label={t(submitKey)} isLoading={flow.isSubmitting} onPress={flow.submit} />
+        </>
+      }
+    >
+      <View className="items-center gap-2 px-3 pb-3 pt-2">
+        <View className="mb-1 rounded-full bg-accent/15 p-4">
+          <Icon name={icon} size={28} color="accentText" />
+        </View>
+        <Text role="heading" variant="title" className="text-center">
+          {t(`account.step.${step}.title`)}
+        </Text>
+        <Text color="textMuted" className="max-w-full text-center">
+          {t(`account.step.${step}.message`, { email: flow.values.email.trim() })}
+        </Text>
+      </View>
+      {step === 'signIn' && flow.hasSessionExpired && (
+        <Notice tone="warning" icon="time-outline" message={t('account.refusal.unauthenticated')} />
+      )}
+      {(step === 'signIn' || step === 'signUp') && (
+        <SegmentedControl label={t('account.title')} options={modes} value={step} onChange={flow.openStep} />
+      )}
+      <AuthFields flow={flow} />
+      {step === 'signIn' && (
+        <Button
+          variant="plain"
+          size="small"
+          label={t('account.forgotPassword')}
+          onPress={() => flow.openStep('recover')}
+        />
+      )}
+      {(step === 'verify' || step === 'reset') && <ResendButton resendCode={flow.resendCode} />}
+    </Screen>
+  );
+}
