@@ -1,5 +1,5 @@
 import type { SmallFrame } from './frame';
-import { createPlane, type Plane } from './plane';
+import { createPlane, getMean, type Plane } from './plane';
 
 /** A frame as luma and two colour differences, brightened so that a dark picture has ordinary contrast. */
 export interface ColorPlanes {
@@ -28,8 +28,7 @@ export function computeColorPlanes(frame: SmallFrame): ColorPlanes {
   const luma = computeLuma(frame);
   const blueDifference = createPlane(frame);
   const redDifference = createPlane(frame);
-  const meanLuma = luma.values.reduce((total, value) => total + value, 0) / luma.values.length;
-  const gain = Math.min(MAX_GAIN, TARGET_MEAN_LUMA / meanLuma);
+  const gain = Math.min(MAX_GAIN, TARGET_MEAN_LUMA / getMean(luma));
   for (let index = 0; index < luma.values.length; index++) {
     const value = luma.values[index] ?? 0;
     luma.values[index] = value * gain;

@@ -21,7 +21,7 @@ function computeSteps({ luma, blueDifference, redDifference }: ColorPlanes, inde
     const redStep = (reds[index] ?? 0) - (reds[other] ?? 0);
     steps.values[index] = Math.sqrt(lumaStep * lumaStep + blueStep * blueStep + redStep * redStep);
   }
-  const noiseStep = Math.max(MIN_EDGE_STEP, 2 * estimateQuantile(steps, 0.3));
+  const noiseStep = Math.max(MIN_EDGE_STEP, 1.4 * estimateQuantile(steps, 0.3));
   for (let index = 0; index < lumas.length; index++) {
     const step = (steps.values[index] ?? 0) - noiseStep;
     steps.values[index] = step > 0 ? step : 0;

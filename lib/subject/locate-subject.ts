@@ -1,7 +1,7 @@
 import type { ColorPlanes } from './color-planes';
 import { computeDetail } from './detail';
 import { computeForeground } from './foreground';
-import { blurPlane, createPlane, getMaximum, type Plane } from './plane';
+import { blurPlane, createPlane, getMaximum, getMean, type Plane } from './plane';
 import type { SubjectBox } from './subject';
 
 const ACTIVITY_BLUR_RADIUS = 4;
@@ -24,8 +24,12 @@ const MIN_PEAK_RATIO = 1.3;
 const CONTINUITY_BONUS = 0.5;
 /** The top of the head lies at most this fraction of the picture's height above the head's centre. */
 const MAX_HEAD_RADIUS = 0.35;
+/** Above this fraction of foreground, the picture is clutter and the silhouette has no usable outline. */
+const MAX_FOREGROUND_COVERAGE = 0.6;
+const OUTLINE_THRESHOLD = 0.25;
 
-function computeEvidence(foreground: Plane, detail: Plane, activity: Plane): Plane {
+/** `stillWeight`, from 0 to 1, scales the evidence that needs no motion. */
+function computeEvidence(foreground: Plane, detail: Plane, activity: Plane, stillWeight: number): Plane {
   const blurredActivity = blurPlane(activity, ACTIVITY_BLUR_RADIUS).values;
   const activityPeak = Math.max(MIN_ACTIVITY_PEAK, getMaximum(blurredActivity));
   const evidence = createPlane(foreground);
@@ -34,7 +38,7 @@ function computeEvidence(foreground: Plane, detail: Plane, activity: Plane): Pla
     const detailLevel = detail.values[index] ?? 0;
     const activityLevel = (blurredActivity[index] ?? 0) / activityPeak;
     evidence.values[index] =
-      silhouette * (SILHOUETTE_WEIGHT + DETAIL_WEIGHT * detailLevel) +
+      stillWeight * silhouette * (SILHOUETTE_WEIGHT + DETAIL_WEIGHT * detailLevel) +
       (silhouette + MIN_FOREGROUND) * activityLevel * (0.3 + detailLevel);
   }
   return evidence;
@@ -103,7 +107,7 @@ function findHead({ width, height, values }: Plane, left: number, right: number)
 function findTopRow({ width, height, values }: Plane, head: { x: number; y: number }): number {
   const minY = Math.max(0, head.y - height * MAX_HEAD_RADIUS);
   let y = Math.round(head.y);
-  while (y > minY && (values[(y - 1) * width + Math.round(head.x)] ?? 0) > 0.5) y -= 1;
+  while (y > minY && (values[(y - 1) * width + Math.round(head.x)] ?? 0) > OUTLINE_THRESHOLD) y -= 1;
   return y;
 }
 
@@ -114,13 +118,14 @@ function findTopRow({ width, height, values }: Plane, head: { x: number; y: numb
 export function locateSubject(planes: ColorPlanes, activity: Plane, previousHeadX?: number): SubjectBox | null {
   const { width, height } = activity;
   const foreground = computeForeground(planes);
-  const evidence = computeEvidence(foreground, computeDetail(planes.luma), activity);
+  const coverage = getMean(foreground);
+  const evidence = computeEvidence(foreground, computeDetail(planes.luma), activity, 1 - coverage);
   const columns = findSubjectColumns(computeColumnScores(evidence), previousHeadX);
   if (!columns) return null;
   const head = findHead(evidence, columns.left, columns.right);
   return {
     headX: (head.x + 0.5) / width,
-    top: findTopRow(foreground, head) / height,
+    top: findTopRow(coverage > MAX_FOREGROUND_COVERAGE ? evidence : foreground, head) / height,
     left: columns.left / width,
     right: (columns.right + 1) / width,
   };

@@ -25,6 +25,8 @@ export function estimateQuantile({ values }: Plane, fraction: number): number {
   return getQuantile(samples, fraction);
 }
 
+export const getMean = ({ values }: Plane) => values.reduce((total, value) => total + value, 0) / values.length;
+
 export function getMaximum(values: Float32Array): number {
   let maximum = 0;
   for (let index = 0; index < values.length; index++) {

@@ -1,0 +1,97 @@
+import { View } from 'react-native';
+
+import { Card, Chip, RowGroup, Section, SegmentedControl, Sheet, SliderField, SwitchRow } from '@/components/ui';
+import { useI18n } from '@/hooks/use-i18n';
+import { TAKE_KINDS } from '@/lib/requirements/requirements';
+import { FRAMINGS } from '@/shared/framing';
+import { RATIOS } from '@/shared/ratio';
+
+import { COUNTDOWNS_SEC, updateRecorderSettings, useRecorderSettings } from './use-recorder-settings';
+import type { Shot } from './use-shot';
+import type { TakeReader } from './use-take-reader';
+
+function ScaleSlider({ label, name }: { label: string; name: 'textScale' | 'speedScale' | 'pauseScale' }) {
+  const { t, formatNumber } = useI18n();
+  const value = useRecorderSettings((settings) => settings[name]);
+  return (
+    <SliderField
+      label={label}
+      value={value}
+      formattedValue={t('recorder.options.percent', { percent: formatNumber(Math.round(value * 100)) })}
+      min={0.5}
+      max={2}
+      step={0.1}
+      onChange={(scale) => updateRecorderSettings({ [name]: scale })}
+    />
+  );
+}
+
+function ScriptOptions({ isReaderOn }: { isReaderOn: boolean }) {
+  const { t } = useI18n();
+  const isTeleprompterOn = useRecorderSettings((settings) => settings.isTeleprompterOn);
+  return (
+    <>
+      <RowGroup>
+        <SwitchRow
+          icon="reader-outline"
+          title={t('recorder.options.teleprompter')}
+          value={isTeleprompterOn}
+          onChange={(isOn) => updateRecorderSettings({ isTeleprompterOn: isOn })}
+        />
+      </RowGroup>
+      {(isTeleprompterOn || isReaderOn) && (
+        <Card className="gap-1 pb-2">
+          {isTeleprompterOn && <ScaleSlider name="textScale" label={t('recorder.options.textSize')} />}
+          {isReaderOn ? (
+            <ScaleSlider name="pauseScale" label={t('recorder.options.pauses')} />
+          ) : (
+            <ScaleSlider name="speedScale" label={t('recorder.options.speed')} />
+          )}
+        </Card>
+      )}
+    </>
+  );
+}
+
+export function OptionsSheet({ shot, reader, onClose }: { shot: Shot; reader: TakeReader; onClose(): void }) {
+  const { t } = useI18n();
+  const countdownSec = useRecorderSettings((settings) => settings.countdownSec);
+  return (
+    <Sheet title={t('recorder.options.title')} onClose={onClose}>
+      <SegmentedControl
+        label={t('takes.kind')}
+        options={TAKE_KINDS.map((kind) => ({ value: kind, label: t(`common.takeKind.${kind}`) }))}
+        value={shot.kind}
+        onChange={(kind) => shot.choose({ kind })}
+      />
+      <Section title={t('recorder.options.countdown')}>
+        <SegmentedControl
+          label={t('recorder.options.countdown')}
+          options={COUNTDOWNS_SEC.map((seconds) => ({ value: seconds, label: t('recorder.seconds', { seconds }) }))}
+          value={countdownSec}
+          onChange={(seconds) => updateRecorderSettings({ countdownSec: seconds })}
+        />
+      </Section>
+      <Section title={t('recorder.options.framing')}>
+        <SegmentedControl
+          label={t('recorder.options.framing')}
+          options={RATIOS.map((ratio) => ({ value: ratio, label: ratio }))}
+          value={shot.ratio}
+          onChange={(ratio) => shot.choose({ ratio })}
+        />
+        <View role="radiogroup" aria-label={t('recorder.options.framing')} className="flex-row flex-wrap gap-x-2">
+          {FRAMINGS.map((framing) => (
+            <Chip
+              key={framing}
+              role="radio"
+              label={t(`common.framing.${framing}`)}
+              isSelected={framing === shot.framing}
+              onPress={() => shot.choose({ framing })}
+            />
+          ))}
+        </View>
+      </Section>
+      {shot.kind === 'scene' && reader.lines.length > 0 && <ScriptOptions isReaderOn={reader.isOn} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+interface RecorderLayoutProps {
+  isLandscape: boolean;
+  closeButton: ReactNode;
+  switchButton: ReactNode;
+  status: ReactNode;
+  indicators: ReactNode;
+  /** The teleprompter or the slate's text. It sits beside the front lens, so that the eyes stay near it. */
+  prompt: ReactNode;
+  tools: ReactNode;
+  tip: ReactNode;
+  controls: ReactNode;
+}
+
+function PortraitLayout(parts: RecorderLayoutProps) {
+  return (
+    <View pointerEvents="box-none" className="flex-1 gap-2 px-4 pb-3">
+      <View className="-mx-2 min-h-11 flex-row items-center justify-between gap-2">
+        <View className="w-11">{parts.closeButton}</View>
+        {parts.status}
+        <View className="w-11">{parts.switchButton}</View>
+      </View>
+      {parts.prompt}
+      {parts.indicators}
+      <View pointerEvents="box-none" className="-me-2 flex-1 items-end justify-center">
+        {parts.tools}
+      </View>
+      {parts.tip}
+      <View className="pt-2">{parts.controls}</View>
+    </View>
+  );
+}
+
+/** Text keeps to one column at the side, which leaves the subject in the middle uncovered. */
+function LandscapeLayout(parts: RecorderLayoutProps) {
+  return (
+    <View pointerEvents="box-none" className="flex-1 flex-row gap-2 p-2">
+      <View pointerEvents="box-none" className="w-[34%] gap-1.5">
+        <View className="min-h-11 flex-row items-center gap-1">
+          {parts.closeButton}
+          {parts.status}
+        </View>
+        <View pointerEvents="box-none" className="flex-1 gap-1.5 overflow-hidden">
+          {parts.prompt || parts.indicators}
+        </View>
+        {parts.tip}
+      </View>
+      <View pointerEvents="box-none" className="flex-1 items-end justify-between">
+        <View className="h-11">{parts.switchButton}</View>
+        {parts.tools}
+        <View className="h-11" />
+      </View>
+      <View className="rounded-full bg-background/60">{parts.controls}</View>
+    </View>
+  );
+}
+
+/** Arranges the recorder's parts over the picture, inside the safe area. */
+export function RecorderLayout(props: RecorderLayoutProps) {
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  return (
+    <View pointerEvents="box-none" style={{ position: 'absolute', top, right, bottom, left }}>
+      {props.isLandscape ? <LandscapeLayout {...props} /> : <PortraitLayout {...props} />}
+    </View>
+  );
+}

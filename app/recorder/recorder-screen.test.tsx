@@ -1,0 +1,212 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { updateRehearsalSettings } from '@/db/rehearsals';
+import { listScriptLines, replaceScriptLines } from '@/db/script-lines';
+import { listTakes } from '@/db/takes';
+import { drawScene } from '@/dev/synthetic-scene';
+import { insertTestProject, insertTestRequirements } from '@/tests/support/records';
+import { confirmDialog, createTestServices, pressControl, renderApp } from '@/tests/support/render-app';
+
+let services;
+let projectId;
+let appStateListeners;
+
+beforeEach(async () => {
+  services = await createTestServices();
+  services.files.getFreeBytes = async () => 10_000_000_000;
+  projectId = insertTestProject(services.database).id;
+  appStateListeners = new Set();
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
+});
+afterEach(() => jest.useRealTimers());
+
+const renderRecorder = (params = {}) => renderApp(services, 'Recorder', { projectId, ...params });
+const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+const changeAppState = (status) => act(async () => appStateListeners.forEach((listener) => listener(status)));
+const getTakes = () => listTakes(services.database, projectId);
+
+async function startCountdown() {
+  await pressControl('Start recording');
+  await pressControl('Skip and record');
+}
+
+async function startRecording() {
+  await startCountdown();
+  await advanceTime(3000);
+}
+
+async function recordTake() {
+  await startRecording();
+  await pressControl('Stop recording');
+}
+
+/** Saving writes real files, so the wait needs real time. */
+async function waitForText(text) {
+  jest.useRealTimers();
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+}
+
+test('a dark preview gives the tip to add light', async () => {
+  services.camera.sampleFrame.mockResolvedValue(drawScene({ brightness: 0.2 }));
+  await renderRecorder();
+
+  expect(await screen.findByText('Add light')).toBeOnTheScreen();
+});
+
+test('a landscape brief asks to turn the phone', async () => {
+  insertTestRequirements(services.database, projectId, { ratios: ['16:9'] });
+  await renderRecorder();
+
+  expect(await screen.findByText('Turn your phone sideways')).toBeOnTheScreen();
+});
+
+test('the mic check reports its figures and releases the microphone within 5 s', async () => {
+  await renderRecorder();
+  await pressControl('Mic check');
+  await pressControl('Check');
+
+  act(() => [-62, -62, -12].forEach((levelDb) => services.microphone.emitLevel(levelDb)));
+  await advanceTime(4900);
+
+  expect(screen.getByText('-12 dBFS')).toBeOnTheScreen();
+  expect(screen.getByText('-62 dBFS')).toBeOnTheScreen();
+  expect(services.microphone.isListening()).toBe(false);
+});
+
+test('the countdown sounds each second before recording starts', async () => {
+  await renderRecorder();
+
+  await startRecording();
+
+  expect(services.capture.playCountdownTone.mock.calls).toEqual([['tick'], ['tick'], ['final']]);
+  expect(services.camera.record).toHaveBeenCalledTimes(1);
+});
+
+test('a cancelled countdown records nothing', async () => {
+  await renderRecorder();
+  await startCountdown();
+
+  await pressControl('Cancel');
+  await advanceTime(5000);
+
+  expect(services.camera.record).not.toHaveBeenCalled();
+});
+
+test('the elapsed time is shown against the brief’s limit', async () => {
+  insertTestRequirements(services.database, projectId, { maxDurationSec: 120 });
+  await renderRecorder();
+  await startRecording();
+
+  await advanceTime(7500);
+
+  expect(screen.getByText('Take 1 · 0:07 of 2:00')).toBeOnTheScreen();
+});
+
+test('a slate is saved as a slate', async () => {
+  await renderRecorder({ kind: 'slate' });
+
+  await recordTake();
+
+  await waitForText('Keep');
+  expect(getTakes()).toMatchObject([{ kind: 'slate', label: 'Slate 1' }]);
+});
+
+test('Retake deletes the take', async () => {
+  await renderRecorder();
+  await recordTake();
+  await waitForText('Keep');
+
+  await pressControl('Retake');
+  await confirmDialog('Delete');
+
+  await waitFor(() => expect(getTakes()).toEqual([]));
+});
+
+test('going to the background keeps what was recorded', async () => {
+  await renderRecorder();
+  await startRecording();
+
+  await changeAppState('background');
+
+  await waitForText(/Everything up to then is saved/);
+  expect(getTakes()).toHaveLength(1);
+});
+
+test('a recording that the camera ends at its size limit is kept', async () => {
+  await renderRecorder();
+  await startRecording();
+
+  await act(async () => services.camera.stopRecording());
+
+  await waitForText(/Everything up to then is saved/);
+  expect(getTakes()).toHaveLength(1);
+});
+
+test('a failed save can be tried again', async () => {
+  services.mediaEngine.probe.mockRejectedValueOnce(new Error('The engine stopped'));
+  await renderRecorder();
+  await recordTake();
+  await waitForText('Try again');
+
+  await pressControl('Try again');
+
+  await waitForText('Keep');
+  expect(getTakes()).toHaveLength(1);
+});
+
+test('the reader’s cue times are saved with the take', async () => {
+  replaceScriptLines(services.database, projectId, [
+    { speaker: 'MARA', text: 'So go.' },
+    { speaker: 'JONAH', text: 'I keep everything.' },
+  ]);
+  updateRehearsalSettings(services.database, projectId, { myRole: 'MARA' });
+  await renderRecorder();
+  await advanceTime(100);
+  await pressControl('Reader off');
+  await startRecording();
+
+  await advanceTime(2000);
+  await pressControl('Stop recording');
+
+  await waitForText('Keep');
+  const [ownLine, partnerLine] = listScriptLines(services.database, projectId);
+  expect(getTakes()[0].cueTimes).toEqual([
+    { scriptLineId: ownLine.id, atMs: 0 },
+    { scriptLineId: partnerLine.id, atMs: 1320 },
+  ]);
+});
+
+test('a denied microphone is explained, with a button that opens the settings', async () => {
+  services.capture.findMissingPermission.mockResolvedValue('microphone');
+  await renderRecorder();
+
+  await pressControl('Open settings');
+
+  expect(screen.getByText(/needs the microphone/)).toBeOnTheScreen();
+  expect(services.system.openAppSettings).toHaveBeenCalled();
+});
+
+test('the camera opens on return from the settings', async () => {
+  services.capture.findMissingPermission.mockResolvedValueOnce('camera');
+  await renderRecorder();
+  await screen.findByText('Open settings');
+
+  await changeAppState('active');
+
+  expect(await screen.findByRole('button', { name: 'Start recording' })).toBeOnTheScreen();
+});
+
+test('start-up turns a recording without a row into a take', async () => {
+  jest.useRealTimers();
+  await services.files.writeBytes(`recordings/${projectId}/first/video.mp4`, new Uint8Array(1000));
+
+  await renderApp(services);
+
+  await waitForText('An unsaved recording is back as Take 1.');
+  expect(await services.files.list('recordings')).toEqual([]);
+});

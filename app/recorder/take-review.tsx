@@ -1,0 +1,105 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEvent } from 'expo';
+import { useVideoPlayer, VideoView } from 'expo-video';
+import { View } from 'react-native';
+
+import { useDeleteTake } from '@/app/takes';
+import { Badge, Button, Header, Notice, Screen } from '@/components/ui';
+import type { Take } from '@/db/schema';
+import { requestConfirmation } from '@/hooks/use-confirmation';
+import { useErrorReporter } from '@/hooks/use-error-reporter';
+import { useI18n } from '@/hooks/use-i18n';
+import { useServices } from '@/hooks/use-services';
+import { showToast } from '@/hooks/use-toast';
+import { formatTimecode } from '@/shared/format';
+import { SECOND_MS } from '@/shared/units';
+
+import type { Shot } from './use-shot';
+
+const END_TOLERANCE_SEC = 0.1;
+
+interface TakeReviewProps {
+  take: Take;
+  shot: Shot;
+  wasInterrupted: boolean;
+  /** Returns to the camera. */
+  onDone(): void;
+}
+
+/** Offers Play, Keep and Retake. The take is already saved, so leaving the screen keeps it. */
+export function TakeReview({ take, shot: { maxDurationMs, orientation }, wasInterrupted, onDone }: TakeReviewProps) {
+  const { t } = useI18n();
+  const { files } = useServices();
+  const reportError = useErrorReporter();
+  const deletion = useMutation({ mutationFn: useDeleteTake(), onSuccess: onDone, onError: reportError });
+  const player = useVideoPlayer(files.getUri(take.filePath));
+  const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: player.playing });
+  const durationMs = take.durationSec * SECOND_MS;
+  const isLandscape = orientation === 'landscape';
+
+  function togglePlayback() {
+    if (isPlaying) return player.pause();
+    if (player.duration - player.currentTime < END_TOLERANCE_SEC) player.currentTime = 0;
+    player.play();
+  }
+
+  function keepTake() {
+    showToast({ message: t('recorder.review.kept', { label: take.label }), tone: 'success' });
+    onDone();
+  }
+
+  async function confirmRetake() {
+    const isConfirmed = await requestConfirmation({
+      title: t('takes.deleteTitle', { label: take.label }),
+      message: t('recorder.review.retakeMessage'),
+      confirmLabel: t('common.action.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) deletion.mutate(take);
+  }
+
+  return (
+    <Screen
+      isAlwaysDark
+      isScrollable={false}
+      header={<Header leading="close" title={take.label} trailing={<Badge label={formatTimecode(durationMs)} />} />}
+    >
+      <View className={`flex-1 gap-3 px-4 pb-3 ${isLandscape ? 'flex-row' : 'flex-col'}`}>
+        <View className="flex-1 overflow-hidden rounded-sheet bg-scrim">
+          <VideoView
+            player={player}
+            contentFit="contain"
+            surfaceType="textureView"
+            nativeControls={isPlaying}
+            playsInline
+            style={{ position: 'absolute', width: '100%', height: '100%' }}
+          />
+        </View>
+        <View className={isLandscape ? 'w-64 justify-end gap-2' : 'gap-3'}>
+          {wasInterrupted && <Notice tone="warning" message={t('recorder.review.interrupted')} />}
+          {!wasInterrupted && maxDurationMs !== null && durationMs > maxDurationMs && (
+            <Notice tone="warning" message={t('recorder.review.overLimit', { limit: formatTimecode(maxDurationMs) })} />
+          )}
+          <View className="flex-row flex-wrap gap-3">
+            <Button
+              variant="secondary"
+              icon={isPlaying ? 'pause' : 'play'}
+              label={isPlaying ? t('common.action.pause') : t('common.action.play')}
+              className="min-w-28 grow"
+              onPress={togglePlayback}
+            />
+            <Button
+              variant="secondary"
+              icon="refresh"
+              label={t('recorder.review.retake')}
+              isLoading={deletion.isPending}
+              className="min-w-28 grow"
+              onPress={confirmRetake}
+            />
+          </View>
+          <Button icon="checkmark" label={t('recorder.review.keep')} onPress={keepTake} />
+        </View>
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import type { SmallFrame } from '@/lib/subject/frame';
+
+type Color = [number, number, number];
+
+export interface Scene {
+  /** Null draws no person. */
+  headX?: number | null;
+  top?: number;
+  wall?: Color;
+  head?: Color;
+  shirt?: Color;
+  brightness?: number;
+  hasClutter?: boolean;
+  /** Moves the whole picture, in pixels, as a handheld camera does. */
+  shiftX?: number;
+}
+
+const [WIDTH, HEIGHT] = [96, 54];
+const HEAD_RADIUS = 9;
+
+/** Returns a pattern of boxes that depends only on the position. */
+function getClutterColor(x: number, y: number): Color {
+  const hash = Math.abs(Math.sin(Math.floor(x / 7) * 12.9898 + Math.floor(y / 6) * 78.233) * 43758.5) % 1;
+  return [60 + hash * 150, 60 + ((hash * 7) % 1) * 150, 60 + ((hash * 13) % 1) * 150];
+}
+
+/** Draws a head and shoulders in front of an unevenly lit wall. */
+export function drawScene(scene: Scene = {}): SmallFrame {
+  const { headX = 0.5, top = 0.12, brightness = 1, shiftX = 0 } = scene;
+  const { wall = [170, 175, 185], head = [150, 105, 80], shirt = [40, 70, 60] } = scene;
+
+  function getColor(x: number, y: number): number[] {
+    if (headX !== null) {
+      const [offsetX, offsetY] = [x + 0.5 - headX * WIDTH, y - top * HEIGHT];
+      if (Math.hypot(offsetX / HEAD_RADIUS, offsetY / 12 - 1) < 1) return head;
+      if (Math.hypot(offsetX / 21, (offsetY - 52) / 30) < 1) return shirt;
+    }
+    return scene.hasClutter ? getClutterColor(x, y) : wall.map((channel) => channel - x * 0.2);
+  }
+
+  const pixels = new Uint8ClampedArray(WIDTH * HEIGHT * 4).fill(255);
+  for (let index = 0; index < WIDTH * HEIGHT; index++) {
+    const color = getColor((index % WIDTH) - shiftX, Math.floor(index / WIDTH));
+    pixels.set(
+      color.map((channel) => channel * brightness),
+      index * 4,
+    );
+  }
+  return { width: WIDTH, height: HEIGHT, pixels };
+}
