@@ -22,6 +22,19 @@ export function appendRequiredFile(database: Database, projectId: string, file: 
   return database.insert(requiredFiles).values(values).returning().get();
 }
 
+/** Returns `requiredFileId`. For null, the default scene, it returns the ID of that scene's row, inserting it if needed. */
+export function getOrCreateRequiredFileId(
+  database: Database,
+  projectId: string,
+  requiredFileId: string | null,
+): string {
+  return (
+    requiredFileId ??
+    listRequiredFiles(database, projectId)[0]?.id ??
+    appendRequiredFile(database, projectId, { kind: 'scene', label: '' }).id
+  );
+}
+
 export function updateRequiredFile(
   database: Database,
   requiredFileId: string,

@@ -1,0 +1,50 @@
+import { getMaxSizeBytes } from '@/lib/check/file-check';
+import type { Requirements } from '@/lib/requirements/requirements';
+import { ROOM_VIDEO_LIMITS } from '@/shared/cloud-limits';
+import { findNearestRatio, RATIOS, type Ratio } from '@/shared/ratio';
+
+import { findPreviewClip, type ExportSetup } from './export-setup';
+
+export type SizeTarget = { kind: 'brief' | 'room' | 'best' } | { kind: 'custom'; maxSizeBytes: number };
+
+/** The choices that last for one visit to the Export screen. Trims, crops and subtitles belong to the drafts. */
+export interface ExportOptions {
+  ratios: Ratio[];
+  sizeTarget: SizeTarget;
+  /** Required files that this export leaves out. */
+  skippedFileIds: (string | null)[];
+  burnsInSubtitles: boolean;
+  writesSubtitleFile: boolean;
+  hasCover: boolean;
+  coverRatio: Ratio;
+  /** Source time. Null is the middle of the trimmed clip. */
+  coverAtMs: number | null;
+  coverShowsName: boolean;
+}
+
+/** Returns the brief's ratios, else the one nearest the source's, and the brief's size limit if it has one. */
+export function createDefaultOptions({ requirements, files }: ExportSetup): ExportOptions {
+  const take = findPreviewClip(files)?.take;
+  const briefRatios = RATIOS.filter((ratio) => requirements.ratios.includes(ratio));
+  const mainRatio = briefRatios[0] ?? (take ? findNearestRatio(take) : RATIOS[0]);
+  return {
+    ratios: briefRatios.length > 0 ? briefRatios : [mainRatio],
+    sizeTarget: { kind: requirements.maxFileMB === null ? 'best' : 'brief' },
+    skippedFileIds: [],
+    burnsInSubtitles: true,
+    writesSubtitleFile: false,
+    hasCover: true,
+    coverRatio: mainRatio,
+    coverAtMs: null,
+    coverShowsName: false,
+  };
+}
+
+/** Returns the size limit of each file, or null for the best quality. */
+export function getTargetSizeBytes(target: SizeTarget, requirements: Requirements): number | null {
+  if (target.kind === 'custom') return target.maxSizeBytes;
+  return { brief: getMaxSizeBytes(requirements), room: ROOM_VIDEO_LIMITS.maxSizeBytes, best: null }[target.kind];
+}
+
+export const listIncludedFiles = ({ files }: ExportSetup, { skippedFileIds }: ExportOptions) =>
+  files.filter((file) => file.clips.length > 0 && !skippedFileIds.includes(file.id));
