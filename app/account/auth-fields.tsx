@@ -2,12 +2,12 @@ import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 
 import { DigitsField } from '@/components/digits-field';
+import { PasswordField } from '@/components/password-field';
 import { TextField } from '@/components/ui';
 import { useI18n } from '@/hooks/use-i18n';
 import { isRefusal } from '@/services/cloud/api-errors';
 import { CODE_LENGTH, PASSWORD_LIMITS } from '@/shared/cloud-limits';
 
-import { PasswordField } from './password-field';
 import type { AuthFlowState } from './use-auth-flow';
 
 /** The fields of the flow's current step, each with its error. */
@@ -52,6 +52,9 @@ export function AuthFields({ flow }: { flow: AuthFlowState }) {
       {hasPassword && (
         <PasswordField
           ref={passwordRef}
+          icon="lock-closed-outline"
+          returnKeyType="go"
+          maxLength={PASSWORD_LIMITS.maxLength}
           label={t(step === 'reset' ? 'account.newPassword' : 'account.password')}
           value={values.password}
           hint={passwordRule}

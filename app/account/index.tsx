@@ -9,7 +9,6 @@ export { AccountBackgroundTasks } from './account-background-tasks';
 export { AccountRows, HostedProfileRow } from './account-rows';
 export { useAgeDeclaration } from './age-declaration-sheet';
 export { HostingChecklist, useHostingBlockers } from './hosting-checklist';
-export { PasswordField } from './password-field';
 export { withAccount, type AccountProps } from './with-account';
 
 export const accountScreens = (

@@ -15,8 +15,6 @@ export const account = {
   newPassword: 'New password',
   passwordMissing: 'Enter your password.',
   passwordRule: 'Use at least {{minLength}} characters.',
-  showPassword: 'Show password',
-  hidePassword: 'Hide password',
   forgotPassword: 'Forgot your password?',
   code: 'Code',
   codeIncomplete: 'Enter all six digits.',

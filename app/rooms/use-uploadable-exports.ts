@@ -1,0 +1,4 @@
+import { listUploadableExports } from '@/db/uploadable-exports';
+import { useLocalQuery } from '@/hooks/use-local-data';
+
+export const useUploadableExports = () => useLocalQuery(['uploadableExports'], listUploadableExports);
