@@ -1,0 +1,25 @@
+import { mkdtempSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import sharp from 'sharp';
+
+import { getChromiumLaunchOptions } from '@/dev/chromium';
+
+const FAKE_DEVICE_ARGUMENTS = ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'];
+
+/** Launch options for Chromium's fake microphone and its test-pattern camera. */
+export const FAKE_DEVICE_LAUNCH_OPTIONS = getChromiumLaunchOptions(FAKE_DEVICE_ARGUMENTS);
+
+/** Returns a `launchOptions` fixture whose fake camera shows the sample picture `fileName` at `width` by `height`. */
+export function createPictureCameraFixture(fileName: string, width: number, height: number) {
+  // Playwright requires a fixture's first parameter to be a destructuring pattern.
+  return async ({}, use) => {
+    const videoPath = path.join(mkdtempSync(path.join(tmpdir(), 'sidelight-camera-')), 'camera.mjpeg');
+    await sharp(path.join('dev/sample-data/media', fileName))
+      .resize(width, height)
+      .jpeg({ quality: 95 })
+      .toFile(videoPath);
+    await use(getChromiumLaunchOptions([...FAKE_DEVICE_ARGUMENTS, `--use-file-for-fake-video-capture=${videoPath}`]));
+  };
+}
