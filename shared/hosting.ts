@@ -24,7 +24,7 @@ export interface HostingAccount {
   subscription: SubscriptionTerm;
 }
 
-const grantsVip = (state: SubscriptionState) => state === 'active' || state === 'grace';
+export const grantsVip = (state: SubscriptionState) => state === 'active' || state === 'grace';
 
 /** Returns the state at `now`: a subscription lapses at `expiresAt` whether or not the store has reported it. */
 export function getSubscriptionState({ state, expiresAt }: SubscriptionTerm, now = new Date()): SubscriptionState {

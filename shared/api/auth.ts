@@ -30,10 +30,7 @@ export const authEndpoints = {
     body: z.object({ email: emailSchema, password: passwordSchema, code: codeSchema }),
     response: sessionSchema,
   },
-  /**
-   * An unverified account is refused with `invalid_credentials` too. Otherwise a sign-up followed by a login would
-   * reveal whether the email was already registered.
-   */
+  /** The password of a sign-up that awaits its code is refused with `email_unverified`. */
   logIn: {
     method: 'POST',
     path: '/auth/login',

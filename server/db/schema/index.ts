@@ -1,0 +1,4 @@
+export * from './rate-limits';
+export * from './reports';
+export * from './rooms';
+export * from './users';

@@ -1,0 +1,22 @@
+import { createHash, randomBytes } from 'node:crypto';
+
+import { argon2id, hash, verify } from 'argon2';
+
+const ARGON2_OPTIONS = { type: argon2id, memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 } as const;
+
+/** Hashes a password or PIN. NFKC makes the same text from different keyboards compare equal. */
+export function hashSecret(secret: string): Promise<string> {
+  return hash(secret.normalize('NFKC'), ARGON2_OPTIONS);
+}
+
+/** Takes equally long without a `secretHash`, so that timing does not reveal whether an account exists. */
+export async function verifySecret(secretHash: string | null | undefined, secret: string): Promise<boolean> {
+  if (secretHash) return verify(secretHash, secret.normalize('NFKC'));
+  await hashSecret(secret);
+  return false;
+}
+
+export const generateToken = (byteCount: number) => randomBytes(byteCount).toString('base64url');
+
+/** Hashes a random token, which has too much entropy to need a slow hash. */
+export const hashToken = (token: string) => createHash('sha256').update(token).digest('base64url');
