@@ -21,7 +21,7 @@ export interface TextRecognizer {
 export interface PdfDocument {
   pageCount: number;
   readPageText(pageIndex: number): Promise<string>;
-  /** Returns the URI of an image that exists until `close`. It cannot render a password-protected document. */
+  /** Returns the URI of an image that lasts until the next one or `close`. It fails on a protected document. */
   renderPage(pageIndex: number): Promise<string>;
   close(): Promise<void>;
 }

@@ -31,12 +31,12 @@ export const EMPTY_VALUES: ReviewValues = {
 
 export const TAPE_FIELDS = [
   'deadline',
+  'framing',
   'maxDurationSec',
   'minDurationSec',
   'ratios',
   'maxFileMB',
   'subtitlesRequired',
-  'framing',
 ] as const;
 export const DELIVERY_FIELDS = ['title', 'role', 'requiredFiles', 'fileNameRule', 'submitTo'] as const;
 export const REVIEW_FIELDS = [...TAPE_FIELDS, ...DELIVERY_FIELDS] as const;

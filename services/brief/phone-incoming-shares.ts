@@ -21,7 +21,7 @@ async function receiveFile(uri: string, declaredMimeType?: string): Promise<Brie
   if (mimeType === 'text/plain') return { type: 'text', text: await original.text() };
   const isImage = mimeType.startsWith('image/');
   if (!isImage && mimeType !== 'application/pdf') throw new UserError('brief.error.unsupportedFile', { name });
-  const copy = new File(Paths.cache, `${createId()}${original.extension}`);
+  const copy = new File(Paths.cache, createId());
   await original.copy(copy);
   return { type: isImage ? 'image' : 'pdf', file: { uri: copy.uri, name, sizeBytes, mimeType } };
 }

@@ -15,8 +15,11 @@ export const phonePdfReader: PdfReader = {
         pageCount: await getPageCount(uri, password),
         // The text extractor counts pages from 1 and the renderer from 0.
         readPageText: (pageIndex) => extractTextFromPage(uri, pageIndex + 1, password),
-        renderPage: async (pageIndex) => (await PdfPageImage.generate(uri, pageIndex, PDF_RENDER_SCALE)).uri,
-        // Closing deletes the rendered images.
+        async renderPage(pageIndex) {
+          // Only closing deletes rendered images, and those of a long scan would fill the storage.
+          await PdfPageImage.close(uri);
+          return (await PdfPageImage.generate(uri, pageIndex, PDF_RENDER_SCALE)).uri;
+        },
         close: () => PdfPageImage.close(uri),
       };
     } catch (error) {

@@ -3,9 +3,10 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routes';
-import { Button, CardSeparator, Header, LIST_CONTENT_STYLE, Screen, Section } from '@/components/ui';
+import { Button, CardSeparator, Header, LIST_CONTENT_STYLE, Screen, Section, Text } from '@/components/ui';
 import { useI18n } from '@/hooks/use-i18n';
 
+import { BriefIllustration } from './brief-illustration';
 import { PasswordSheet, PasteSheet } from './import-sheets';
 import { ImportErrorNotice, ImportIntro, PrivacyNote, ReadingState } from './import-states';
 import { SourceButtons } from './source-buttons';
@@ -22,7 +23,7 @@ export function ImportScreen({ route }: ScreenProps<'BriefImport'>) {
     const footer = <Button label={t('common.action.cancel')} variant="secondary" onPress={reader.cancel} />;
     return (
       <Screen header={header} footer={footer}>
-        <ReadingState progress={reader.progress} />
+        <ReadingState progress={reader.pageProgress} remainingMs={reader.remainingMs} />
         {reader.passwordRequest && (
           <PasswordSheet key={reader.passwordRequest.failedAttemptCount} request={reader.passwordRequest} />
         )}
@@ -46,7 +47,11 @@ export function ImportScreen({ route }: ScreenProps<'BriefImport'>) {
     return (
       <Screen header={header}>
         <View className="grow justify-center py-2">
-          <ImportIntro title={t('brief.import.heading')} message={t('brief.import.intro')} />
+          {errorNotice ? (
+            <BriefIllustration />
+          ) : (
+            <ImportIntro title={t('brief.import.heading')} message={t('brief.import.intro')} />
+          )}
         </View>
         {errorNotice}
         {sourceButtons}
@@ -70,9 +75,9 @@ export function ImportScreen({ route }: ScreenProps<'BriefImport'>) {
         maintainVisibleContentPosition={{ disabled: true }}
         ItemSeparatorComponent={CardSeparator}
         ListHeaderComponent={
-          <Section title={t('brief.import.order')}>
-            <View />
-          </Section>
+          <Text role="heading" variant="secondary" weight="semibold" color="textMuted" className="self-start pb-2">
+            {t('brief.import.order')}
+          </Text>
         }
         ListFooterComponent={
           <View className="pt-4">

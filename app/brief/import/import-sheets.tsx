@@ -2,6 +2,7 @@ import { getStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 
 import { confirmDiscard } from '@/app/brief/confirm-discard';
+import { PasswordField } from '@/components/password-field';
 import { Button, Sheet, Text, TextField } from '@/components/ui';
 import { useErrorReporter } from '@/hooks/use-error-reporter';
 import { useI18n } from '@/hooks/use-i18n';
@@ -62,15 +63,11 @@ export function PasswordSheet({ request }: { request: PasswordRequest }) {
   return (
     <Sheet title={t('brief.import.password')} isDismissible={false} onClose={() => request.answer(null)}>
       <Text color="textMuted">{t('brief.import.passwordHint', { name: request.fileName })}</Text>
-      <TextField
+      <PasswordField
         label={t('brief.import.password')}
         isLabelHidden
-        icon="lock-closed-outline"
         autoFocus
-        secureTextEntry
-        autoCapitalize="none"
         autoComplete="off"
-        returnKeyType="go"
         error={request.failedAttemptCount > 0 && password === '' ? t('brief.import.wrongPassword') : undefined}
         onChangeText={setPassword}
         onSubmitEditing={submitPassword}

@@ -5,6 +5,8 @@ import { useI18n } from '@/hooks/use-i18n';
 import { useServices } from '@/hooks/use-services';
 import type { ReadingProgress } from '@/lib/recognition/read-brief';
 import { PermissionDeniedError, UserError } from '@/lib/user-error';
+import { formatTimecode } from '@/shared/format';
+import { SECOND_MS } from '@/shared/units';
 
 import { BriefIllustration } from './brief-illustration';
 
@@ -22,7 +24,13 @@ export function ImportIntro({ title, message }: { title: string; message: string
   );
 }
 
-export function ReadingState({ progress }: { progress: ReadingProgress | null }) {
+export function ReadingState({
+  progress,
+  remainingMs,
+}: {
+  progress: ReadingProgress | null;
+  remainingMs: number | null;
+}) {
   const { t } = useI18n();
   const message = progress
     ? t('brief.import.progress', { page: progress.pageIndex + 1, total: progress.pageCount })
@@ -34,6 +42,9 @@ export function ReadingState({ progress }: { progress: ReadingProgress | null })
         label={t('brief.import.reading')}
         fraction={progress ? (progress.pageIndex + 0.5) / progress.pageCount : 0}
       />
+      <Text variant="secondary" color="textMuted" isTabular className="min-h-5 text-center">
+        {remainingMs !== null && t('common.remainingTime', { time: formatTimecode(remainingMs + SECOND_MS) })}
+      </Text>
     </View>
   );
 }

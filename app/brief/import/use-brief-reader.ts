@@ -1,7 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
-import { useScreenAwake } from '@/hooks/use-screen-awake';
+import { useCancellableWork } from '@/hooks/use-cancellable-work';
 import { useServices } from '@/hooks/use-services';
 import { readBrief, type ReadingProgress } from '@/lib/recognition/read-brief';
 import type { BriefFile, BriefSource } from '@/lib/recognition/types';
@@ -20,8 +19,7 @@ export interface PasswordRequest {
 /** Reads sources into text, with progress, password prompts and cancellation. It saves nothing. */
 export function useBriefReader(onError: (error: unknown, sources: BriefSource[]) => void) {
   const { pdfReader, textRecognizer, photos, pickers } = useServices();
-  const controllerRef = useRef<AbortController>(null);
-  const [progress, setProgress] = useState<ReadingProgress | null>(null);
+  const [pageProgress, setPageProgress] = useState<ReadingProgress | null>(null);
   const [passwordRequest, setPasswordRequest] = useState<PasswordRequest | null>(null);
 
   async function withUprightPhoto(photo: BriefFile, read: (imageUri: string) => Promise<string>) {
@@ -41,30 +39,32 @@ export function useBriefReader(onError: (error: unknown, sources: BriefSource[])
       });
     });
 
-  const mutation = useMutation({
-    gcTime: 0,
-    mutationFn(sources: BriefSource[]) {
-      controllerRef.current = new AbortController();
-      setProgress(null);
-      const { signal } = controllerRef.current;
+  const work = useCancellableWork(async (_services, sources: BriefSource[], { signal, onProgress }) => {
+    function reportProgress(progress: ReadingProgress) {
+      setPageProgress(progress);
+      onProgress(progress.pageIndex / progress.pageCount);
+    }
+    setPageProgress(null);
+    try {
       const dependencies = { pdfReader, textRecognizer, withUprightPhoto, requestPassword };
-      return readBrief(sources, { ...dependencies, signal, onProgress: setProgress });
-    },
-    onError,
+      return await readBrief(sources, { ...dependencies, signal, onProgress: reportProgress });
+    } catch (error) {
+      onError(error, sources);
+      throw error;
+    }
   });
-  useScreenAwake(mutation.isPending);
-  useEffect(() => () => controllerRef.current?.abort(), []);
 
   return {
-    read: mutation.mutate,
-    brief: mutation.data,
-    isReading: mutation.isPending || mutation.isSuccess,
-    progress,
+    read: work.start,
+    brief: work.result,
+    isReading: work.isRunning || work.result !== undefined,
+    pageProgress,
+    remainingMs: work.progress.remainingMs,
     passwordRequest,
     /** Returns at once, although the page in progress finishes in the background. */
     cancel() {
-      controllerRef.current?.abort();
-      mutation.reset();
+      work.cancel();
+      work.reset();
     },
   };
 }

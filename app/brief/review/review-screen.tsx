@@ -10,6 +10,7 @@ import { useI18n } from '@/hooks/use-i18n';
 import { expandToLine } from '@/lib/review/excerpt';
 import { DELIVERY_FIELDS, TAPE_FIELDS, type ReviewField } from '@/lib/review/review-values';
 
+import { DestinationSection } from './destination-section';
 import { ConflictNotices, DeadlineChoice } from './review-notices';
 import { SidesSection } from './sides-section';
 import { SourceCard, SourceQuote } from './source-card';
@@ -18,7 +19,8 @@ import { useConfirmReview } from './use-confirm-review';
 import { useReview } from './use-review';
 
 export function ReviewScreen({ route }: ScreenProps<'BriefReview'>) {
-  const { projectId, brief } = route.params;
+  const { brief } = route.params;
+  const [projectId, setProjectId] = useState(route.params.projectId);
   const i18n = useI18n();
   const { t, formatDeadline } = i18n;
   const review = useReview(brief.text, projectId);
@@ -85,6 +87,7 @@ export function ReviewScreen({ route }: ScreenProps<'BriefReview'>) {
         <FieldGrid {...gridProps} fields={DELIVERY_FIELDS} />
       </Section>
       <SidesSection lines={review.scriptLines} {...scriptChoice} />
+      {route.params.projectId === undefined && <DestinationSection projectId={projectId} onChange={setProjectId} />}
 
       {editedField && (
         <FieldSheet

@@ -2,7 +2,7 @@ export const brief = {
   import: {
     title: 'Import a brief',
     heading: 'Where is your brief?',
-    intro: 'We pick out the deadline, the rules and your lines. You check them before anything is saved.',
+    intro: 'We pick out the deadline, the rules and your lines for you to check.',
     pdf: 'Choose a PDF',
     gallery: 'Choose photos',
     camera: 'Take a photo',
@@ -52,6 +52,7 @@ export const brief = {
     sides: 'Sides',
     lineCount: { one: '{{count}} line to rehearse', other: '{{count}} lines to rehearse' },
     replaceScript: 'Replace your current script',
+    saveTo: 'Save to',
     untitled: 'New audition',
     confirm: 'Confirm requirements',
   },
