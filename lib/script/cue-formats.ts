@@ -1,4 +1,4 @@
-import { CJK_CHARACTER, isHeaderLabel, isUpperCase, startsLowerCase } from './text-features';
+import { CJK_CHARACTER, isHeaderLabel, isUpperCase, startsLowerCase, UNSPACED_CHARACTER } from './text-features';
 
 /** The start of a speech, as one line of the source gives it. */
 export interface CueMatch {
@@ -10,9 +10,16 @@ export interface CueMatch {
 }
 
 export interface CueFormat {
-  name: 'block' | 'colon' | 'bracket' | 'stage' | 'spaced';
+  name: 'block' | 'colon' | 'bracket' | 'enclosed' | 'stage' | 'spaced';
   match(text: string): CueMatch | undefined;
 }
+
+export interface Cue extends CueMatch {
+  lineIndex: number;
+  format: CueFormat['name'];
+}
+
+export const getSpeakerKey = (cue: Cue) => cue.speaker.toLowerCase();
 
 const MAX_NAME_WORD_COUNT = 4;
 const MAX_CJK_NAME_LENGTH = 10;
@@ -25,12 +32,13 @@ const PARENTHETICAL = /[(（[]([^()（）[\]]*)[)）\]]/g;
 const HEAD = '([^:：()（）[\\]「」]{1,32}?)((?: {0,2}[(（[][^()（）[\\]]{0,80}[)）\\]]){0,2})';
 
 const BLOCK_CUE = new RegExp(`^${HEAD} ?[:：]?$`);
-const COLON_CUE = new RegExp(`^(?:[-–•] )?${HEAD} {0,8}[:：]-? *(\\S.*)$`);
+const COLON_CUE = new RegExp(`^(?:[-–•] |\\d{1,3}\\. +)?${HEAD} {0,8}[:：]-? *(\\S.*)$`);
 const BRACKET_CUE = new RegExp(`^${HEAD} {0,8}([「『][^」』]*(?:[」』](?:.*[」』)）])?。?)?)$`);
 const STAGE_CUE = new RegExp(
-  `^((?:(?:DRA?|MRS?|MS|SRA?|M|Dr|Mrs?)\\. )?[^.:：,()–—]{1,28}?)( ?\\([^()]{0,80}\\)|, [^.]{1,40})?(?:\\. ?[-–—] *|\\. +| [-–—] +)(\\S.*)$`,
+  `^((?:(?:DRA?|MRS?|MS|SRA?|M|D|Dr|Mrs?)\\. )?[^.:：,()–—]{1,28}?)( ?\\([^()]{0,80}\\)|, [^.]{1,40})?(?:\\. ?[-–—] *|\\. +| [-–—] +)(\\S.*)$`,
 );
 const WIDE_SPACED_CUE = new RegExp(`^${HEAD} {2,}(\\S.*)$`);
+const ENCLOSED_CUE = new RegExp(`^【${HEAD}】[:：]? *(\\S.*)$`);
 const HANGUL_SPACED_CUE = /^([\uac00-\ud7af]{1,4}\d?)(\([^()]{0,40}\))? (\S.*)$/;
 
 function isName(name: string): boolean {
@@ -50,7 +58,8 @@ function matchCue(pattern: RegExp, text: string, isAmbiguous: (name: string) => 
   const match = pattern.exec(text);
   if (!match) return undefined;
   const [, name = '', parentheticals = '', speech = ''] = match;
-  const speaker = name.trim().replace(/ +/g, ' ');
+  // Japanese and Chinese scripts pad short names to align them.
+  const speaker = name.trim().replace(/ +/g, UNSPACED_CHARACTER.test(name.charAt(0)) ? '' : ' ');
   if (!isName(speaker)) return undefined;
   return { speaker, speech: `${keepDirections(parentheticals)} ${speech}`.trim(), isAmbiguous: isAmbiguous(speaker) };
 }
@@ -66,6 +75,7 @@ export const CUE_FORMATS: CueFormat[] = [
   },
   { name: 'colon', match: (text) => (/[:：]/.test(text) ? matchCue(COLON_CUE, text, () => false) : undefined) },
   { name: 'bracket', match: (text) => (/[「『]/.test(text) ? matchCue(BRACKET_CUE, text, () => false) : undefined) },
+  { name: 'enclosed', match: (text) => matchCue(ENCLOSED_CUE, text, () => false) },
   { name: 'stage', match: (text) => matchCue(STAGE_CUE, text, isMixedCaseName) },
   {
     name: 'spaced',

@@ -1,3 +1,6 @@
+import { groupBy } from '@/lib/collections';
+
+import type { SourceLine } from './source-lines';
 import {
   CJK_CHARACTER,
   containsHeaderLabel,
@@ -11,6 +14,10 @@ import { END_MARKERS, SCENE_WORDS, SIDES_TITLES, START_MARKERS } from './vocabul
 /** `title` announces the sides, `label` is a header line of the brief, and `text` is anything that may be dialogue. */
 export type LineKind = 'heading' | 'title' | 'start' | 'end' | 'action' | 'label' | 'rule' | 'text';
 
+export interface ClassifiedLine extends SourceLine {
+  kind: LineKind;
+}
+
 const MAX_HEADING_LENGTH = 100;
 const MAX_TITLE_WORD_COUNT = 5;
 const MAX_CJK_TITLE_LENGTH = 14;
@@ -23,6 +30,7 @@ const NUMBERED_SCENE = new RegExp(
 );
 const TRANSITION =
   /^(?:FADE (?:IN|OUT|TO)|(?:\w+ )?CUT TO|DISSOLVE TO|BLACKOUT|INTERCUT|BACK TO|CLOSE ON|ANGLE ON|OMITTED)\b|^[△▲Δ▷]/;
+const PRODUCTION_CUE = /^(?:\d{1,3}\. )?(?:S?FX|SE|BGM|MUSIC|SUPER|CHYRON|CAPTION|ON SCREEN|ACTION|DIRECTION) ?[:：]/i;
 const RULE = /^[-=_~—–─]{2,}$/;
 const MARKER_DECORATION = /[-=_<>→←▶►◄▼▲[\]()【】#:/|—–\d]+/g;
 const MARKER_SUFFIX = / (?:here|(?:of )?(?:scene|sides|sc\.?)|aquí|ici|hier|qui|aqui)$/;
@@ -60,18 +68,32 @@ function isSidesTitle(text: string): boolean {
 export const getLabel = (text: string) => LABEL.exec(text)?.[1];
 
 function isHeaderLine(text: string): boolean {
+  if (text.startsWith('※')) return true;
   const label = getLabel(text);
   return label !== undefined && (isHeaderLabel(label) || (containsHeaderLabel(label) && !endsSentence(text)));
 }
 
-export function classifyLine(text: string): LineKind {
+function classifyLine(text: string): LineKind {
   if (RULE.test(text)) return 'rule';
   const markerKind = getMarkerKind(text);
   if (markerKind) return markerKind;
-  if (TRANSITION.test(text)) return 'action';
+  if (TRANSITION.test(text) || PRODUCTION_CUE.test(text)) return 'action';
   if (text.length <= MAX_HEADING_LENGTH) {
     if (SLUG_LINE.test(text) || NUMBERED_SCENE.test(text)) return 'heading';
     if (isSidesTitle(text)) return 'title';
   }
   return isHeaderLine(text) ? 'label' : 'text';
+}
+
+export function classifyLines(lines: SourceLine[]): ClassifiedLine[] {
+  const classifiedLines = lines.map((line) => ({ ...line, kind: classifyLine(line.text) }));
+  const names = groupBy(
+    classifiedLines.filter(({ kind, text }) => kind === 'text' && isUpperCase(text) && !endsSentence(text)),
+    (line) => line.text,
+  );
+  // The line under a name that repeats is speech, even if it reads "Scene two is a disaster."
+  return classifiedLines.map((line, index) => {
+    const followsName = !line.followsBlank && (names.get(lines[index - 1]?.text ?? '')?.length ?? 0) > 1;
+    return followsName && !isUpperCase(line.text) ? { ...line, kind: 'text' } : line;
+  });
 }

@@ -1,5 +1,4 @@
-import type { ClassifiedLine } from './find-cues';
-import { getLabel } from './line-kinds';
+import { getLabel, type ClassifiedLine } from './line-kinds';
 import { splitSourceLines, type SourceLine } from './source-lines';
 import { joinWrappedLines, parseSpeech, removeEnclosingQuotes } from './speech';
 import { endsSentence, isInstruction, resemblesSpeech } from './text-features';

@@ -1,5 +1,6 @@
-import { findCues, getSpeakerKey, type ClassifiedLine, type Cue } from './find-cues';
-import { classifyLine } from './line-kinds';
+import { getSpeakerKey, type Cue } from './cue-formats';
+import { findCues } from './find-cues';
+import { classifyLines, type ClassifiedLine } from './line-kinds';
 import { findMonologue, takeSpokenParagraphs } from './monologue';
 import { removePageMargins } from './page-margins';
 import { splitSourceLines } from './source-lines';
@@ -64,7 +65,7 @@ function collectSpeeches(lines: ClassifiedLine[], cues: Cue[]): SpeechSource[] {
 
 /** Returns the dialogue in `text`, which is a whole brief or sides alone. A brief without sides gives an empty list. */
 export function parseScript(text: string): ParsedLine[] {
-  const lines = removePageMargins(splitSourceLines(text)).map((line) => ({ ...line, kind: classifyLine(line.text) }));
+  const lines = classifyLines(removePageMargins(splitSourceLines(text)));
   const cues = findCues(lines);
   if (cues.length === 0) return findMonologue(lines);
   return collectSpeeches(lines, cues)

@@ -1,4 +1,5 @@
-import type { ClassifiedLine, Cue } from './find-cues';
+import type { Cue } from './cue-formats';
+import type { ClassifiedLine } from './line-kinds';
 import {
   endsSentence,
   isInstruction,
@@ -68,6 +69,8 @@ function continuesSpeech(previous: ClassifiedLine, line: ClassifiedLine, cue: Cu
   if (cue.format === 'block' && line.indent < previous.indent - 6 && !isParenthetical(previous.text)) return false;
   if (layout.usesBlanks || /^[(（[]/.test(line.text)) return true;
   if (cue.format === 'block' && line.indent > 0 && line.indent === previous.indent) return true;
+  const hasHangingIndent = cue.format !== 'block' && line.indent > previous.indent;
+  if (hasHangingIndent && !resemblesAction(line.text, layout.speakerWords)) return true;
   if (/[)）\]]$/.test(previous.text)) return cue.format === 'block' || resemblesSpeech(line.text);
   return continuesWithoutLayout(previous.text, line.text, layout);
 }

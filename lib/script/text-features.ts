@@ -6,6 +6,11 @@ export const UNSPACED_CHARACTER = /[\u3000-\u30ff\u3400-\u9fff\uff00-\uffef]/;
 export const CJK_CHARACTER = /[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/;
 const WORD_SEPARATOR = /[\s.,;:!?¿¡"“”«»()[\]/&#，。：、（）【】।،؟—–]+/;
 
+const ARTICLE = /\bthe |^an? /i;
+/** Contractions, the past tense, auxiliaries and demonstratives, which English stage action avoids. */
+const CONVERSATIONAL_WORD =
+  /['’]|ed\b|^(?:and|but|or|so|not?|just|for|like)\b|\b(?:is|are|was|were|had|did|got|will|would|can|that|this)\b/i;
+
 const HEADER_LABEL_SET = new Set(HEADER_LABELS);
 const PERSONAL_WORD_SET = new Set(PERSONAL_WORDS);
 const CJK_HEADER_LABELS = HEADER_LABELS.filter((label) => label.length > 1 && CJK_CHARACTER.test(label));
@@ -46,8 +51,9 @@ export function resemblesAction(text: string, speakerWords: ReadonlySet<string>)
   const words = splitWords(text.slice(0, 40));
   const [firstWord = ''] = words;
   if (CJK_CHARACTER.test(firstWord)) return [1, 2, 3, 4].some((length) => speakerWords.has(firstWord.slice(0, length)));
-  if (speakerWords.has(firstWord) || speakerWords.has(words[1] ?? '')) return true;
+  if (speakerWords.has(firstWord.replace(/'s$/, '')) || speakerWords.has(words[1] ?? '')) return true;
   // English action is in the present tense, which tells "She leaves." from "She left."
   if (/^(?:he|she) /i.test(text)) return /^\S+ (?:\w+ly )?(?!was\b|has\b|is\b)\w+s\b/i.test(text);
+  if (endsSentence(text) && ARTICLE.test(text) && !CONVERSATIONAL_WORD.test(text)) return true;
   return ACTION_OPENERS.includes(firstWord) || ACTION_OPENERS.includes(words.slice(0, 2).join(' '));
 }

@@ -21,7 +21,7 @@ export const ROLE_LABELS = splitEntries([
 /** Words that precede a colon, or head a section, in a brief. None is ever a speaker. */
 export const HEADER_LABELS = splitEntries([
   ...ROLE_LABELS,
-  'from|to|cc|bcc|re|fwd|sent|date|dates|subject|attachment|attachments|deadline|due|submit|submission|submissions|send|upload|project|title|roles|characters|cast|casting|breakdown|synopsis|logline|storyline|description|context|setting|tone|genre|note|notes|nb|n.b|ps|p.s|important|reminder|warning|attention|tip|tips|format|framing|frame|shot|length|duration|size|file|files|filename|label|naming|slate|callback|callbacks|recall|shoot|shoots|shooting|filming|location|rate|pay|fee|budget|usage|union|wardrobe|accent|age|gender|height|ethnicity|contact|email|e-mail|phone|tel|link|website|instructions|requirements|details|specs|setup|background|lighting|sound|audio|video|camera|time|place|when|where|what|how|who|why|q|question|questions|answer|faq|option|step|take|name|production|rehearsals|deliverables|sfx|fx|music|super|action|direction|thanks|regards|sincerely|disclaimer|confidential|tape',
+  'from|to|cc|bcc|re|fwd|sent|date|dates|subject|attachment|attachments|deadline|due|submit|submission|submissions|send|upload|project|title|roles|characters|cast|casting|breakdown|synopsis|logline|storyline|description|context|setting|tone|genre|note|notes|nb|n.b|ps|p.s|important|reminder|warning|attention|tip|tips|format|framing|frame|shot|length|duration|size|file|files|filename|label|naming|slate|callback|callbacks|recall|shoot|shoots|shooting|filming|location|rate|pay|fee|budget|usage|union|wardrobe|accent|age|gender|height|ethnicity|contact|email|e-mail|phone|tel|link|website|instructions|requirements|details|specs|setup|background|lighting|sound|audio|video|camera|time|place|when|where|what|how|who|why|q|question|questions|answer|faq|option|step|take|name|production|rehearsals|deliverables|thanks|regards|sincerely|disclaimer|confidential|tape',
   'de|para|asunto|fecha|fechas|enviado|plazo|entrega|envío|proyecto|personajes|sinopsis|nota|notas|importante|ojo|aviso|formato|encuadre|plano|duración|tamaño|archivo|rodaje|lugar|edad|contacto|correo|vestuario|requisitos|instrucciones|remuneración|fondo|pd|p.d',
   'à|objet|envoyé|envoi|délai|projet|personnages|résumé|remarque|cadre|cadrage|durée|taille|poids|fichier|tournage|lieu|âge|tenue|consignes|consigne|rémunération|cachet|fond',
   'von|an|betreff|gesendet|datum|abgabe|frist|einsendeschluss|projekt|rollen|inhalt|hinweis|hinweise|wichtig|achtung|bildausschnitt|länge|dauer|größe|datei|dateiname|dreh|drehzeit|drehort|ort|alter|spielalter|kontakt|gage|kostüm',
@@ -49,7 +49,7 @@ export const SIDES_TITLES = splitEntries([
   'scena|copione|stralcio|testo|battute|dialogo',
   'cena|roteiro|falas',
   '片段|台词|台詞|剧本|劇本',
-  '台本|セリフ|せりふ',
+  '台本|課題|セリフ|せりふ',
   '대본|대사',
   'संवाद|स्क्रिप्ट|दृश्य|सीन',
   'сцена|текст|отрывок|диалог',
@@ -72,7 +72,7 @@ export const END_MARKERS = splitEntries([
 
 /** Stems that mark a sentence as an instruction to the performer. */
 export const INSTRUCTION_STEMS = splitEntries([
-  'self-tape|self tape|selftape|audition|casting|slate|submit|upload|deadline|landscape|horizontal|vertical|framing|monologue|headshot|your tape|your video|seeking|good luck|break a leg',
+  'self-tape|self tape|selftape|audition|casting|slate|submit|upload|deadline|landscape|horizontal|vertical|framing|monologue|headshot|your tape|tapes |your video|seeking|good luck|break a leg',
   'graba |vídeo|envía|archivo|envoy|fichier|vidéo|querformat|datei|aufnahme|provino|inviare|orizzontale|envie |arquivo',
   '视频|影片|拍摄|動画|撮影|提出|영상|촬영|제출|वीडियो|ऑडिशन|видео|самопроб|الفيديو|فيديو',
 ]);
