@@ -1,0 +1,210 @@
+import { BOUNDARY, type Lexicon } from './lexicon';
+import { findNearest, getGap, joinRanges, keepLongest, type Sentence } from './sentence';
+import type { TextRange } from './types';
+
+export type DateParts =
+  | { kind: 'named'; year: number | null; month: number; day: number }
+  | { kind: 'numeric'; year: number | null; first: number; second: number; isDotted: boolean }
+  | { kind: 'dayOfMonth'; day: number }
+  | { kind: 'relative'; dayCount: number }
+  | { kind: 'weekday'; week: 'upcoming' | 'following' | 'ambiguous' };
+
+export interface DateMention extends TextRange {
+  parts: DateParts;
+  /** 0 is Monday. */
+  weekday: number | null;
+}
+
+const YEAR = '20\\d\\d';
+const YEAR_FIRST_DATE = /(?<!\d)(20\d\d) ?[-/.] ?(\d\d?) ?[-/.] ?(\d\d?)(?!\d)/g;
+const FULL_NUMERIC_DATE = /(?<!\d[./]?)(\d\d?)([-/.]) ?(\d\d?)\2(?: ?(20\d\d)|(\d\d))(?![\d:]|[./-]\d\d(?![./]))/g;
+const SHORT_NUMERIC_DATE = /(?<![\d/$£€]|\d[.:])(\d\d?)(?:\/(\d\d?)|\.(\d\d?)\.(?!\d)|\.(\d\d))(?![\d/%]|\.\d)/g;
+/** The largest gap between a weekday and the date that it belongs to: "Friday, the 15th". */
+const MAX_WEEKDAY_GAP = 7;
+
+function parseYear(text: string | undefined): number | null {
+  return text === undefined ? null : 2000 + (Number(text) % 100);
+}
+
+function createMention({ start, end }: TextRange, parts: DateParts): DateMention {
+  return { start, end, parts, weekday: null };
+}
+
+function captureEach(sources: string[]): string {
+  return `(?:${sources.map((source) => `(${source})`).join('|')})`;
+}
+
+function getDaySource(lexicon: Lexicon): string {
+  return `(?<!\\d[:.]?)(\\d\\d?)(?!\\d|:\\d)${lexicon.getSource('ordinalSuffix')}?`;
+}
+
+function findNamedDates(sentence: Sentence): DateMention[] {
+  const { lexicon } = sentence;
+  const connector = () => `[ -]?(?:${lexicon.getSource('dateConnector')} )?`;
+  const month = () => `${captureEach(lexicon.monthSources)}${BOUNDARY}`;
+  const year = () => `(?:\\.?,?${connector()}(${YEAR})(?!\\d| ?h))?`;
+  const getMonth = (groups: (string | undefined)[]) => groups.findIndex(Boolean) + 1;
+
+  const dayFirstDates = sentence
+    .matchSource('dayFirstDate', () => `${getDaySource(lexicon)}\\.?${connector()}${month()}${year()}`)
+    .map(({ groups, ...range }) =>
+      createMention(range, {
+        kind: 'named',
+        day: Number(groups[0]),
+        month: getMonth(groups.slice(1)),
+        year: parseYear(groups[13]),
+      }),
+    );
+  const monthFirstDates = sentence
+    .matchSource('monthFirstDate', () => `${month()}\\.? ?(?:the )?${getDaySource(lexicon)}(?! ?[ap]\\.?m)${year()}`)
+    .filter((match) => !dayFirstDates.some((date) => date.start < match.start && date.end > match.start))
+    .map(({ groups, ...range }) =>
+      createMention(range, {
+        kind: 'named',
+        day: Number(groups[12]),
+        month: getMonth(groups),
+        year: parseYear(groups[13]),
+      }),
+    );
+  const suffixedDates = sentence
+    .matchSource('suffixedDate', () => {
+      const number = `((?<!\\d)\\d\\d?|${lexicon.getNumberWordSource()}{1,3})`;
+      return `(?:(${YEAR}) ?${lexicon.getSource('yearSuffix')} ?)?${number} ?${lexicon.getSource('monthSuffix')} ?${number} ?${lexicon.getSource('daySuffix')}?`;
+    })
+    .map(({ groups: [yearText, monthText = '', dayText = ''], ...range }) =>
+      createMention(range, {
+        kind: 'named',
+        year: parseYear(yearText),
+        month: lexicon.parseNumber(monthText),
+        day: lexicon.parseNumber(dayText),
+      }),
+    );
+  return [...dayFirstDates, ...monthFirstDates, ...suffixedDates];
+}
+
+function isQuantity(sentence: Sentence, range: TextRange): boolean {
+  return (['hourSuffix', 'am', 'pm', 'noon', 'midnight', 'minute', 'gigabyte', 'megabyte'] as const).some((concept) =>
+    sentence.find(concept).some(({ start }) => start >= range.end && start <= range.end + 1),
+  );
+}
+
+/** "10.03" is a date only in the languages that write dates so, and not as a time or a decimal. */
+function isDottedDate(sentence: Sentence, range: TextRange): boolean {
+  return (
+    sentence.lexicon.language !== 'en' && !isQuantity(sentence, range) && !sentence.findNear('hourPrefix', range, 1)
+  );
+}
+
+function findNumericDates(sentence: Sentence): DateMention[] {
+  const yearFirstDates = sentence
+    .matchRegExp(YEAR_FIRST_DATE)
+    .map(({ groups: [year, month, day], ...range }) =>
+      createMention(range, { kind: 'named', year: Number(year), month: Number(month), day: Number(day) }),
+    );
+  const fullDates = sentence
+    .matchRegExp(FULL_NUMERIC_DATE)
+    .map(({ groups: [first, separator, second, longYear, shortYear], ...range }) =>
+      createMention(range, {
+        kind: 'numeric',
+        first: Number(first),
+        second: Number(second),
+        year: parseYear(longYear ?? shortYear),
+        isDotted: separator === '.',
+      }),
+    );
+  const shortDates = sentence
+    .matchRegExp(SHORT_NUMERIC_DATE)
+    .filter((match) => match.groups[3] === undefined || isDottedDate(sentence, match))
+    .filter(
+      (match) =>
+        !sentence.findNear('threeQuarter', match, 0) &&
+        !/^(?:16\/9|9\/16)$/.test(sentence.lexicon.language === 'fr' ? sentence.getText(match) : ''),
+    )
+    .map(({ groups: [first, slashed, ...dotted], ...range }) =>
+      createMention(range, {
+        kind: 'numeric',
+        first: Number(first),
+        second: Number(slashed ?? dotted.find(Boolean)),
+        year: null,
+        isDotted: !slashed,
+      }),
+    )
+    .filter(({ parts }) => parts.kind === 'numeric' && parts.second > 0 && Math.min(parts.first, parts.second) <= 12);
+  return [...yearFirstDates, ...fullDates, ...shortDates];
+}
+
+function findRelativeDates(sentence: Sentence): DateMention[] {
+  const { lexicon } = sentence;
+  const findCounted = (concept: 'inDays' | 'inHours' | 'dayOfMonth', createParts: (count: number) => DateParts) =>
+    sentence
+      .matchSource(`counted ${concept}`, () =>
+        lexicon
+          .getSource(concept)
+          .replace(
+            /#/g,
+            concept === 'dayOfMonth' ? '(?<![\\d:./])(\\d\\d?)(?![\\d:/]|\\.\\d)' : `(${lexicon.numberSource})`,
+          ),
+      )
+      .map((match) => createMention(match, createParts(lexicon.parseNumber(match.groups.find(Boolean) ?? '0'))));
+  const dayCounts = { today: 0, tomorrow: 1, dayAfterTomorrow: 2 };
+  return [
+    ...sentence
+      .findAny(['today', 'tomorrow', 'dayAfterTomorrow'])
+      .map((term) => createMention(term, { kind: 'relative', dayCount: dayCounts[term.concept] })),
+    ...findCounted('inDays', (dayCount) => ({ kind: 'relative', dayCount })),
+    ...findCounted('inHours', (hourCount) => ({ kind: 'relative', dayCount: Math.floor(hourCount / 24) })),
+    ...findCounted('dayOfMonth', (day) => ({ kind: 'dayOfMonth', day })),
+  ];
+}
+
+function createWeekdayMention(sentence: Sentence, range: TextRange, weekday: number): DateMention {
+  const dayOfMonth = /^,? (\d\d?)(?:st|nd|rd|th)?(?![\d:a-z]|\.\d)/.exec(sentence.text.slice(range.end));
+  if (dayOfMonth && !isQuantity(sentence, { start: range.end, end: range.end + dayOfMonth[0].length })) {
+    const end = range.end + dayOfMonth[0].length;
+    return { start: range.start, end, weekday, parts: { kind: 'dayOfMonth', day: Number(dayOfMonth[1]) } };
+  }
+  const nextWeek = sentence.findNear('nextWeek', range, 12);
+  const next = sentence.findNear('nextWeekday', range, 1);
+  const week = nextWeek ? 'following' : next ? 'ambiguous' : 'upcoming';
+  return { ...joinRanges(range, nextWeek ?? next ?? range), weekday, parts: { kind: 'weekday', week } };
+}
+
+/** Joins "tomorrow (15 January)" into one mention with the explicit date. */
+function mergeRestatedDates(dates: DateMention[]): DateMention[] {
+  const mergedDates: DateMention[] = [];
+  for (const date of dates) {
+    const previous = mergedDates[mergedDates.length - 1];
+    const isRestated = previous?.parts.kind === 'relative' && getGap(previous, date) <= 3;
+    if (isRestated)
+      mergedDates[mergedDates.length - 1] = {
+        ...(date.parts.kind === 'weekday' ? previous : date),
+        ...joinRanges(previous, date),
+      };
+    else mergedDates.push(date);
+  }
+  return mergedDates;
+}
+
+/** Returns the dates that `sentence` states, in text order. A weekday beside a date becomes part of it. */
+export function findDateMentions(sentence: Sentence): DateMention[] {
+  const explicitDates = keepLongest([...findNamedDates(sentence), ...findNumericDates(sentence)]);
+  const relativeDates = findRelativeDates(sentence).filter(
+    (date) => !explicitDates.some((other) => getGap(date, other) === 0),
+  );
+  const dates = keepLongest([...explicitDates, ...relativeDates]);
+  const weekdayDates: DateMention[] = [];
+  for (const match of sentence.matchSource('weekday', () => captureEach(sentence.lexicon.weekdaySources))) {
+    const weekday = match.groups.findIndex(Boolean);
+    const date = findNearest(
+      dates.filter((other) => other.weekday === null),
+      match,
+    );
+    const isAttached =
+      date &&
+      getGap(date, match) <= MAX_WEEKDAY_GAP &&
+      !sentence.has('rangeConnector', { start: Math.min(date.end, match.end), end: Math.max(date.start, match.start) });
+    if (isAttached) Object.assign(date, joinRanges(date, match), { weekday });
+    else weekdayDates.push(createWeekdayMention(sentence, match, weekday));
+  }
+  return mergeRestatedDates(keepLongest([...dates, ...weekdayDates]));
+}

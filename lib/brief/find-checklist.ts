@@ -1,0 +1,103 @@
+import { CHECKLIST_TOPICS, type ChecklistTopic } from '@/lib/requirements/requirements';
+
+import { isNegated } from './negation';
+import type { Sentence } from './sentence';
+import { readSource } from './source-text';
+import type { ChecklistSuggestion, RequiredFileValue, Suggestion, TextRange } from './types';
+
+/** Forbidding one way of delivering asks for the other. */
+const OPPOSITE_TOPICS: Partial<Record<ChecklistTopic, ChecklistTopic>> = {
+  singleFile: 'separateFiles',
+  separateFiles: 'singleFile',
+};
+const SLATE_DETAIL = /^([^(:,]{0,14}[(:] ?)([^()]{3,90}?)(?:\)|[.。]?$)/;
+const MAX_REQUIRED_FILE_COUNT = 8;
+
+function findSlateDetail(source: string, sentence: Sentence, term: TextRange): string | null {
+  const [, prefix = '', detail = ''] = SLATE_DETAIL.exec(sentence.text.slice(term.end)) ?? [];
+  const range = { start: term.end + prefix.length, end: term.end + prefix.length + detail.length };
+  const isList = detail.includes(',') || sentence.has('and', range);
+  return detail && isList ? readSource(source, sentence, range).value : null;
+}
+
+/** Returns the requested topics in the order of the text. `fullBodyShot` is a source range from `findFraming`. */
+export function findChecklistTopics(
+  source: string,
+  sentences: Sentence[],
+  fullBodyShot: TextRange | null,
+): ChecklistSuggestion[] {
+  const suggestions = new Map<ChecklistTopic, ChecklistSuggestion>();
+  if (fullBodyShot) suggestions.set('fullBodyShot', { value: 'fullBodyShot', range: fullBodyShot, detail: null });
+  for (const sentence of sentences) {
+    const deliveryTerms = sentence.findAny(['singleFile', 'separateFiles']);
+    for (const topic of CHECKLIST_TOPICS) {
+      const terms =
+        topic in OPPOSITE_TOPICS ? deliveryTerms.filter(({ concept }) => concept === topic) : sentence.find(topic);
+      for (const term of terms) {
+        const value = isNegated(sentence, term, deliveryTerms) ? OPPOSITE_TOPICS[topic] : topic;
+        if (!value) continue;
+        const detail = value === 'slate' ? findSlateDetail(source, sentence, term) : null;
+        const known = suggestions.get(value);
+        if (known) known.detail ??= detail;
+        else suggestions.set(value, { ...sentence.suggest(value, term), detail });
+      }
+    }
+  }
+  // A request for separate files is the more deliberate: "one file" also occurs in "one file for the slate".
+  if (suggestions.has('separateFiles')) suggestions.delete('singleFile');
+  return [...suggestions.values()].sort((first, second) => first.range.start - second.range.start);
+}
+
+export function findSubtitles(sentences: Sentence[]): Suggestion<true> | null {
+  for (const sentence of sentences) {
+    const terms = sentence.find('subtitles');
+    if (terms[0]) return terms.some((term) => isNegated(sentence, term)) ? null : sentence.suggest(true, terms[0]);
+  }
+  return null;
+}
+
+/** Lists the files of a brief that asks for separate ones: the slate, then each named or counted piece. */
+export function findRequiredFiles(
+  source: string,
+  sentences: Sentence[],
+  topics: ChecklistSuggestion[],
+): Suggestion<RequiredFileValue>[] {
+  const separateFiles = topics.find(({ value }) => value === 'separateFiles');
+  if (!separateFiles) return [];
+
+  const labels = new Map<string, Suggestion<string>>();
+  let counted: Suggestion<number> | undefined;
+  for (const sentence of sentences) {
+    const { lexicon } = sentence;
+    for (const match of sentence.matchSource(
+      'namedPiece',
+      () => `${lexicon.getSource('piece')} ?#?\\d{1,2}(?![\\d:.]\\d)`,
+    )) {
+      if (!labels.has(sentence.getText(match)))
+        labels.set(sentence.getText(match), readSource(source, sentence, match));
+    }
+    for (const match of sentence.matchSource(
+      'countedPieces',
+      () => `(${lexicon.numberSource}) ?(?:[a-zа-я]{6,12} )?${lexicon.getSource('piece')}`,
+    )) {
+      const count = lexicon.parseNumber(match.groups[0] ?? '0');
+      if (count >= 2 && count <= MAX_REQUIRED_FILE_COUNT) counted ??= sentence.suggest(count, match);
+    }
+  }
+  const sceneFiles: Suggestion<RequiredFileValue>[] =
+    labels.size > 1
+      ? [...labels.values()]
+          .slice(0, MAX_REQUIRED_FILE_COUNT)
+          .map(({ value, range }) => ({ value: { kind: 'scene', label: value }, range }))
+      : Array.from({ length: counted?.value ?? 1 }, () => ({
+          value: { kind: 'scene', label: null },
+          range: (counted ?? separateFiles).range,
+        }));
+  const slate = topics.find(({ value }) => value === 'slate');
+  const isSlateIncluded = sentences.some((sentence) =>
+    sentence.find('slate').some((term) => sentence.findNear('including', term, 6)),
+  );
+  return slate && !isSlateIncluded
+    ? [{ value: { kind: 'slate', label: null }, range: slate.range }, ...sceneFiles]
+    : sceneFiles;
+}

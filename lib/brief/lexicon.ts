@@ -1,0 +1,136 @@
+import { foldPattern } from './fold-text';
+import type { ZoneId } from './time-zones';
+import type { BriefLanguage } from './types';
+import { VOCABULARIES } from './vocabulary';
+import type { Concept, Vocabulary } from './vocabulary/types';
+
+/** Letters of the scripts whose words end at a space. Chinese, Japanese and Korean terms match anywhere. */
+const LETTER = '[a-zа-я\\u0621-\\u064a\\u0900-\\u0963]';
+/** Any position that is not between two letters. */
+export const BOUNDARY = `(?!(?<=${LETTER})${LETTER})`;
+const NO_MATCH = '(?!)';
+
+const LATIN_LANGUAGES: BriefLanguage[] = ['es', 'fr', 'de', 'it', 'pt'];
+/** English terms that other Latin-script languages borrow. The rest has false friends, such as Italian "due". */
+const BORROWED_CONCEPTS: Concept[] = [
+  'landscape',
+  'closeUp',
+  'mediumCloseUp',
+  'medium',
+  'fullBody',
+  'subtitles',
+  'slate',
+  'headshot',
+  'otherEvent',
+  'megabyte',
+  'gigabyte',
+  'video',
+  'piece',
+];
+
+function expandPattern(pattern: string): string {
+  return foldPattern(pattern.replace(/…/g, '@'))
+    .replace(/ /g, '[ -]?')
+    .replace(/~/g, `${LETTER}{0,12}`)
+    .replace(/@/g, '[^,;]{0,32}?');
+}
+
+function joinPatterns(patterns: (string | undefined)[]): string {
+  return `(?:${patterns.filter(Boolean).join('|') || NO_MATCH})`;
+}
+
+/** The compiled vocabulary of one language, with the English that briefs in that language mix in. */
+export class Lexicon {
+  readonly numberValues = new Map<string, number>();
+  /** The source of a number in digits or words. */
+  readonly numberSource: string;
+  readonly monthSources: string[];
+  readonly weekdaySources: string[];
+  readonly zoneSources: [ZoneId, string][];
+  readonly fixedDurationSources: [seconds: number, source: string][];
+  private readonly vocabulary: Vocabulary;
+  private readonly vocabularies: Vocabulary[];
+  private readonly regExps = new Map<unknown, RegExp>();
+
+  constructor(readonly language: BriefLanguage) {
+    const { en } = VOCABULARIES;
+    this.vocabulary = VOCABULARIES[language];
+    this.vocabularies =
+      language === 'en' || LATIN_LANGUAGES.includes(language) ? [this.vocabulary] : [this.vocabulary, en];
+    for (const [value, spellings] of Object.entries(this.vocabulary.numbers)) {
+      for (const spelling of foldPattern(spellings).split('|')) this.numberValues.set(spelling, Number(value));
+    }
+    this.numberSource = `(?:(?<![\\d.]|\\d[,:/])\\d{1,5}(?:[.,]\\d{1,3})?|(?<=[a-z]\\.)\\d{1,5}|${this.getSpelledNumberSource()})`;
+    this.monthSources = en.months.map((_, index) => this.mergePatterns(({ months }) => months[index]));
+    this.weekdaySources = en.weekdays.map((_, index) => this.mergePatterns(({ weekdays }) => weekdays[index]));
+    this.zoneSources = [...new Set([this.vocabulary, en])].flatMap(({ zones }) =>
+      Object.entries(zones).map(([id, pattern]): [ZoneId, string] => [id as ZoneId, expandPattern(pattern)]),
+    );
+    this.fixedDurationSources = Object.entries(this.vocabulary.fixedDurations ?? {}).map(([seconds, pattern]) => [
+      Number(seconds),
+      expandPattern(pattern),
+    ]);
+  }
+
+  /** Returns the source of `concept` as one non-capturing group, without word boundaries. */
+  getSource(concept: Concept): string {
+    const vocabularies = BORROWED_CONCEPTS.includes(concept)
+      ? [...new Set([this.vocabulary, VOCABULARIES.en])]
+      : this.vocabularies;
+    return expandPattern(joinPatterns(vocabularies.map(({ terms }) => terms[concept])));
+  }
+
+  getNumberWordSource(minValue = 0, maxValue = Infinity): string {
+    const words = [...this.numberValues]
+      .filter(([, value]) => value >= minValue && value <= maxValue)
+      .map(([word]) => word);
+    return joinPatterns(words.sort((first, second) => second.length - first.length));
+  }
+
+  /** Returns a global regular expression for whole words. `createSource` runs once for each `key`. */
+  getRegExp(key: string, createSource: () => string): RegExp {
+    let regExp = this.regExps.get(key);
+    if (!regExp) {
+      regExp = new RegExp(`${BOUNDARY}${this.vocabulary.wordPrefix ?? ''}(?:${createSource()})${BOUNDARY}`, 'g');
+      this.regExps.set(key, regExp);
+    }
+    return regExp;
+  }
+
+  /** Returns the value of text that `numberSource` matched. */
+  parseNumber(text: string): number {
+    if (/^\d+[.,]\d{3}$/.test(text)) return Number(text.replace(/[.,]/, ''));
+    if (/^\d/.test(text)) return Number(text.replace(',', '.'));
+    let total = 0;
+    for (const word of text.match(new RegExp(this.getNumberWordSource(), 'g')) ?? []) {
+      const value = this.numberValues.get(word) ?? 0;
+      const multiplier = [10, 100, 1000].includes(value) ? total % value : 0;
+      total += multiplier > 0 ? multiplier * value - multiplier : value;
+    }
+    return total;
+  }
+
+  /** "And" joins tens to units and hundreds to the rest; "two and three" is two numbers. */
+  private getSpelledNumberSource(): string {
+    const word = this.getNumberWordSource();
+    const [units, tens, hundreds] = [
+      this.getNumberWordSource(1, 9),
+      this.getNumberWordSource(20, 90),
+      this.getNumberWordSource(100),
+    ];
+    const and = ` ?${this.getSource('and')} ?`;
+    return `${tens}${and}${units}|${units}${and}${tens}|(?:${units} )?${hundreds}${and}${tens}|${word}(?:[ -]?${word}){0,3}`;
+  }
+
+  private mergePatterns(getPattern: (vocabulary: Vocabulary) => string | undefined): string {
+    return expandPattern(joinPatterns(this.vocabularies.map(getPattern)));
+  }
+}
+
+const lexicons = new Map<BriefLanguage, Lexicon>();
+
+export function getLexicon(language: BriefLanguage): Lexicon {
+  const lexicon = lexicons.get(language) ?? new Lexicon(language);
+  lexicons.set(language, lexicon);
+  return lexicon;
+}

@@ -1,0 +1,60 @@
+import { contains, getGap, overlaps, type Sentence } from './sentence';
+import type { TextRange } from './types';
+
+const MAX_GAP_BEFORE = 42;
+const MAX_GAP_AFTER = 28;
+
+/** Narrows the clause of `range` at parentheses: "landscape (not portrait)" negates only the second term. */
+function getScope(sentence: Sentence, range: TextRange): TextRange {
+  const scope = { ...sentence.getClause(range) };
+  const openIndex = sentence.text.lastIndexOf('(', range.start);
+  const closeIndex = sentence.text.indexOf(')', openIndex);
+  if (openIndex === -1 || closeIndex === -1) return scope;
+  if (closeIndex < range.start) return { start: Math.max(scope.start, closeIndex), end: scope.end };
+  const innerText = sentence.text.slice(openIndex, range.start);
+  const commaIndex = sentence.text.indexOf(',', range.end);
+  return {
+    start: openIndex + innerText.lastIndexOf(',') + 1,
+    end: commaIndex === -1 ? closeIndex : Math.min(commaIndex, closeIndex),
+  };
+}
+
+/** "No longer than" and "don't forget" contain a negation but negate no request. */
+function isIdiom(sentence: Sentence, negation: TextRange): boolean {
+  return (['affirmation', 'max', 'min', 'until'] as const).some((concept) =>
+    sentence.find(concept).some((term) => overlaps(term, negation)),
+  );
+}
+
+/** Returns whether the term at `range` is forbidden or optional. A negation stops at a competing term in `rivals`. */
+export function isNegated(sentence: Sentence, range: TextRange, rivals: TextRange[] = []): boolean {
+  const scope = getScope(sentence, range);
+  // "No music, titles or subtitles" is one negated list.
+  const endsList = sentence.has('or', { start: Math.max(scope.start, range.start - 8), end: range.start });
+
+  const reaches = (negation: TextRange, between: TextRange, maxGap: number) =>
+    getGap(negation, range) <= maxGap &&
+    !isIdiom(sentence, negation) &&
+    (endsList || !rivals.some((rival) => contains(between, rival)));
+
+  const isNegatedBefore = sentence
+    .find('negation', { start: endsList ? 0 : scope.start, end: range.start })
+    .some((negation) => {
+      const between = { start: negation.end, end: range.start };
+      return (
+        reaches(negation, between, MAX_GAP_BEFORE) &&
+        !sentence.has('and', between) &&
+        !sentence.getText(between).includes(':')
+      );
+    });
+  const isNegatedAfter = sentence.find('negationAfter', { start: range.end, end: scope.end }).some((negation) => {
+    const between = { start: range.end, end: negation.start };
+    // In "plain wall (no posters)" the negation has its own object.
+    return (
+      reaches(negation, between, MAX_GAP_AFTER) &&
+      !sentence.has('max', between) &&
+      !/\([^)]{2,}$/.test(sentence.getText(between))
+    );
+  });
+  return isNegatedBefore || isNegatedAfter;
+}

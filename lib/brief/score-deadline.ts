@@ -1,0 +1,130 @@
+import type { DateMention } from './date-mentions';
+import { isNegated } from './negation';
+import { contains, findBest, getGap, joinRanges, type Sentence, type Term } from './sentence';
+import type { TextRange } from './types';
+
+/** A date needs this much evidence to be suggested. */
+export const MIN_DEADLINE_SCORE = 2;
+
+const EVENT_SCORES = { deadline: 4, submit: 2, shoot: -4, otherEvent: -4 };
+const UNTIL_SCORE = 2;
+const EXTENSION_SCORE = 7;
+/** The largest gap between "by" and its date, which leaves room for a time and a zone. */
+const MAX_UNTIL_GAP = 28;
+const OTHER_CLAUSE_DISTANCE = 60;
+
+type EventTerm = Term<keyof typeof EVENT_SCORES>;
+
+const findEvents = (sentence: Sentence) => sentence.findAny(['otherEvent', 'deadline', 'shoot', 'submit']);
+
+/** Joins "1 June to 13 June" into one mention with the later date. */
+export function mergeDateRanges(sentence: Sentence, dates: DateMention[]): (DateMention & { isRange: boolean })[] {
+  const mergedDates: (DateMention & { isRange: boolean })[] = [];
+  for (const date of dates) {
+    const previous = mergedDates[mergedDates.length - 1];
+    const between = { start: previous?.end ?? 0, end: date.start };
+    const isRange =
+      previous &&
+      between.end - between.start <= 20 &&
+      !/[,;] ?[^\d ]/.test(sentence.getText(between)) &&
+      (sentence.has('rangeConnector', between) ||
+        (sentence.has('between') && sentence.has('and', between)) ||
+        /[-~]/.test(sentence.getText(between))) &&
+      !findEvents(sentence).some((term) => contains(between, term));
+    if (isRange) mergedDates[mergedDates.length - 1] = { ...date, ...joinRanges(previous, date), isRange };
+    else mergedDates.push({ ...date, isRange: false });
+  }
+  return mergedDates;
+}
+
+/** Returns the event that `date` belongs to: the nearest in its clause, preferring one before it. */
+function findOwnEvent(
+  sentence: Sentence,
+  date: TextRange,
+  window: TextRange,
+  events: EventTerm[],
+): EventTerm | undefined {
+  const clause = sentence.getClause(date);
+  const label = sentence.getLabel();
+  // A term between two dates belongs to the nearer one.
+  const isForNextDate = (event: EventTerm) =>
+    window.end < sentence.text.length && event.start > date.start && window.end - event.end < getGap(event, date);
+  const ownEvents = events.filter(
+    (event) =>
+      contains(window, event) &&
+      !isForNextDate(event) &&
+      (event.start < date.start ||
+        contains(clause, event) ||
+        event.concept === 'deadline' ||
+        event.concept === 'submit'),
+  );
+  const labelEvents =
+    label && window.start === 0 ? ownEvents.filter((event) => contains(label, event) && contains(clause, event)) : [];
+  // "Callback deadline" is about the callback, and "shoot tapes due" about the tapes.
+  const labelEvent =
+    labelEvents.find(({ concept }) => concept === 'otherEvent') ??
+    labelEvents.find(({ concept }) => concept === 'deadline');
+  return (
+    labelEvent ??
+    findBest(ownEvents, (event) => {
+      const distance = event.start < date.start ? getGap(event, date) : getGap(event, date) * 2 + 12;
+      return -distance - (contains(clause, event) ? 0 : OTHER_CLAUSE_DISTANCE);
+    })
+  );
+}
+
+function getHeadingScore({ heading }: Sentence): number {
+  const event = heading && findEvents(heading)[0];
+  return event ? Math.min(EVENT_SCORES[event.concept], 3) : 0;
+}
+
+function isSuperseded(sentence: Sentence, date: TextRange, window: TextRange): boolean {
+  return (
+    sentence
+      .find('superseded', { start: window.start, end: date.start })
+      .some((term) => getGap(term, date) <= 20 && !sentence.has('extension', { start: term.end, end: date.start })) ||
+    sentence.find('supersededAfter', { start: date.end, end: window.end }).some((term) => getGap(term, date) <= 6)
+  );
+}
+
+/** Returns the evidence that `dates[index]` is the deadline. A negative score is evidence of another event. */
+export function scoreDeadline(
+  sentence: Sentence,
+  dates: (DateMention & { isRange: boolean })[],
+  index: number,
+): number {
+  const date = dates[index];
+  if (!date) return 0;
+  const window = { start: dates[index - 1]?.end ?? 0, end: dates[index + 1]?.start ?? sentence.text.length };
+  if (isSuperseded(sentence, date, window)) return -1;
+
+  const clause = sentence.getClause(date);
+  const hasUntil = sentence
+    .find('until', window)
+    .some((term) => getGap(term, date) <= MAX_UNTIL_GAP && (contains(clause, term) || getGap(term, date) <= 14));
+  const allEvents = findEvents(sentence);
+  // In "shoot it and send it by Friday" the shoot is the performer's.
+  const isOwnShoot =
+    hasUntil && !date.isRange && allEvents.some((event) => EVENT_SCORES[event.concept] > 0 && contains(window, event));
+  const events = allEvents.filter(({ concept }) => !(isOwnShoot && concept === 'shoot'));
+  const event = findOwnEvent(sentence, date, window, events);
+  if (event && EVENT_SCORES[event.concept] < 0) return EVENT_SCORES[event.concept];
+
+  const previousDate = dates[index - 1];
+  const replacesPreviousDate =
+    previousDate !== undefined && isSuperseded(sentence, previousDate, { start: 0, end: date.start });
+  const isExtension = replacesPreviousDate || sentence.find('extension').some((term) => !isNegated(sentence, term));
+  const earlierEvent = isExtension ? events.find(({ start }) => start < date.start) : undefined;
+  const subject = event ?? earlierEvent;
+  const hasDeadlineTerm = events.some((term) => term.concept === 'deadline' && contains(window, term));
+  const eventScore = subject
+    ? EVENT_SCORES[hasDeadlineTerm && event ? 'deadline' : subject.concept]
+    : getHeadingScore(sentence);
+  if (eventScore < 0) return eventScore;
+  // "Today" and weekdays occur in small talk: "sending you this today".
+  const isCasual =
+    date.parts.kind === 'relative' && date.parts.dayCount === 0 && !hasUntil && eventScore < EVENT_SCORES.deadline;
+  // In "moved from 4 May to 9 May" the later mention is the new date.
+  if (isExtension) return EXTENSION_SCORE + (eventScore > 0 ? 1 : 0) + Math.min(index, 1) * 2;
+  return eventScore + (hasUntil ? UNTIL_SCORE : 0) - (isCasual ? 1 : 0);
+}

@@ -1,0 +1,100 @@
+import { findNearest, getGap, joinRanges, keepLongest, overlaps, type Match, type Sentence } from './sentence';
+import { getUtcOffsetMinutes } from './time-zones';
+import type { TextRange } from './types';
+
+export interface TimeMention extends TextRange {
+  /** HH:mm. */
+  time: string;
+}
+
+export interface ZoneMention extends TextRange {
+  getOffsetMinutes: (date: string) => number;
+}
+
+const END_OF_DAY = '23:59';
+const NUMERIC_ZONE = /\b(?:utc|gmt) ?([+-]) ?(\d\d?)(?::?(\d\d))?(?!\d)/g;
+
+function formatTime(hour: number, minute: number): string {
+  return hour === 24 ? END_OF_DAY : `${String(hour).padStart(2, '0')}:${String(minute).padStart(2, '0')}`;
+}
+
+function toDayHour(hour: number, period: string | undefined): number {
+  if (hour > 12) return hour;
+  if (period === 'am') return hour % 12;
+  if (period === 'pm') return (hour % 12) + 12;
+  if (period === 'noon') return hour <= 4 ? hour + 12 : hour;
+  if (period === 'night' || period === 'midnight') return hour === 0 ? 24 : hour >= 5 ? hour + 12 : hour;
+  return hour;
+}
+
+function matchClockTimes(sentence: Sentence): Match[] {
+  const { lexicon } = sentence;
+  return sentence.matchSource('clockTime', () => {
+    const suffix = lexicon.getSource('hourSuffix');
+    const hour = `(?<![\\d/$£€]|\\d[.:])(\\d\\d?|${lexicon.getNumberWordSource()}{1,3})`;
+    const minutes = `(?:[:.](\\d\\d)(?::\\d\\d)?| ?${suffix} ?(\\d\\d)(?![\\d/.]\\d?[\\d/])|(?<=\\d\\d)(\\d\\d)(?= ?${suffix}))`;
+    return `${hour}${minutes}?(?!\\d)( ?${suffix})?( ?${lexicon.getSource('half')})?`;
+  });
+}
+
+function createClockTime(sentence: Sentence, match: Match): TimeMention | null {
+  const [hourText = '', punctuatedMinutes, suffixedMinutes, militaryMinutes, suffix, half] = match.groups;
+  const minuteText = punctuatedMinutes ?? suffixedMinutes ?? militaryMinutes;
+  const periods = sentence.findAny(['am', 'pm', 'noon', 'night', 'midnight']);
+  const period = findNearest(
+    periods.filter((term) => getGap(term, match) <= (minuteText || suffix ? 4 : 1)),
+    match,
+  );
+  const hasPrefix = sentence.find('hourPrefix').some(({ end }) => end <= match.start && end >= match.start - 1);
+  const isInDigits = /\d/.test(hourText);
+  const isTime =
+    suffix !== undefined || (isInDigits ? minuteText !== undefined || period || hasPrefix : period && hasPrefix);
+  const isDuration =
+    sentence.findAny(['minute', 'second']).some(({ start }) => start === match.end + 1) && !suffixedMinutes;
+  if (!isTime || isDuration || (/^\d:\d\d$/.test(sentence.getText(match)) && sentence.findNear('length', match, 12)))
+    return null;
+
+  const writtenHour = sentence.lexicon.parseNumber(hourText);
+  // Nobody sets a deadline of "5" and means the morning.
+  const isAfternoon = !period && writtenHour >= 1 && writtenHour <= 6 && !hourText.startsWith('0');
+  const hour = toDayHour(writtenHour, isAfternoon ? 'pm' : period?.concept);
+  const minute = half ? 30 : Number(minuteText ?? 0);
+  if (!Number.isInteger(hour) || hour > 24 || minute > 59) return null;
+  return { ...joinRanges(match, period ?? match), time: formatTime(hour === 0 && minute === 0 ? 24 : hour, minute) };
+}
+
+/** Returns the clock times outside `dates`, in text order. Midnight is 23:59 of its day. */
+export function findTimeMentions(sentence: Sentence, dates: TextRange[]): TimeMention[] {
+  const excludedRanges = [
+    ...dates,
+    ...sentence.matchRegExp(NUMERIC_ZONE),
+    ...sentence.matchRegExp(/\b(?:9:16|16:9|4:5)\b/g),
+  ];
+  const clockTimes = matchClockTimes(sentence)
+    .filter((match) => !excludedRanges.some((range) => overlaps(range, match)))
+    .flatMap((match) => createClockTime(sentence, match) ?? []);
+  const namedTimes = sentence
+    .findAny(['noon', 'midnight', 'pm'])
+    .filter((term) => term.concept !== 'pm' && !clockTimes.some((time) => getGap(time, term) <= 2))
+    .map(({ start, end, concept }) => ({ start, end, time: concept === 'noon' ? '12:00' : END_OF_DAY }));
+  return keepLongest([...clockTimes, ...namedTimes]);
+}
+
+export function findZoneMentions(sentence: Sentence): ZoneMention[] {
+  const numericZones = sentence.matchRegExp(NUMERIC_ZONE).map(({ start, end, groups: [sign, hours, minutes] }) => {
+    const magnitude = Number(hours) * 60 + Number(minutes ?? 0);
+    return { start, end, getOffsetMinutes: () => (sign === '-' ? 0 - magnitude : magnitude) };
+  });
+  const namedZones = sentence.lexicon.zoneSources.flatMap(([zoneId, source], index) =>
+    sentence
+      .matchSource(`zone ${index}`, () => source)
+      .map(({ start, end }) => ({ start, end, getOffsetMinutes: (date: string) => getUtcOffsetMinutes(zoneId, date) })),
+  );
+  // Two-letter abbreviations and "est" are words in other languages, so there they need a time directly before them.
+  const isAbbreviationAllowed = (zone: TextRange) =>
+    sentence.lexicon.language === 'en' ||
+    !/^(?:et|est|ist|cest|pt|mt|ct|wat|eat)$/.test(sentence.getText(zone)) ||
+    (/(?:\d|[ap]m|uhr|\dh|बजे) ?\(?$/.test(sentence.text.slice(0, zone.start)) &&
+      /^(?:[).,]|$| तक)/.test(sentence.text.slice(zone.end)));
+  return keepLongest([...numericZones, ...namedZones.filter(isAbbreviationAllowed)]);
+}

@@ -1,0 +1,118 @@
+import { foldText, type FoldedText } from './fold-text';
+import type { TextRange } from './types';
+
+interface Line extends FoldedText {
+  /** Columns in the source, without the quote markers. */
+  width: number;
+  isTableRow: boolean;
+}
+
+const MIN_WRAP_WIDTH = 36;
+const MAX_WRAP_WIDTH = 110;
+/** Proportional type wraps raggedly, so a wrapped line can be this much shorter than the longest. */
+const RAGGED_FRACTION = 0.85;
+
+const WIDE_CHARACTERS = /[\u3000-\u9fff\uac00-\ud7af\uff01-\uff60]/g;
+const UNSPACED_CHARACTER = /[\u3000-\u9fff]/;
+const HYPHENATED_END = /[a-zа-я]-$/;
+const QUOTE_PREFIX = /^[>\s]*/;
+const ITEM_START =
+  /^(?:[-*+•·▪◆■●○★※→✓✔▶▷◇□・[【]|[\ud83c-\ud83e]|\d{1,2}[.)] (?!\d)|[^.,:;()]{1,24}[^\d.,:;()]:(?!\/))/;
+const PAGE_NUMBER =
+  /(?:^| )(?:page|seite|pagina|pag\.|стр\.?|страница) \d+(?: ?(?:of|von|de|di|sur|из|\/) ?\d+)?$|^- ?\d+ ?-$/;
+
+function createLine(source: string, sourceOffset: number): Line {
+  const prefixLength = QUOTE_PREFIX.exec(source)?.[0].length ?? 0;
+  const content = source.slice(prefixLength).trimEnd();
+  const wideCount = content.match(WIDE_CHARACTERS)?.length ?? 0;
+  return {
+    ...foldText(content, sourceOffset + prefixLength),
+    width: content.length + wideCount,
+    isTableRow: /\t| {3}| \| /.test(content),
+  };
+}
+
+function splitLines(source: string, ranges: TextRange[]): Line[] {
+  return ranges.flatMap(({ start, end }) =>
+    Array.from(source.slice(start, end).matchAll(/([^\r\n\f\u2028]*)(?:\r\n|[\r\n\f\u2028]|$)/g), (match) =>
+      createLine(match[1] ?? '', start + match.index),
+    ),
+  );
+}
+
+/** Groups lines into paragraphs. A page break inside a paragraph does not end it. */
+function splitParagraphs(lines: Line[]): Line[][] {
+  const paragraphs: Line[][] = [];
+  let hasBlankLine = true;
+  let hasPageBreak = false;
+  for (const line of lines) {
+    if (line.text === '') hasBlankLine = true;
+    else if (PAGE_NUMBER.test(line.text) && line.text.length < MAX_WRAP_WIDTH) hasPageBreak = true;
+    else {
+      const paragraph = paragraphs[paragraphs.length - 1];
+      if (paragraph && (!hasBlankLine || hasPageBreak)) paragraph.push(line);
+      else paragraphs.push([line]);
+      hasBlankLine = false;
+      hasPageBreak = false;
+    }
+  }
+  return paragraphs;
+}
+
+/** A line is full when the next line's first word would not have fitted on it. */
+function isFull(line: Line, nextLine: Line, wrapWidth: number): boolean {
+  const firstWordWidth = /^[^ \u3000-\u9fff]*/.exec(nextLine.text)?.[0].length ?? 0;
+  return line.width + 1 + firstWordWidth > wrapWidth * RAGGED_FRACTION;
+}
+
+const getMaxWidth = (lines: Line[]) => lines.reduce((width, line) => Math.max(width, line.width), 0);
+
+/** Returns, for each line of a paragraph, whether it continues on the next line. */
+function findWrappedLines(lines: Line[], documentWidth: number): boolean[] {
+  const wrapWidth = getMaxWidth(lines);
+  const canContinue = lines.map((line, index) => {
+    const nextLine = lines[index + 1];
+    return nextLine !== undefined && !line.isTableRow && !nextLine.isTableRow && !ITEM_START.test(nextLine.text);
+  });
+  const fullLines = lines.map(
+    (line, index) => canContinue[index] === true && isFull(line, lines[index + 1] ?? line, wrapWidth),
+  );
+  const fullCount = fullLines.filter(Boolean).length;
+  // Every list has a longest line, so one full line proves a wrap only at the width of the whole text.
+  const isWrapped =
+    wrapWidth >= MIN_WRAP_WIDTH &&
+    wrapWidth <= MAX_WRAP_WIDTH &&
+    (fullCount > 1 || wrapWidth >= documentWidth * RAGGED_FRACTION);
+  const isProse = fullCount > 1 && fullCount * 2 >= lines.length - 1;
+  return lines.map((line, index) => {
+    const isNearlyFull = isProse && canContinue[index] === true && line.width * 2 > wrapWidth;
+    return HYPHENATED_END.test(line.text) || (isWrapped && (fullLines[index] === true || isNearlyFull));
+  });
+}
+
+function getSeparator(line: Line, nextLine: Line | undefined, isWrapped: boolean): string {
+  if (!nextLine) return '\n\n';
+  if (!isWrapped) return '\n';
+  const isUnspaced = UNSPACED_CHARACTER.test(line.text.slice(-1) + nextLine.text.charAt(0));
+  return isUnspaced || /[a-zа-я\d]-$/.test(line.text) ? '' : ' ';
+}
+
+/** Returns `ranges` of `source` folded, without quote markers, page numbers or hard wraps. */
+export function unwrapText(source: string, ranges: TextRange[]): FoldedText {
+  const parts: string[] = [];
+  const offsets: number[] = [];
+  const paragraphs = splitParagraphs(splitLines(source, ranges));
+  const documentWidth = getMaxWidth(paragraphs.flat());
+  for (const lines of paragraphs) {
+    const wrappedLines = findWrappedLines(lines, documentWidth);
+    lines.forEach((line, index) => {
+      const separator = getSeparator(line, lines[index + 1], wrappedLines[index] === true);
+      const isHyphenated = separator === '' && HYPHENATED_END.test(line.text);
+      const text = (isHyphenated ? line.text.slice(0, -1) : line.text) + separator;
+      const lastOffset = line.offsets[line.offsets.length - 1] ?? 0;
+      parts.push(text);
+      for (let column = 0; column < text.length; column++) offsets.push(line.offsets[column] ?? lastOffset);
+    });
+  }
+  return { text: parts.join(''), offsets };
+}

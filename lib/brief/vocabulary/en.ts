@@ -1,0 +1,189 @@
+import type { Vocabulary } from './types';
+
+export const en: Vocabulary = {
+  terms: {
+    commonWords:
+      'the|and|to|of|your|you|for|with|please|is|by|we|be|on|it|at|send|tape|due|from|this|than|should|shoot|deadline|under|pls|name|until|only|must|shot|up',
+    deadline:
+      'dead line~|due(?! to)|closing (?:date|time|day)|clos(?:e|es|ing)(?! up| to| shot| on (?:the|your))|cut off|last (?:date|day)|final date|no later than|not later than|at the latest|latest by|(?:tapes?|entries|videos?|submissions?) (?:in|back)|(?:entry|submission|application|upload) (?:window|period|date)|(?:submit|apply|return|deliver|send|tape|upload) by|expires?|delivery date|in by|locks?|shuts?|(?:window|call|search|contest|competition) ends|last (?:call|chance)|needed by|turn around',
+    submit:
+      'send~|submi~|upload~|return~|deliver(?:y|ed)?|appl(?:y|ications?)|entr(?:y|ies)|enter|e mail|receiv~|reach~|arrive|need~|want(?:s|ed)?|(?:get|have) (?:it|this|them|these|that|yours|something|one)|with (?:us|me)|to (?:us|me)|in my inbox|self tapes?|tapes?|accept(?:ed|ing)|drafts?|content|share|whatsapp|hand in|turn in|turn around|everything to|drop (?:it|them|your)|materials?|open (?:until|till|through)',
+    until:
+      'by|before|until|till?|through|thru|no later than|not later than|latest|ahead of|prior to|within|eod|cob|end of (?:the )?(?:day|play|business)|close of (?:play|business)',
+    shoot:
+      'shoot~|filming|films|records|recording (?:dates?|session|day)|production(?: dates?)?|principal photography|works|work dates?|outside dates?|on set|wraps?|session',
+    otherEvent:
+      'call backs?|recalls?|fittings?|wardrobe|rehears~|results?|announc~|notif~|short list~|decisions?|decide~|hear (?:back|from)|let you know|get back to|be in touch|contacted|posted|released?|issued|published|revised|rev|updated|opens?(?! (?:until|till|through|call|to))|opening|go(?:es|ing)? live|live (?:date|on|by)|launch~|airs?|airing|air date|premieres?|ships?|shipped|shipping|product (?:arrives|will)|payment|paid(?= (?:on|by|within))|invoices?|contract|performances|tour|previews|table read|read through|chemistry|producer session|director session|in person|interviews?|workshops?|final rounds?|finals|second round|term|classes|avail~|unavailab~|conflicts?|confirm~|rsvp|let (?:me|us) know|questions|waiver|born|birth~|office|holiday|wrote|pencil~|on hold|travel|post(?:ing)? (?:date|on|by)|closed|early bird|starts?|begins?|out of (?:the )?office|approvals?|feedback|kick off|briefing call|winners?|voting|photographs on',
+    extension:
+      'extend~|extension|push(?:ed|ing)|postponed|moved|brought forward|new (?:dead line|due date|date|closing date)|(?:revised|updated) (?:dead line|due date)|now (?:due|closes?|have until|needs?|by|wants?)|is now|are now|changed to|correction|make that|rescheduled',
+    superseded:
+      'instead of|rather than|was(?: due)?|were due|originally|original|previous~|formerly|old|not(?! later)|(?:extended|moved|pushed(?: back)?|changed|forward) from|ignore|i said|from(?<=[(,] from)',
+    supersededAfter: 'no longer|was (?:wrong|a typo|a mistake)',
+    sameTime: 'same time|time (?:is )?unchanged',
+    allTimes: 'all times|all dead lines|times are|time zone',
+    sentHeader: 'date|sent|received',
+    today: 'today|tonight|this (?:evening|afternoon)',
+    tomorrow: 'tomorrow|tmrw?|tmr|tomoz|2moro',
+    dayAfterTomorrow: 'day after tomorrow',
+    inDays: '(?:with)?in (?:the next )?# days?|# days from (?:now|today)',
+    inHours: '(?:with)?in (?:the next )?# (?:hours|hrs)',
+    nextWeek: 'next week',
+    nextWeekday: 'next',
+    dateConnector: 'of',
+    ordinalSuffix: 'st|nd|rd|th',
+    dayOfMonth: 'the #(?:st|nd|rd|th)(?! (?:take|scene|round|floor|page|line|century|episode|time))',
+    rangeConnector: 'to|through|thru|until|till',
+    hourPrefix: 'at',
+    hourSuffix: "o'?clock|hrs|h",
+    am: 'a[.]?m|in the morning',
+    pm: 'p[.]?m|in the (?:afternoon|evening)|afternoon',
+    night: 'tonight|at night',
+    noon: 'noon|mid day',
+    midnight: 'mid night',
+    minute: 'minutes?|mins?|m(?= \\d\\d s)',
+    second: 'seconds?|secs?|s(?<![2-7]0s)|s(?<=(?:(?:max|under|to|than) |-)\\d\\ds)|s(?= (?:max|or less|long))',
+    half: 'and a half',
+    megabyte: 'mb|mbs|mib|megabytes?|megs?',
+    gigabyte: 'gb|gib|gigabytes?|gigs?',
+    max: "max|maximum|(?:no|not|never|n't)…(?:longer|more|larger|bigger|exceed~|over|past|beyond|cross|above)|(?<![a-z])(?:don't|can't|cannot|mustn't|shouldn't)…(?:longer|more|exceed|over|past|beyond|cross)|under|below|less than|or (?:less|under|shorter|fewer|smaller)|up to|at (?:the )?most|tops|limit~|cap|capped|within|keep…to|at the outside|longer than|exceed~|shorter than|over(?= \\d)|ceiling|[<≤]",
+    min: 'minimum|min(?<!\\d min)(?<!(?:one|two|three|a) min)|at least|(?:no|not)(?: be)? (?:less|shorter) than|or (?:more|longer)|[>≥]',
+    between: 'between',
+    total: 'total|overall|altogether|combined|complete|whole|entire|in all|all in',
+    each: 'each|per|apiece',
+    including: 'includ~|incl|inclusive|with',
+    length: 'length|duration|run(?:ning)? time|long|lasts?|lasting|time limit|timing|aim for',
+    video:
+      '(?:intro|introduction|introductory|audition) (?:video|clip|tape)s?|videos?|vids?|clips?|self (?:tape|test)s?|tapes?|recordings?|auditions?|submissions?|footage|reels?|tiktoks?|mp4|mov|uploads?|uploader|entry|entries',
+    scene:
+      'scenes?|sides|monologues?|speech(?:es)?|pieces?|songs?|takes|performance|improv~|story|reading|the read|script|routine|dance|walk|dialogue|the rest',
+    photo:
+      'photo(?:graph)?s?|pics?|pictures?|images?|digitals|polaroids|snaps?(?:hots)?|selfies?|stills|jpe?gs?|png|pdfs?|scans?|documents?|thumbnails?',
+    otherLength:
+      'spots?|ads?|adverts?|advertisements?|commercials?|tvcs?|cut downs?|episodes?|series|short(?= film|[.,]|$)|feature|pilot|documentary|single cam|hook|cta|first(?= \\d)|the last(?= \\d)|hold~|pause|silence|final (?:cut|edit|film)|finished (?:film|piece|video)|show reels?|demo reels?|slots?|appointments?|call backs?|recalls?|interviews?|early|walk from|drive|b roll|logo|zoom|break|psa|campaign|trim|deliverables(?=:)',
+    and: 'and|plus|&|with',
+    or: 'or|nor',
+    also: 'also|too|as well|additional~|extra|separate|plus|include|add|one(?= full)|end (?:with|on)|finish (?:with|on)|at the (?:end|start|top)|quick|pull~ (?:back|out)|step back|zoom out|pan',
+    clauseBreak: 'but|then|so(?! that)|because|since|although|though|whereas|however|followed by|afterwards|otherwise',
+    negation:
+      "no|not|never|don'?t|doesn't|won't|can't|cannot|shouldn't|mustn't|needn't|without|avoid|skip|omit|instead of|rather than|optional|nothing|neither|forget about",
+    negationAfter:
+      "not (?:be )?(?:needed|required|necessary|accepted|allowed|wanted|permitted|viewed|watched|considered|essential|mandatory|ok)|(?:is|are)n't (?:needed|required|necessary|accepted|allowed|wanted)|(?:won't|can't|cannot|will not) (?:be|work|do)|optional|unnecessary|off(?! white| camera| the)|rejected|ignored|disqualif~|deleted|binned|prohibited|up to you|if you (?:like|want|wish)|nice to have|(?<=[:|?] )(?:no|none|n/a)(?! more| long)|(?:added|done|handled) (?:by|in post)|we(?:'ll| will) (?:add|do|handle)|ourselves",
+    affirmation:
+      "(?:don'?t|do not|never) (?:forget|skip|omit)|not only|no exceptions|if not|not optional|no matter|(?:won't|not|can't|cannot)…without|without…(?:won't|will not|rejected|be)",
+    landscape: 'landscape|horizontal~|side ways|wide screen|on its side|long ways',
+    portrait:
+      'vertical~|portrait(?! (?:photo|shot|pic|image|of)~)|(?:phone|it|held|filmed|shot|film|shoot) upright|upright (?:phone|video|format)|(?:reels?|tiktok|stories) format',
+    subtitles: 'subtitl~|(?:closed )?captions|captioned|captioning|subs|srt',
+    closeUp:
+      '(?:tight |extreme )?close ups?|cu|ecu|tight on (?:the|your) face|(?:just|only) (?:your|the) face|face fill~|close shot|neck up',
+    mediumCloseUp:
+      '(?:medium|mid|med[.]?|loose) close(?: up| shot)?|medium cu|mcu|head (?:and|&|n|to|[+]) (?:shoulders?|chest)|(?:mid )?chest(?: and| level)? up~|shoulders up|from (?:the |your )?(?:mid )?(?:chest|shoulders)|to (?:the |your )?(?:mid )?chest|bust shot',
+    medium:
+      '(?:medium|mid) (?:shot|frame|framing|length)|waist(?: and| level)? up~|(?:from|to|till|above) (?:the |your )?(?:waist|hips)|half (?:body|length)|hips up|upper body|(?<=(?:framing|frame|shot): )(?:medium|mid)',
+    threeQuarter:
+      'three quarters?(?! (?:profile|turn|angle|of))|3/4 (?:shot|length|body|frame|framing)|knees? up|(?:from|to) (?:the |your )?(?:knees?|(?:mid )?thighs?)|cowboy(?= shot)|american shot|medium (?:long|wide|full)|thighs? up',
+    fullBody:
+      'full (?:body|length(?! (?:feature|film|play|mirror))|figure|height|shot)|(?:whole|entire) body|head to (?:toes?|foot|feet)|top to toe|wide shot|long shot|all of you',
+    slate:
+      'slat(?:e|es|ed|ing)|idents?|intro|introduction|introductory|introduc(?:e|ing) your~|(?:say|state|stating|saying|give|giving|tell us|tell me|telling us|(?:start|begin|open)~ with|mention)(?: us)? your (?:full |first )?name|who you are|name (?:and|&) (?:agent|agency|height) to camera|id to camera|(?:say|stat|tell|giv|mention|announc)~…(?:your|their|his|her) (?:full |first )?names?|name,? (?:age|height|agen~|location)',
+    profiles:
+      '(?:both|side|your|left|right|two|show|give|and) profiles|profiles|(?:left|right|side) profile|profile (?:shots?|views?|turns?)|(?:turn|look)~ (?:to (?:the |your )?)?(?:left and right|each side|both sides|side to side)|both sides of your face|side views?|in profile',
+    hands:
+      '(?:your|both|of|and|show) hands(?! (?:free|still|out of|in your|down|off))|hands(?<=(?:, |[-•*+&:] |^)hands)(?! (?:free|on))|hands (?:to|front|back)|hand (?:shots?|close ups?)|palms',
+    headshot:
+      'head shots?|(?:portrait|face|close up|profile|passport) (?:photo|pic|picture|image)~|(?:photo|pic|picture)~ of (?:your face|yourself|you)|(?:recent|current) (?:photo|pic|picture|selfie)~|h/s|pic(?= ?(?:and|&|/) res)|8x10',
+    resume: 'r[e]sumes?(?<!(?:will|to) resume)|cvs?|c[.]v|curriculum vitae|credits list|list of credits|bio data',
+    fileName:
+      'file (?:names?|naming|label~|titles?)|naming|(?:re)?nam(?:e|ed) (?:the |your |each |all |every )?(?:video )?(?:files?|videos?|clips?|tapes?|uploads?|it|them)|label~(?<!(?:product|the|record|our) label)(?! (?:facing|visible))|(?:save|saved|title|export)(?: (?:it|them|the|your|each|files?|videos?|clips?)){0,2} as(?! (?:an? |one |separate |individual )?(?:mp4|mov|single|file|one|separate|h[.]?264))|(?:files?|clips?|videos?|tapes?)(?: (?:should|must|to) be| is| are)? (?:named|titled|called)|(?:title|call) (?:the|your|each) (?:file|video|clip)s?|rename|named(?= [a-z]+_)',
+    plainBackground:
+      '(?:plain|blank|bare|neutral|solid|clean|uncluttered|simple|white|grey|gray|blue|empty|light)~(?:,? [a-z]+){0,4}?,? (?:back grounds?|back drops?|walls?|backing|bg)|(?:back ground|back drop|wall)[:|]?…(?:plain|blank|neutral|solid|uncluttered|grey|gray)|(?:blue|grey|gray) screen',
+    singleFile:
+      '(?:one|1|single|same)(?: (?:single|continuous|combined|long|video|edited)){0,2} (?:file|mp4)(?! (?:per|for each|each))|(?:as|in|into) (?:one|1|a single|the same)(?: (?:single|continuous|combined|long))? (?:video|clip|upload|recording|tape)(?! (?:per|for each|each))|single (?:video|clip|upload)|(?:one|1) (?:video|clip) (?:only|containing|with both)|(?:edit|join|stitch|splice|cut|string)~…together|(?:combin|merg)~…(?:scenes|clips|files|videos|takes|them|pieces)|compilation',
+    separateFiles:
+      '(?:separate|individual|different|its own|their own)(?: video)? (?:files?|clips?|videos?|uploads?|mp4s?|attachments)|(?:upload|send|sent|submit|save|export|label|deliver)~…(?:separately|individually)|(?:one|1|a) (?:file|video|clip|upload) (?:per|for each|each)|(?:two|three|four|[234]) (?:files|clips|uploads)|(?:slate|scenes?|takes?|clips?|files?) (?:is |are |as )?separate~|separate slate|each (?:scene|take|piece|song) separately',
+    titleLabel: 'project(?: title| name)?|title|production|campaign|show|film|brand|job',
+    roleLabel: 'role(?: of| name)?|character|part of|reading for|auditioning for|see you for',
+    piece: 'scenes?|songs?|monologues?|speech(?:es)?|pieces?|takes?',
+    inquiry:
+      'questions?|queries|enquir~|inquir~|help|support|trouble|adjusted|example (?:video|reel)|reference|privacy|unsubscribe|sides (?:are|at)|download',
+  },
+  months: [
+    'jan(?:uary)?',
+    'feb(?:ruary)?',
+    'mar(?:ch)?',
+    'apr(?:il)?',
+    'may',
+    'june?',
+    'july?',
+    'aug(?:ust)?',
+    'sep(?:t|tember)?',
+    'oct(?:ober)?',
+    'nov(?:ember)?',
+    'dec(?:ember)?',
+  ],
+  weekdays: [
+    'mon(?:day)?',
+    'tue(?:s|sday)?',
+    'wed(?:s|nesday)?',
+    'thu(?:r|rs|rsday)?',
+    'fri(?:day)?',
+    'saturday|sat(?! (?:down|in|on|at a|behind))',
+    'sunday|sun(?<!the sun)',
+  ],
+  numbers: {
+    1: 'one|a|an',
+    2: 'two',
+    3: 'three',
+    4: 'four',
+    5: 'five',
+    6: 'six',
+    7: 'seven',
+    8: 'eight',
+    9: 'nine',
+    10: 'ten',
+    11: 'eleven',
+    12: 'twelve',
+    15: 'fifteen',
+    20: 'twenty',
+    30: 'thirty',
+    40: 'forty',
+    50: 'fifty',
+    60: 'sixty',
+    70: 'seventy',
+    80: 'eighty',
+    90: 'ninety',
+    100: 'hundred',
+  },
+  fixedDurations: { 30: 'half a minute', 120: 'couple (?:of )?min(?:ute)?s' },
+  zones: {
+    'Pacific/Honolulu': 'hst|hawaii(?:an)? time',
+    'America/Anchorage': 'ak[sd]t|alaska time',
+    'America/Los_Angeles':
+      'p[sd]?t|pacific(?: (?:standard|daylight))?(?: time)?|(?:la|l[.]a[.]|los angeles|vancouver|west coast|california) time',
+    'America/Denver': 'm[sd]?t|mountain(?: (?:standard|daylight))?(?: time)?|(?:denver|calgary) time',
+    'America/Phoenix': '(?:arizona|phoenix) time',
+    'America/Chicago':
+      'c[sd]?t|central(?! (?:europe|london|casting)~)(?: (?:standard|daylight))?(?: time)?|(?:chicago|texas) time',
+    'America/New_York':
+      'e[sd]?t|eastern(?: (?:standard|daylight))?(?: time)?|(?:new york|nyc?|toronto|atlanta|east coast) time',
+    'America/Halifax': 'a[sd]t|atlantic time',
+    'America/Sao_Paulo': 'brt',
+    UTC: 'utc|gmt',
+    'Europe/London': 'bst|(?:uk|london|british(?: summer)?|irish|dublin|lisbon) time|uk(?<=[m\\d] [(]?uk)',
+    'Africa/Lagos': 'wat|(?:lagos|nigerian?) time',
+    'Europe/Paris': 'ces?t|central european(?: summer)? time|(?:paris|berlin|madrid|rome|amsterdam|prague) time',
+    'Africa/Johannesburg': 'sast|(?:sa|south african?|cape town) time',
+    'Europe/Athens': 'ees?t',
+    'Europe/Moscow': 'msk|(?:moscow|nairobi) time',
+    'Asia/Dubai': 'gst|(?:dubai|uae|gulf) time',
+    'Asia/Karachi': 'pkt',
+    'Asia/Kolkata': 'ist|indian?(?: standard)? time',
+    'Asia/Bangkok': 'ict|wib|bangkok time',
+    'Asia/Shanghai': 'sgt|hkt|awst|pht|myt|(?:singapore|hong kong|beijing|manila|perth) time',
+    'Asia/Tokyo': 'jst|kst|(?:tokyo|japan|seoul|korea) time',
+    'Australia/Adelaide': 'ac[sd]t|adelaide time',
+    'Australia/Brisbane': 'aest|(?:brisbane|queensland) time',
+    'Australia/Sydney': 'aedt|aet|(?:sydney|melbourne) time',
+    'Pacific/Auckland': 'nz[sd]?t|(?:nz|new zealand|auckland) time',
+  },
+};
