@@ -26,10 +26,6 @@ test.each([
   expect(parseText(text)).toEqual(CUES);
 });
 
-test('parses UTF-16 with a byte order mark', () => {
-  expect(parseText(`\ufeff${SRT}`, 'utf16le')).toEqual(CUES);
-});
-
 test('parses WebVTT with a header, a note, settings, voices and entities', () => {
   const text = 'WEBVTT\nKind: captions\n\nNOTE draft\n\nintro\n00:01.000 --> 00:02.000 line:0\n<v Mara>You &amp; me\n';
 
@@ -50,8 +46,11 @@ test.each([
   expect(() => parseText(text)).toThrow(`exporting.subtitleFile.${reason}`);
 });
 
-test('rejects a legacy encoding and does not garble its letters', () => {
-  expect(() => parseText(SRT, 'latin1')).toThrow('exporting.subtitleFile.wrongEncoding');
+test.each([
+  ['latin1', SRT],
+  ['utf16le', `\ufeff${SRT}`],
+] as const)('asks for UTF-8 when the file is in %s', (encoding, text) => {
+  expect(() => parseText(text, encoding)).toThrow('exporting.subtitleFile.wrongEncoding');
 });
 
 test('formats SRT', () => {

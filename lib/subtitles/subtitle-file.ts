@@ -1,4 +1,3 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { build, parse } from 'subsrt-ts';
 
 import type { SubtitleCue } from '@/lib/draft/draft';
@@ -14,6 +13,8 @@ export const SUBTITLE_MIME_TYPES: Record<SubtitleFormat, string> = { srt: 'appli
 /** A longer block is no cue, and would make the library's regular expressions take quadratic time. */
 const MAX_BLOCK_LENGTH = 2000;
 const REPLACEMENT_CHARACTER = '\ufffd';
+/** Matches a cue's arrow in UTF-16 too, where a zero byte follows each character. */
+const TIMING_ARROW = /-\0?-\0?>/;
 const WEBVTT_ESCAPES = [
   ['&', '&amp;'],
   ['<', '&lt;'],
@@ -49,12 +50,14 @@ function normalizeBlocks(text: string): string {
 }
 
 /**
- * Parses an SRT or WebVTT file in UTF-8, or in UTF-16 with a byte order mark, into cues of `lang` sorted by start time.
+ * Parses an SRT or WebVTT file in UTF-8 into cues of `lang` sorted by start time.
  * Markup, empty cues and cues without a duration are dropped. Throws a UserError for an unusable file.
  */
 export function parseSubtitleFile(bytes: Uint8Array, lang: string): SubtitleCue[] {
   assertSubtitleFileSize(bytes.length);
-  const text = legacyHookDecode(bytes, 'utf-8');
+  const text = new TextDecoder().decode(bytes);
+  const isOtherEncoding = text.includes(REPLACEMENT_CHARACTER) && TIMING_ARROW.test(text);
+  if (isOtherEncoding) throw new UserError('exporting.subtitleFile.wrongEncoding');
   // The library's WebVTT grammar includes SRT, and unlike its SRT grammar accepts a cue without a number.
   const cues = parse(normalizeBlocks(text), { format: 'vtt' })
     .filter((caption) => caption.type === 'caption')
@@ -63,7 +66,6 @@ export function parseSubtitleFile(bytes: Uint8Array, lang: string): SubtitleCue[
   const { maxCueCount } = SUBTITLE_FILE_LIMITS;
   if (cues.length === 0) throw new UserError('exporting.subtitleFile.unreadable');
   if (cues.length > maxCueCount) throw new UserError('exporting.subtitleFile.tooManyCues', { maxCueCount });
-  if (text.includes(REPLACEMENT_CHARACTER)) throw new UserError('exporting.subtitleFile.wrongEncoding');
   return cues.sort((first, second) => first.startMs - second.startMs);
 }
 
