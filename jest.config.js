@@ -10,7 +10,6 @@ const ES_MODULE_PACKAGES = [
   '@shopify',
   'jose',
   'subsrt-ts',
-  '@exodus/bytes',
   'make-plural',
 ];
 

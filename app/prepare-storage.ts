@@ -1,4 +1,4 @@
-import { migrateDatabase } from '@/db/database';
+import { migrateDatabase } from '@/db/migrate';
 import { listReferencedPaths } from '@/db/referenced-paths';
 import { PROJECTS_DIRECTORY, TEMPORARY_DIRECTORY } from '@/lib/project/paths';
 import type { CoreServices } from '@/services/core/types';

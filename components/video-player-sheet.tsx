@@ -4,6 +4,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Notice, Sheet } from '@/components/ui';
+import { SCREEN_MARGIN } from '@/constants/design-tokens';
 import { useI18n } from '@/hooks/use-i18n';
 
 interface PlayerProps {
@@ -22,7 +23,7 @@ export function VideoPlayer({ uri, aspectRatio }: PlayerProps) {
   const { status } = useEvent(player, 'statusChange', { status: player.status });
   useEffect(() => player.play(), [player]);
   if (status === 'error') return <Notice tone="danger" message={t('common.error.playback')} />;
-  const height = Math.min(window.width / aspectRatio, window.height * MAX_WINDOW_HEIGHT_FRACTION);
+  const height = Math.min((window.width - 2 * SCREEN_MARGIN) / aspectRatio, window.height * MAX_WINDOW_HEIGHT_FRACTION);
   return (
     <View className="overflow-hidden rounded-card bg-scrim">
       <VideoView

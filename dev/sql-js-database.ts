@@ -1,7 +1,7 @@
 import { drizzle } from 'drizzle-orm/sql-js';
 import initSqlJs, { type SqlJsConfig } from 'sql.js';
 
-import { DRIZZLE_OPTIONS, type Database } from '@/db/database';
+import { DRIZZLE_OPTIONS } from '@/db/database';
 
 interface SqlJsOptions {
   config?: SqlJsConfig;
@@ -14,7 +14,7 @@ interface SqlJsOptions {
 export async function openSqlJsDatabase({ config, bytes, onQuery }: SqlJsOptions = {}) {
   const sqlJs = await initSqlJs(config);
   const connection = new sqlJs.Database(bytes);
-  const database: Database = drizzle(connection, { ...DRIZZLE_OPTIONS, logger: onQuery && { logQuery: onQuery } });
+  const database = drizzle(connection, { ...DRIZZLE_OPTIONS, logger: onQuery && { logQuery: onQuery } });
 
   function exportBytes(): Uint8Array<ArrayBuffer> {
     const exportedBytes = new Uint8Array(connection.export());

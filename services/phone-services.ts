@@ -22,6 +22,6 @@ export function createPhoneServices(): Services {
     ...createPhoneLanguageServices(core),
     ...createPhoneCloudServices(core),
     ...createPhonePrintingServices(core),
-    ...createPhoneCipherServices(core),
+    ...createPhoneCipherServices(),
   };
 }

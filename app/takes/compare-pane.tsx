@@ -12,12 +12,21 @@ import { usePreferredToggle } from './use-takes';
 interface ComparePaneProps {
   take: Take;
   player: VideoPlayer;
+  /** Width divided by height. */
+  aspectRatio: number;
   isAudible: boolean;
   showsWholePicture: boolean;
   onChangeTake(): void;
 }
 
-export function ComparePane({ take, player, isAudible, showsWholePicture, onChangeTake }: ComparePaneProps) {
+export function ComparePane({
+  take,
+  player,
+  aspectRatio,
+  isAudible,
+  showsWholePicture,
+  onChangeTake,
+}: ComparePaneProps) {
   const { t } = useI18n();
   const togglePreferred = usePreferredToggle();
   const { label, preferred } = take;
@@ -35,9 +44,10 @@ export function ComparePane({ take, player, isAudible, showsWholePicture, onChan
       </Touchable>
       <View
         className={mergeClassNames(
-          'min-h-48 grow overflow-hidden rounded-card border-2 bg-scrim',
+          'overflow-hidden rounded-card border-2 bg-scrim',
           preferred ? 'border-accent' : 'border-border',
         )}
+        style={{ aspectRatio }}
       >
         <VideoView
           player={player}

@@ -6,6 +6,7 @@ import type { Take } from '@/db/schema';
 import { useI18n } from '@/hooks/use-i18n';
 import { useScreenAwake } from '@/hooks/use-screen-awake';
 import { formatTimecode } from '@/shared/format';
+import { ASPECT_RATIOS } from '@/shared/ratio';
 import { SECOND_MS } from '@/shared/units';
 
 import { ComparePane } from './compare-pane';
@@ -24,15 +25,17 @@ export function Comparison({ takes, onChangeTake }: ComparisonProps) {
   const playback = useComparisonPlayback(takes);
   const [showsWholePicture, setShowsWholePicture] = useState(false);
   const { positionSec, durationSec, isPlaying } = playback;
+  const hasPortraitTake = takes.some(({ width, height }) => height > width);
   useScreenAwake(isPlaying);
   return (
     <>
-      <View className="grow flex-row gap-2">
+      <View className="grow flex-row items-center gap-2">
         {PANE_INDEXES.map((index) => (
           <ComparePane
             key={index}
             take={takes[index]}
             player={playback.players[index]}
+            aspectRatio={ASPECT_RATIOS[hasPortraitTake ? '9:16' : '4:5']}
             isAudible={playback.audibleIndex === index}
             showsWholePicture={showsWholePicture}
             onChangeTake={() => onChangeTake(index)}

@@ -4,10 +4,10 @@ import { deleteTakeRows, insertTake, listTakes } from '@/db/takes';
 import { createId } from '@/lib/id';
 import { getProjectPath } from '@/lib/project/paths';
 import type { TakeKind } from '@/lib/requirements/requirements';
-import { UserError } from '@/lib/user-error';
 import type { AppTranslate } from '@/locales/app';
+import { assertFreeSpace } from '@/services/core/file-store';
 import type { Services } from '@/services/services';
-import { MEGABYTE, SECOND_MS } from '@/shared/units';
+import { SECOND_MS } from '@/shared/units';
 
 type TakeServices = Pick<Services, 'database' | 'files' | 'mediaEngine' | 'thumbnails'>;
 
@@ -19,7 +19,7 @@ export interface NewTake extends Partial<Pick<Take, 'kind' | 'micPeakDb' | 'cueT
 const THUMBNAIL_TIME_MS = 1000;
 
 /** Returns "Take N" or "Slate N", numbered after the existing takes of `kind` and unlike any existing label. */
-function createLabel(existingTakes: Take[], kind: TakeKind, t: AppTranslate): string {
+export function createTakeLabel(existingTakes: Take[], kind: TakeKind, t: AppTranslate): string {
   const labels = new Set(existingTakes.map((take) => take.label));
   const formatLabel = (number: number) => t(`takes.label.${kind}`, { number });
   let number = existingTakes.filter((take) => take.kind === kind).length + 1;
@@ -32,9 +32,7 @@ export async function addTake(services: TakeServices, t: AppTranslate, newTake: 
   const { database, files, mediaEngine, thumbnails } = services;
   const { projectId, sourceUri, kind = 'scene', micPeakDb, cueTimes } = newTake;
   const { durationMs, width, height, sizeBytes } = await mediaEngine.probe(sourceUri);
-  if ((await files.getFreeBytes()) < sizeBytes) {
-    throw new UserError('takes.notEnoughSpace', { size: Math.ceil(sizeBytes / MEGABYTE) });
-  }
+  await assertFreeSpace(files, sizeBytes);
 
   const id = createId();
   // iOS opens a video only under a video extension, and reads both MP4 and MOV content under this one.
@@ -57,7 +55,7 @@ export async function addTake(services: TakeServices, t: AppTranslate, newTake: 
         sizeBytes,
         width,
         height,
-        label: createLabel(listTakes(transaction, projectId), kind, t),
+        label: createTakeLabel(listTakes(transaction, projectId), kind, t),
         thumbnailPath: thumbnail.status === 'fulfilled' ? thumbnailPath : null,
         durationSec: durationMs / SECOND_MS,
       });

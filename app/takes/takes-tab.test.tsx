@@ -40,7 +40,7 @@ test('a full disk gives its cause and stores nothing', async () => {
 
   await addVideoFromGallery();
 
-  await screen.findByText('This video needs 1 MB of free space. Free some up and try again.');
+  await screen.findByText('This needs 1 MB of free space. Free some up and try again.');
   expect(await services.files.list('projects')).toEqual([]);
 });
 

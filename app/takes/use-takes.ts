@@ -2,8 +2,9 @@ import type { Take } from '@/db/schema';
 import { listTakes, setTakePreferred } from '@/db/takes';
 import { useI18n } from '@/hooks/use-i18n';
 import { useLocalMutation, useLocalQuery } from '@/hooks/use-local-data';
+import type { TakeKind } from '@/lib/requirements/requirements';
 
-import { addTake, deleteTake, type NewTake } from './take-storage';
+import { addTake, createTakeLabel, deleteTake, type NewTake } from './take-storage';
 
 export const useTakes = (projectId: string) =>
   useLocalQuery(['takes', projectId], (database) => listTakes(database, projectId));
@@ -22,4 +23,8 @@ export function useDeleteTake(): (take: Take) => Promise<void> {
 
 export function usePreferredToggle(): (take: Take) => void {
   return useLocalMutation(({ database }, take: Take) => setTakePreferred(database, take, !take.preferred)).mutate;
+}
+
+export function useNextTakeLabel(projectId: string, kind: TakeKind): string {
+  return createTakeLabel(useTakes(projectId), kind, useI18n().t);
 }

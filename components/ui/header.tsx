@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useI18n } from '@/hooks/use-i18n';
@@ -17,11 +17,11 @@ interface HeaderProps {
 export function Header({ title, leading = 'back', trailing }: HeaderProps) {
   const { t } = useI18n();
   const navigation = useNavigation();
-  // The sides grow equally from their content's width, which centres the title whenever it has room.
-  const sideClassName = 'min-w-11 shrink-0 grow flex-row items-center';
+  // The leading side copies the trailing side's width, which centres the title, and gives that width up first.
+  const [trailingWidth, setTrailingWidth] = useState(0);
   return (
     <View className="min-h-14 flex-row items-center gap-1 px-2">
-      <View className={sideClassName}>
+      <View className="min-w-11 flex-row" style={{ width: trailingWidth, flexShrink: 1000 }}>
         <IconButton
           icon={leading === 'back' ? 'chevron-back' : 'close'}
           label={t(`common.action.${leading}`)}
@@ -33,11 +33,16 @@ export function Header({ title, leading = 'back', trailing }: HeaderProps) {
         variant="headline"
         numberOfLines={1}
         maxFontSizeMultiplier={1.4}
-        className="shrink text-center"
+        className="shrink grow text-center"
       >
         {title}
       </Text>
-      <View className={`${sideClassName} justify-end`}>{trailing}</View>
+      <View
+        className="min-w-11 max-w-[50%] flex-row items-center justify-end"
+        onLayout={(event) => setTrailingWidth(event.nativeEvent.layout.width)}
+      >
+        {trailing}
+      </View>
     </View>
   );
 }

@@ -1,1 +1,5 @@
-export type CipherServices = object;
+import type { Cipher } from '@/lib/backup/cipher';
+
+export interface CipherServices {
+  cipher: Cipher;
+}

@@ -1,5 +1,7 @@
 import { createId } from '@/lib/id';
 import { TEMPORARY_DIRECTORY } from '@/lib/project/paths';
+import { UserError } from '@/lib/user-error';
+import { MEGABYTE } from '@/shared/units';
 
 export interface FileReader {
   sizeBytes: number;
@@ -43,6 +45,12 @@ export interface FileWriter {
   abort(): Promise<void>;
 }
 
+/** Rejects with a UserError unless the device has `sizeBytes` free. */
+export async function assertFreeSpace(files: Pick<FileSystem, 'getFreeBytes'>, sizeBytes: number): Promise<void> {
+  if ((await files.getFreeBytes()) >= sizeBytes) return;
+  throw new UserError('common.error.notEnoughSpace', { size: Math.ceil(sizeBytes / MEGABYTE) });
+}
+
 /** Stores files so that a path never holds a partial file: each is written under a temporary name, then renamed. */
 export function createFileStore({ openOutput, copy, ...fileSystem }: FileSystem) {
   const createTemporaryPath = () => `${TEMPORARY_DIRECTORY}/${createId()}.partial`;
@@ -65,10 +73,11 @@ export function createFileStore({ openOutput, copy, ...fileSystem }: FileSystem)
     };
   }
 
-  async function writeBytes(path: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
+  /** Commits what `write` wrote if it succeeds, and removes it otherwise. */
+  async function withWriter(path: string, write: (output: Pick<FileWriter, 'write'>) => Promise<void>): Promise<void> {
     const writer = await openWriter(path);
     try {
-      await writer.write(0, bytes);
+      await write(writer);
       await writer.commit();
     } catch (error) {
       await writer.abort();
@@ -98,8 +107,10 @@ export function createFileStore({ openOutput, copy, ...fileSystem }: FileSystem)
   return {
     ...fileSystem,
     openWriter,
-    writeBytes,
+    withWriter,
+    withReader,
     importFile,
+    writeBytes: (path: string, bytes: Uint8Array<ArrayBuffer>) => withWriter(path, (output) => output.write(0, bytes)),
     /** Reads a whole file into memory, so it is not for video. */
     readBytes: (uri: string) => withReader(uri, (reader) => reader.read(0, reader.sizeBytes)),
     getSizeBytes: (uri: string) => withReader(uri, (reader) => reader.sizeBytes),

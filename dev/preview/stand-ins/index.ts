@@ -21,6 +21,6 @@ export async function createBrowserServices() {
     ...createBrowserLanguageServices(core),
     ...createBrowserCloudServices(core),
     ...createBrowserPrintingServices(core),
-    ...createBrowserCipherServices(core),
+    ...createBrowserCipherServices(),
   };
 }

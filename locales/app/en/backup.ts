@@ -1,1 +1,35 @@
-export const backup = {};
+export const backup = {
+  password: 'Password',
+  export: {
+    title: 'Back up project',
+    summary: 'One encrypted file of {{size}}',
+    includeExports: 'Include exports',
+    includeExportsHint: 'You can export again from your takes',
+    repeatPassword: 'Repeat password',
+    passwordHint: 'At least {{length}} characters',
+    mismatch: 'The two passwords are different.',
+    warning: 'Keep the password safe. Without it nobody can open this backup, not even us.',
+    action: 'Create backup',
+    working: 'Encrypting your project',
+    readyTitle: 'Your backup is ready',
+    readyMessage: 'Keep it somewhere other than this phone, such as a drive or another device.',
+    save: 'Save to a folder',
+    saved: 'Backup saved',
+  },
+  import: {
+    introTitle: 'Bring a project back',
+    introMessage: 'Choose a Sidelight backup. It is added as its own project and replaces nothing.',
+    choose: 'Choose a backup',
+    action: 'Restore',
+    working: 'Restoring your project',
+    restored: 'Project restored',
+    copyTitle: '{{title}} (copy)',
+    cannotDecryptHint: 'The password is wrong, or the file was changed. Nothing was imported.',
+  },
+  error: {
+    cannotDecrypt: 'Cannot decrypt',
+    notBackup: 'Cannot decrypt: this file is not a Sidelight backup.',
+    newerVersion: 'This backup was made by a newer version of Sidelight. Update the app to open it.',
+    damaged: 'This backup is damaged. Nothing was imported.',
+  },
+};

@@ -9,6 +9,7 @@ export const common = {
     discard: 'Discard',
     done: 'Done',
     edit: 'Edit',
+    hidePassword: 'Hide password',
     keepEditing: 'Keep editing',
     more: 'More options',
     moveDown: 'Move down',
@@ -21,6 +22,7 @@ export const common = {
     retry: 'Try again',
     save: 'Save',
     share: 'Share',
+    showPassword: 'Show password',
   },
   tab: {
     projects: 'Projects',
@@ -33,6 +35,7 @@ export const common = {
     presentation: 'Presentation',
   },
   loading: 'Loading',
+  remainingTime: 'About {{time}} left',
   megabytes: '{{size}} MB',
   discardChanges: { title: 'Discard your changes?', message: 'What you entered here has not been saved.' },
   timeLeft: {
@@ -61,6 +64,7 @@ export const common = {
     title: 'That didn’t work',
     unexpected: 'Something went wrong. Your saved work is safe. Please try again.',
     offline: 'Offline, try again',
+    notEnoughSpace: 'This needs {{size}} MB of free space. Free some up and try again.',
     storageFull: 'Your phone is out of space. Free some up and try again.',
     startup: 'Sidelight could not open your projects. Nothing was deleted. Check your free space and try again.',
     playback: 'This video can’t be played.',

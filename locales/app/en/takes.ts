@@ -5,7 +5,6 @@ export const takes = {
   fromGallery: 'From your gallery',
   fromFiles: 'From your files',
   adding: 'Adding your video',
-  notEnoughSpace: 'This video needs {{size}} MB of free space. Free some up and try again.',
   label: { scene: 'Take {{number}}', slate: 'Slate {{number}}' },
   name: 'Name',
   kind: 'Kind of take',

@@ -1,6 +1,6 @@
-import type { CoreServices } from '@/services/core/types';
+import { webCryptoCipher } from '@/dev/web-crypto-cipher';
 import type { CipherServices } from '@/services/cipher/types';
 
-export function createTestCipherServices(core: CoreServices): CipherServices {
-  return {};
+export function createTestCipherServices(): CipherServices {
+  return { cipher: webCryptoCipher };
 }

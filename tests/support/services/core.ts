@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { migrateDatabase } from '@/db/database';
+import { migrateDatabase } from '@/db/migrate';
 import { createNodeFileSystem } from '@/dev/node-file-system';
 import { openSqlJsDatabase } from '@/dev/sql-js-database';
 import { createFileStore } from '@/services/core/file-store';

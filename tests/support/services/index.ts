@@ -21,6 +21,6 @@ export async function createTestServices() {
     ...createTestLanguageServices(core),
     ...createTestCloudServices(core),
     ...createTestPrintingServices(core),
-    ...createTestCipherServices(core),
+    ...createTestCipherServices(),
   };
 }

@@ -1,6 +1,6 @@
-import type { CoreServices } from '@/services/core/types';
+import { webCryptoCipher } from '@/dev/web-crypto-cipher';
 import type { CipherServices } from '@/services/cipher/types';
 
-export function createBrowserCipherServices(core: CoreServices): CipherServices {
-  return {};
+export function createBrowserCipherServices(): CipherServices {
+  return { cipher: webCryptoCipher };
 }

@@ -1,0 +1,35 @@
+import { View } from 'react-native';
+
+import { Button, Card, ProgressBar, Text } from '@/components/ui';
+import type { WorkProgressState } from '@/hooks/use-cancellable-work';
+import { useI18n } from '@/hooks/use-i18n';
+import { formatTimecode } from '@/shared/format';
+import { SECOND_MS } from '@/shared/units';
+
+interface WorkProgressProps extends WorkProgressState {
+  title: string;
+  onCancel(): void;
+}
+
+export function WorkProgress({ title, percent, remainingMs, onCancel }: WorkProgressProps) {
+  const { t, locale } = useI18n();
+  return (
+    <Card>
+      <View className="flex-row items-center justify-between gap-3">
+        <Text aria-live="polite" variant="headline" className="shrink">
+          {title}
+        </Text>
+        <Text variant="title" isTabular>
+          {(percent / 100).toLocaleString(locale, { style: 'percent' })}
+        </Text>
+      </View>
+      <ProgressBar label={title} fraction={percent / 100} />
+      <View className="flex-row items-center justify-between gap-3">
+        <Text variant="secondary" color="textMuted" isTabular className="shrink">
+          {remainingMs !== null && t('common.remainingTime', { time: formatTimecode(remainingMs + SECOND_MS) })}
+        </Text>
+        <Button size="small" variant="secondary" label={t('common.action.cancel')} onPress={onCancel} />
+      </View>
+    </Card>
+  );
+}
