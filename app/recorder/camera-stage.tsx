@@ -31,8 +31,8 @@ import { Viewfinder } from './viewfinder';
 
 /** As fractions of the window's height. Before the take it is lower, to leave room for the coach. */
 const TELEPROMPTER_HEIGHTS = {
-  portrait: { idle: 0.14, active: 0.26 },
-  landscape: { idle: 0.34, active: 0.7 },
+  portrait: { idle: 0.12, active: 0.26 },
+  landscape: { idle: 0.28, active: 0.7 },
 };
 
 interface CameraStageProps {
@@ -72,9 +72,12 @@ export function CameraStage({ cameraRef, shot, lens, reader, state, sound, ...ac
     <Teleprompter
       reader={reader}
       isRecording={state.phase === 'recording'}
-      height={window.height * TELEPROMPTER_HEIGHTS[shot.orientation][isIdle ? 'idle' : 'active']}
+      maxHeight={window.height * TELEPROMPTER_HEIGHTS[shot.orientation][isIdle ? 'idle' : 'active']}
     />
   );
+  const prompt = isSlate ? <SlatePrompt projectId={shot.projectId} isCompact={isIdle} /> : teleprompter;
+  // A column leaves the head uncovered below a portrait prompt; below a landscape one, only a row fits.
+  const areIndicatorsStacked = isLandscape ? !prompt : Boolean(prompt);
 
   return (
     <>
@@ -111,8 +114,8 @@ export function CameraStage({ cameraRef, shot, lens, reader, state, sound, ...ac
           )
         }
         status={<TakeStatus shot={shot} startedAtMs={state.phase === 'recording' ? state.startedAtMs : null} />}
-        indicators={isIdle && <CoachIndicators status={status} isStacked={isLandscape} />}
-        prompt={isSlate ? <SlatePrompt projectId={shot.projectId} /> : teleprompter}
+        indicators={isIdle && <CoachIndicators status={status} isStacked={areIndicatorsStacked} />}
+        prompt={prompt}
         tools={isIdle && <ToolRail lens={lens} onOpenOptions={() => actions.onOpenSheet('options')} />}
         tip={isIdle && <CoachTip shot={shot} status={status} />}
         controls={

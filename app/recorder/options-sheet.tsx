@@ -55,7 +55,7 @@ function ScriptOptions({ isReaderOn }: { isReaderOn: boolean }) {
 
 export function OptionsSheet({ shot, reader, onClose }: { shot: Shot; reader: TakeReader; onClose(): void }) {
   const { t } = useI18n();
-  const countdownSec = useRecorderSettings((settings) => settings.countdownSec);
+  const { countdownSec, areSidesSwapped } = useRecorderSettings();
   return (
     <Sheet title={t('recorder.options.title')} onClose={onClose}>
       <SegmentedControl
@@ -92,6 +92,17 @@ export function OptionsSheet({ shot, reader, onClose }: { shot: Shot; reader: Ta
         </View>
       </Section>
       {shot.kind === 'scene' && reader.lines.length > 0 && <ScriptOptions isReaderOn={reader.isOn} />}
+      {shot.orientation === 'landscape' && (
+        <RowGroup>
+          <SwitchRow
+            icon="swap-horizontal"
+            title={t('recorder.options.swapSides')}
+            subtitle={t('recorder.options.swapSidesHint')}
+            value={areSidesSwapped}
+            onChange={(isSwapped) => updateRecorderSettings({ areSidesSwapped: isSwapped })}
+          />
+        </RowGroup>
+      )}
     </Sheet>
   );
 }

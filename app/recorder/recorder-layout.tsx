@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useRecorderSettings } from './use-recorder-settings';
+
 interface RecorderLayoutProps {
   isLandscape: boolean;
   closeButton: ReactNode;
@@ -24,8 +26,8 @@ function PortraitLayout(parts: RecorderLayoutProps) {
         <View className="w-11">{parts.switchButton}</View>
       </View>
       {parts.prompt}
-      {parts.indicators}
-      <View pointerEvents="box-none" className="-me-2 flex-1 items-end justify-center">
+      <View pointerEvents="none">{parts.indicators}</View>
+      <View pointerEvents="box-none" className="-me-2 flex-1 items-end justify-end pb-1">
         {parts.tools}
       </View>
       {parts.tip}
@@ -36,24 +38,27 @@ function PortraitLayout(parts: RecorderLayoutProps) {
 
 /** Text keeps to one column at the side, which leaves the subject in the middle uncovered. */
 function LandscapeLayout(parts: RecorderLayoutProps) {
+  const areSidesSwapped = useRecorderSettings((settings) => settings.areSidesSwapped);
   return (
-    <View pointerEvents="box-none" className="flex-1 flex-row gap-2 p-2">
-      <View pointerEvents="box-none" className="w-[34%] gap-1.5">
+    <View pointerEvents="box-none" className={`flex-1 gap-2 p-2 ${areSidesSwapped ? 'flex-row-reverse' : 'flex-row'}`}>
+      <View pointerEvents="box-none" className="w-[32%] gap-1.5">
         <View className="min-h-11 flex-row items-center gap-1">
           {parts.closeButton}
           {parts.status}
         </View>
         <View pointerEvents="box-none" className="flex-1 gap-1.5 overflow-hidden">
-          {parts.prompt || parts.indicators}
+          {parts.prompt}
+          {parts.indicators}
         </View>
         {parts.tip}
       </View>
-      <View pointerEvents="box-none" className="flex-1 items-end justify-between">
+      <View pointerEvents="none" className="flex-1" />
+      <View pointerEvents="box-none" className="w-11 justify-between">
         <View className="h-11">{parts.switchButton}</View>
         {parts.tools}
         <View className="h-11" />
       </View>
-      <View className="rounded-full bg-background/60">{parts.controls}</View>
+      <View>{parts.controls}</View>
     </View>
   );
 }

@@ -7,27 +7,23 @@ import { useSettings } from '@/hooks/use-settings';
 
 import { OverlayText } from './overlay';
 
-/** Shows what to say in a slate, with the brief's own wording where it has one. */
-export function SlatePrompt({ projectId }: { projectId: string }) {
+/** Shows what to say in a slate, in the brief's own words where it has some. */
+export function SlatePrompt({ projectId, isCompact }: { projectId: string; isCompact: boolean }) {
   const { t } = useI18n();
   const name = useSettings((settings) => settings.performerName);
   const briefInstruction = useLocalQuery(
     ['slateInstruction', projectId],
     (database) => listChecklistItems(database, projectId).find((item) => item.topic === 'slate')?.label ?? null,
   );
+  const defaultText = name ? t('recorder.slate.withName', { name }) : t('recorder.slate.withoutName');
   return (
-    <View accessible className="items-start gap-0.5 rounded-card bg-background/80 px-4 py-3">
+    <View accessible className="items-start gap-0.5 rounded-card bg-background/80 px-4 py-2.5">
       <OverlayText variant="secondary" weight="semibold" color="accent">
         {t('recorder.slate.title')}
       </OverlayText>
-      <OverlayText variant="headline">
-        {name ? t('recorder.slate.withName', { name }) : t('recorder.slate.withoutName')}
+      <OverlayText variant={isCompact ? 'secondary' : 'title'} weight="semibold" numberOfLines={isCompact ? 3 : 7}>
+        {briefInstruction ?? defaultText}
       </OverlayText>
-      {briefInstruction && (
-        <OverlayText variant="secondary" color="text" numberOfLines={3}>
-          {briefInstruction}
-        </OverlayText>
-      )}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEvent } from 'expo';
-import { useVideoPlayer, VideoView } from 'expo-video';
+import { useVideoPlayer } from 'expo-video';
 import { View } from 'react-native';
 
 import { useDeleteTake } from '@/app/takes';
@@ -14,6 +14,7 @@ import { showToast } from '@/hooks/use-toast';
 import { formatTimecode } from '@/shared/format';
 import { SECOND_MS } from '@/shared/units';
 
+import { FittedVideo } from './fitted-video';
 import type { Shot } from './use-shot';
 
 const END_TOLERANCE_SEC = 0.1;
@@ -62,20 +63,17 @@ export function TakeReview({ take, shot: { maxDurationMs, orientation }, wasInte
     <Screen
       isAlwaysDark
       isScrollable={false}
-      header={<Header leading="close" title={take.label} trailing={<Badge label={formatTimecode(durationMs)} />} />}
+      header={
+        <Header
+          leading="close"
+          title={take.label}
+          trailing={<Badge className="me-2" label={formatTimecode(durationMs)} />}
+        />
+      }
     >
       <View className={`flex-1 gap-3 px-4 pb-3 ${isLandscape ? 'flex-row' : 'flex-col'}`}>
-        <View className="flex-1 overflow-hidden rounded-sheet bg-scrim">
-          <VideoView
-            player={player}
-            contentFit="contain"
-            surfaceType="textureView"
-            nativeControls={isPlaying}
-            playsInline
-            style={{ position: 'absolute', width: '100%', height: '100%' }}
-          />
-        </View>
-        <View className={isLandscape ? 'w-64 justify-end gap-2' : 'gap-3'}>
+        <FittedVideo player={player} aspectRatio={take.width / take.height} hasControls={isPlaying} />
+        <View className={isLandscape ? 'w-64 justify-center gap-3' : 'gap-3'}>
           {wasInterrupted && <Notice tone="warning" message={t('recorder.review.interrupted')} />}
           {!wasInterrupted && maxDurationMs !== null && durationMs > maxDurationMs && (
             <Notice tone="warning" message={t('recorder.review.overLimit', { limit: formatTimecode(maxDurationMs) })} />

@@ -19,15 +19,16 @@ const MAX_LINE_COUNT = 300;
 interface ScrollingLinesProps {
   lines: ScriptLine[];
   myRole: string | null;
-  height: number;
+  maxHeight: number;
   /** The time in which the text scrolls through, or null to hold it at its start. */
   durationMs: number | null;
 }
 
-function ScrollingLines({ lines, myRole, height, durationMs }: ScrollingLinesProps) {
+function ScrollingLines({ lines, myRole, maxHeight, durationMs }: ScrollingLinesProps) {
   const fontSize = FONT_SIZE * useRecorderSettings((settings) => settings.textScale);
   const [contentHeight, setContentHeight] = useState(0);
   const progress = useSharedValue(0);
+  const height = Math.min(maxHeight, contentHeight);
   const distance = Math.max(0, contentHeight - height);
   // The position being read moves through the whole text, and the text follows to keep it mid-window.
   const scrollStyle = useAnimatedStyle(() => ({
@@ -41,43 +42,45 @@ function ScrollingLines({ lines, myRole, height, durationMs }: ScrollingLinesPro
   }, [durationMs, progress]);
 
   return (
-    <Animated.View style={[{ position: 'absolute', width: '100%' }, scrollStyle]}>
-      <View className="gap-2 px-4 py-2.5" onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}>
-        {lines.map(({ id, speaker, text }) => {
-          const isOwnLine = myRole === null || speaker === myRole;
-          return (
-            <View key={id} className={isOwnLine ? 'opacity-100' : 'opacity-70'}>
-              <OverlayText
-                variant="caption"
-                weight="bold"
-                color={isOwnLine ? 'accent' : 'onScrim'}
-                className="text-center"
-              >
-                {speaker}
-              </OverlayText>
-              <OverlayText
-                weight={isOwnLine ? 'semibold' : 'regular'}
-                className="text-center"
-                style={{ fontSize, lineHeight: fontSize * LINE_SPACING }}
-              >
-                {text}
-              </OverlayText>
-            </View>
-          );
-        })}
-      </View>
-    </Animated.View>
+    <View style={{ height }}>
+      <Animated.View style={[{ position: 'absolute', width: '100%' }, scrollStyle]}>
+        <View className="gap-2 px-4 py-2.5" onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}>
+          {lines.map(({ id, speaker, text }) => {
+            const isOwnLine = myRole === null || speaker === myRole;
+            return (
+              <View key={id} className={isOwnLine ? 'opacity-100' : 'opacity-70'}>
+                <OverlayText
+                  variant="caption"
+                  weight="bold"
+                  color={isOwnLine ? 'accent' : 'onScrim'}
+                  className="text-center"
+                >
+                  {speaker}
+                </OverlayText>
+                <OverlayText
+                  weight={isOwnLine ? 'semibold' : 'regular'}
+                  className="text-center"
+                  style={{ fontSize, lineHeight: fontSize * LINE_SPACING }}
+                >
+                  {text}
+                </OverlayText>
+              </View>
+            );
+          })}
+        </View>
+      </Animated.View>
+    </View>
   );
 }
 
 interface TeleprompterProps {
   reader: TakeReader;
   isRecording: boolean;
-  height: number;
+  maxHeight: number;
 }
 
 /** Scrolls the script at the chosen speed. With the reader on, it shows the cued line instead. */
-export function Teleprompter({ reader, isRecording, height }: TeleprompterProps) {
+export function Teleprompter({ reader, isRecording, maxHeight }: TeleprompterProps) {
   const { t } = useI18n();
   const { speedScale, pauseScale } = useRecorderSettings();
   const { isOn: isReaderOn, lineIndex } = reader;
@@ -86,7 +89,7 @@ export function Teleprompter({ reader, isRecording, height }: TeleprompterProps)
     lines.map((line) => (isReaderOn ? getPauseMs(line, pauseScale) : estimateSpeechDurationMs(line.text) / speedScale)),
   );
   return (
-    <View className="justify-start overflow-hidden rounded-card bg-background/80" style={{ height }}>
+    <View className="min-h-14 overflow-hidden rounded-card bg-background/80">
       {lines.length === 0 ? (
         <OverlayText variant="headline" className="m-auto">
           {t('recorder.reader.end')}
@@ -96,7 +99,7 @@ export function Teleprompter({ reader, isRecording, height }: TeleprompterProps)
           key={lineIndex}
           lines={lines}
           myRole={reader.myRole}
-          height={height}
+          maxHeight={maxHeight}
           durationMs={isRecording ? durationMs : null}
         />
       )}

@@ -10,6 +10,8 @@ const recorderSettingsSchema = z.object({
   facing: z.enum(['front', 'back']).catch('front'),
   countdownSec: z.literal(COUNTDOWNS_SEC).catch(3),
   isTeleprompterOn: z.boolean().catch(false),
+  /** In landscape, the lens may be at either end of the phone. */
+  areSidesSwapped: z.boolean().catch(false),
   // Each scale multiplies a default.
   textScale: z.number().positive().catch(1),
   speedScale: z.number().positive().catch(1),

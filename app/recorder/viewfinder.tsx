@@ -25,9 +25,9 @@ export function Viewfinder({ shot, onZoom, onTap, children }: ViewfinderProps) {
     .onStart(() => onTap());
   return (
     <GestureDetector gesture={Gesture.Race(pinch, tap)}>
-      <View collapsable={false} className="flex-1 overflow-hidden bg-scrim">
+      <View collapsable={false} className="flex-1 overflow-hidden bg-background">
         <View style={{ position: 'absolute', overflow: 'hidden', ...shot.previewBounds }}>{children}</View>
-        {shot.orientation === 'portrait' && <EdgeShade />}
+        <EdgeShade orientation={shot.orientation} />
       </View>
     </GestureDetector>
   );

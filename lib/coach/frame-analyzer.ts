@@ -49,7 +49,7 @@ export function createFrameAnalyzer(): (frame: SmallFrame) => FrameAnalysis {
 
     const luma = computeLuma(frame);
     return {
-      meanLuma: getMean(luma),
+      meanLuma: getMean(luma.values),
       brightLuma: estimateQuantile(luma, 0.8),
       subjectHighlightLuma: box && measureSubjectHighlight(luma, box),
       box,

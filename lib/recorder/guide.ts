@@ -18,10 +18,10 @@ export interface Guide {
   eyeLineY: number;
 }
 
-/** `top`, `height` and `eyeLineY` are fractions of the crop's height; `aspectRatio` is the subject's shape. */
+/** `top`, `height` and `eyeLineY` are fractions of the picture's height; `aspectRatio` is the subject's shape. */
 type Shape = Record<'top' | 'height' | 'aspectRatio' | 'eyeLineY', number>;
 
-const WIDE_SHAPES: Record<Framing, Shape> = {
+const LANDSCAPE_SHAPES: Record<Framing, Shape> = {
   closeUp: { top: 0.03, height: 0.94, aspectRatio: 0.8, eyeLineY: 0.42 },
   mediumCloseUp: { top: 0.07, height: 0.86, aspectRatio: 0.75, eyeLineY: 0.36 },
   medium: { top: 0.06, height: 0.9, aspectRatio: 0.6, eyeLineY: 0.24 },
@@ -29,8 +29,8 @@ const WIDE_SHAPES: Record<Framing, Shape> = {
   fullBody: { top: 0.05, height: 0.9, aspectRatio: 0.36, eyeLineY: 0.13 },
 };
 
-/** A 9:16 picture leaves more room above and below, where social apps draw their controls. */
-const TALL_SHAPES: Record<Framing, Shape> = {
+/** Each lies inside the 4:5 crop, and clear of the controls that social apps draw over 9:16. */
+const PORTRAIT_SHAPES: Record<Framing, Shape> = {
   closeUp: { top: 0.21, height: 0.5, aspectRatio: 0.78, eyeLineY: 0.43 },
   mediumCloseUp: { top: 0.25, height: 0.45, aspectRatio: 0.72, eyeLineY: 0.42 },
   medium: { top: 0.21, height: 0.5, aspectRatio: 0.6, eyeLineY: 0.32 },
@@ -53,14 +53,11 @@ export function computeGuide(framing: Framing, ratio: Ratio, orientation: Orient
   const cropWidth = Math.min(1, ASPECT_RATIOS[ratio] / cameraAspectRatio);
   const cropHeight = Math.min(1, cameraAspectRatio / ASPECT_RATIOS[ratio]);
   const crop = { left: (1 - cropWidth) / 2, top: (1 - cropHeight) / 2, width: cropWidth, height: cropHeight };
-  const shape = (ratio === '9:16' ? TALL_SHAPES : WIDE_SHAPES)[framing];
-  const height = shape.height * cropHeight;
-  const width = (height * shape.aspectRatio) / cameraAspectRatio;
-  return {
-    crop,
-    subject: { left: (1 - width) / 2, top: crop.top + shape.top * cropHeight, width, height },
-    eyeLineY: crop.top + shape.eyeLineY * cropHeight,
-  };
+  const { top, height, aspectRatio, eyeLineY } = (orientation === 'portrait' ? PORTRAIT_SHAPES : LANDSCAPE_SHAPES)[
+    framing
+  ];
+  const width = (height * aspectRatio) / cameraAspectRatio;
+  return { crop, subject: { left: (1 - width) / 2, top, width, height }, eyeLineY };
 }
 
 /** Returns where the camera's picture lies in `window`. It shows its full height, so the headroom on screen is true. */

@@ -28,7 +28,7 @@ export function computeColorPlanes(frame: SmallFrame): ColorPlanes {
   const luma = computeLuma(frame);
   const blueDifference = createPlane(frame);
   const redDifference = createPlane(frame);
-  const gain = Math.min(MAX_GAIN, TARGET_MEAN_LUMA / getMean(luma));
+  const gain = Math.min(MAX_GAIN, TARGET_MEAN_LUMA / getMean(luma.values));
   for (let index = 0; index < luma.values.length; index++) {
     const value = luma.values[index] ?? 0;
     luma.values[index] = value * gain;

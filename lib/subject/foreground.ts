@@ -69,5 +69,6 @@ export function computeForeground(planes: ColorPlanes): Plane {
     for (let index = first + 1; index <= last; index++) propagate(index, index - 1, stepsX[index]);
     for (let index = last - 1; index >= first; index--) propagate(index, index + 1, stepsX[index + 1]);
   }
-  return { width, height, values: distances.map((distance) => distance / FULL_DISTANCE) };
+  for (let index = 0; index < distances.length; index++) distances[index] = (distances[index] ?? 0) / FULL_DISTANCE;
+  return { width, height, values: distances };
 }

@@ -12,20 +12,24 @@ const DETAIL_WEIGHT = 0.15;
 /** Detail that moves counts even where no edge separates it from the background. */
 const MIN_FOREGROUND = 0.1;
 /** The half-width, in pixels, of the window that finds the subject's column. */
-const COLUMN_RADIUS = 7;
+const COLUMN_RADIUS = 10;
 /** The subject ends where a column's score falls below this fraction of the peak. */
 const EXTENT_FRACTION = 0.2;
+/** It also ends at a local minimum below this fraction, where a neighbouring object begins. */
+const VALLEY_FRACTION = 0.35;
 /** The head is this upper fraction of the subject's evidence. */
 const HEAD_FRACTION = 0.4;
 const MIN_MEAN_EVIDENCE = 0.0008;
-/** The subject's column must score this many times the mean column. */
+/** In clutter, the subject's column must score this many times the mean column. */
 const MIN_PEAK_RATIO = 1.3;
 /** Favours the previous position, so that the estimate does not alternate between two people. */
 const CONTINUITY_BONUS = 0.5;
 /** The top of the head lies at most this fraction of the picture's height above the head's centre. */
 const MAX_HEAD_RADIUS = 0.35;
-/** Above this fraction of foreground, the picture is clutter and the silhouette has no usable outline. */
-const MAX_FOREGROUND_COVERAGE = 0.6;
+/** Above this fraction of foreground in its upper third, the picture is clutter and has no usable silhouette. */
+const MAX_FOREGROUND_COVERAGE = 0.5;
+/** As a fraction of the picture's short side. */
+const MAX_HEAD_WIDTH = 0.75;
 const OUTLINE_THRESHOLD = 0.25;
 
 /** `stillWeight`, from 0 to 1, scales the evidence that needs no motion. */
@@ -47,7 +51,9 @@ function computeEvidence(foreground: Plane, detail: Plane, activity: Plane, stil
 function computeColumnScores({ width, height, values }: Plane): number[] {
   const sums = new Float32Array(width);
   for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) sums[x] = (sums[x] ?? 0) + (values[y * width + x] ?? 0) / height;
+    // Upper rows count more, so that the head outweighs a shoulder or a hand.
+    const rowWeight = (1.75 - (1.5 * y) / height) / height;
+    for (let x = 0; x < width; x++) sums[x] = (sums[x] ?? 0) + (values[y * width + x] ?? 0) * rowWeight;
   }
   return Array.from(sums, (_, x) => {
     let score = 0;
@@ -59,7 +65,7 @@ function computeColumnScores({ width, height, values }: Plane): number[] {
 }
 
 /** Returns the columns around the strongest score, or null when no column stands out. */
-function findSubjectColumns(scores: number[], previousHeadX: number | undefined) {
+function findSubjectColumns(scores: number[], minPeakRatio: number, previousHeadX: number | undefined) {
   const meanScore = scores.reduce((total, score) => total + score) / scores.length;
   const biasedScores = scores.map((score, x) => {
     const proximity = previousHeadX === undefined ? 0 : 1 - 5 * Math.abs(x / scores.length - previousHeadX);
@@ -67,13 +73,13 @@ function findSubjectColumns(scores: number[], previousHeadX: number | undefined)
   });
   const peakX = biasedScores.indexOf(Math.max(...biasedScores));
   const peakScore = scores[peakX] ?? 0;
-  if (meanScore < MIN_MEAN_EVIDENCE || peakScore < MIN_PEAK_RATIO * meanScore) return null;
+  if (meanScore < MIN_MEAN_EVIDENCE || peakScore < minPeakRatio * meanScore) return null;
 
   function findEnd(direction: number): number {
     let x = peakX;
     for (;;) {
       const [score, nextScore] = [scores[x] ?? 0, scores[x + direction] ?? 0];
-      const isValley = score < peakScore * 0.6 && nextScore > score;
+      const isValley = score < peakScore * VALLEY_FRACTION && nextScore > score;
       if (isValley || nextScore < peakScore * EXTENT_FRACTION) return x;
       x += direction;
     }
@@ -103,6 +109,17 @@ function findHead({ width, height, values }: Plane, left: number, right: number)
   return { x: momentX / mass, y: momentY / mass };
 }
 
+/** Returns the middle of the silhouette in the head's row, or `head.x` where that is too wide to be a head. */
+function centerOnSilhouette({ width, height, values }: Plane, head: { x: number; y: number }): number {
+  const rowStart = Math.round(head.y) * width;
+  const isInside = (x: number) => x >= 0 && x < width && (values[rowStart + x] ?? 0) > OUTLINE_THRESHOLD;
+  let [left, right] = [Math.round(head.x), Math.round(head.x)];
+  if (!isInside(left)) return head.x;
+  while (isInside(left - 1)) left -= 1;
+  while (isInside(right + 1)) right += 1;
+  return right - left < MAX_HEAD_WIDTH * Math.min(width, height) ? (left + right) / 2 : head.x;
+}
+
 /** Follows the silhouette upwards from the head's centre to its last row. */
 function findTopRow({ width, height, values }: Plane, head: { x: number; y: number }): number {
   const minY = Math.max(0, head.y - height * MAX_HEAD_RADIUS);
@@ -118,14 +135,16 @@ function findTopRow({ width, height, values }: Plane, head: { x: number; y: numb
 export function locateSubject(planes: ColorPlanes, activity: Plane, previousHeadX?: number): SubjectBox | null {
   const { width, height } = activity;
   const foreground = computeForeground(planes);
-  const coverage = getMean(foreground);
-  const evidence = computeEvidence(foreground, computeDetail(planes.luma), activity, 1 - coverage);
-  const columns = findSubjectColumns(computeColumnScores(evidence), previousHeadX);
+  const coverage = getMean(foreground.values.subarray(0, Math.floor(height / 3) * width));
+  const isCluttered = coverage > MAX_FOREGROUND_COVERAGE;
+  const evidence = computeEvidence(foreground, computeDetail(planes.luma), activity, (1 - coverage) ** 2);
+  const columns = findSubjectColumns(computeColumnScores(evidence), isCluttered ? MIN_PEAK_RATIO : 0, previousHeadX);
   if (!columns) return null;
   const head = findHead(evidence, columns.left, columns.right);
+  if (!isCluttered) head.x = centerOnSilhouette(foreground, head);
   return {
     headX: (head.x + 0.5) / width,
-    top: findTopRow(coverage > MAX_FOREGROUND_COVERAGE ? evidence : foreground, head) / height,
+    top: findTopRow(isCluttered ? evidence : foreground, head) / height,
     left: columns.left / width,
     right: (columns.right + 1) / width,
   };

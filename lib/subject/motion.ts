@@ -2,13 +2,20 @@ import { createPlane, estimateQuantile, getQuantile, type Plane } from './plane'
 
 /** The largest camera movement between two samples that is compensated, in pixels. */
 const MAX_SHIFT = 5;
+const SEARCH_OFFSETS = [
+  [-4, -2, 0, 2, 4],
+  [-1, 0, 1],
+];
 const SEARCH_STRIDE = 3;
+const COLUMN_STRIDE = 4;
 /** Caps one pixel's cost, so that the moving subject does not decide the camera's shift. */
 const MAX_PIXEL_COST = 16;
 const MIN_NOISE_LEVEL = 2;
 const FULL_DIFFERENCE = 16;
 /** A pixel with this gradient counts as an edge when the alignment error is measured. */
 const MIN_EDGE_GRADIENT = 8;
+/** An edge that moves by more than this many pixels is always motion. */
+const MAX_EDGE_TOLERANCE = 0.6;
 
 function computeShiftCost(luma: Plane, reference: Plane, shiftX: number, shiftY: number): number {
   const { width, height, values } = luma;
@@ -18,7 +25,7 @@ function computeShiftCost(luma: Plane, reference: Plane, shiftX: number, shiftY:
   let cost = 0;
   for (let y = margin; y < height - margin; y += SEARCH_STRIDE) {
     const rowEnd = (y + 1) * width - margin;
-    for (let index = y * width + margin + (y % 2); index < rowEnd; index += SEARCH_STRIDE) {
+    for (let index = y * width + margin + (y % COLUMN_STRIDE); index < rowEnd; index += COLUMN_STRIDE) {
       const difference = (values[index] ?? 0) - (referenceValues[index + indexOffset] ?? 0);
       const magnitude = difference < 0 ? -difference : difference;
       cost += magnitude < MAX_PIXEL_COST ? magnitude : MAX_PIXEL_COST;
@@ -33,14 +40,15 @@ function interpolateMinimum(before: number, middle: number, after: number): numb
   return slope > 0 && middle <= Math.min(before, after) ? (before - after) / (2 * slope) : 0;
 }
 
-/** Returns the sub-pixel shift at which `reference` best matches `luma`, found by descent from no shift. */
+/** Returns the sub-pixel shift at which `reference` best matches `luma`: a coarse search, then a fine one. */
 function estimateCameraShift(luma: Plane, reference: Plane) {
   const getCost = (x: number, y: number) => computeShiftCost(luma, reference, x, y);
   let best = { x: 0, y: 0, cost: getCost(0, 0) };
-  for (const step of [2, 2, 1]) {
+  for (const offsets of SEARCH_OFFSETS) {
     const origin = best;
-    for (const x of [origin.x - step, origin.x, origin.x + step]) {
-      for (const y of [origin.y - step, origin.y, origin.y + step]) {
+    for (const offsetX of offsets) {
+      for (const offsetY of offsets) {
+        const [x, y] = [origin.x + offsetX, origin.y + offsetY];
         const cost = getCost(x, y);
         if (cost < best.cost) best = { x, y, cost };
       }
@@ -60,6 +68,7 @@ function compareAligned(luma: Plane, reference: Plane) {
   const [wholeX, wholeY] = [Math.floor(shift.x), Math.floor(shift.y)];
   const [fractionX, fractionY] = [shift.x - wholeX, shift.y - wholeY];
   const [differences, gradients] = [createPlane(luma), createPlane(luma)];
+  const nearestOffset = Math.round(shift.y) * width + Math.round(shift.x);
   const source = reference.values;
   const [startX, endX] = [Math.max(1, -wholeX), width - 1 - Math.max(0, wholeX)];
   for (let y = Math.max(1, -wholeY); y < height - 1 - Math.max(0, wholeY); y++) {
@@ -68,14 +77,20 @@ function compareAligned(luma: Plane, reference: Plane) {
       const upper = (source[offset] ?? 0) * (1 - fractionX) + (source[offset + 1] ?? 0) * fractionX;
       const lower = (source[offset + width] ?? 0) * (1 - fractionX) + (source[offset + width + 1] ?? 0) * fractionX;
       const value = values[index] ?? 0;
-      differences.values[index] = value - upper * (1 - fractionY) - lower * fractionY;
+      // The sub-pixel shift is only an estimate, so the nearest whole pixel counts where it matches better.
+      const interpolated = value - upper * (1 - fractionY) - lower * fractionY;
+      const nearest = value - (source[index + nearestOffset] ?? 0);
+      differences.values[index] = nearest * nearest < interpolated * interpolated ? nearest : interpolated;
       gradients.values[index] =
-        Math.max(Math.abs(value - (values[index - 1] ?? 0)), Math.abs(value - (values[index + 1] ?? 0))) +
-        Math.max(Math.abs(value - (values[index - width] ?? 0)), Math.abs(value - (values[index + width] ?? 0)));
+        Math.abs((values[index + 1] ?? 0) - (values[index - 1] ?? 0)) +
+        Math.abs((values[index + width] ?? 0) - (values[index - width] ?? 0));
     }
   }
   const exposureChange = estimateQuantile(differences, 0.5);
-  differences.values = differences.values.map((difference) => Math.abs(difference - exposureChange));
+  for (let index = 0; index < values.length; index++) {
+    const difference = (differences.values[index] ?? 0) - exposureChange;
+    differences.values[index] = difference < 0 ? -difference : difference;
+  }
   return { differences, gradients: gradients.values };
 }
 
@@ -89,7 +104,7 @@ export function computeMotion(luma: Plane, reference: Plane): Plane {
     const gradient = gradients[index] ?? 0;
     if (gradient > MIN_EDGE_GRADIENT) edgeErrors.push((differences.values[index] ?? 0) / gradient);
   }
-  const edgeTolerance = Math.min(0.6, 4 * getQuantile(edgeErrors, 0.4));
+  const edgeTolerance = Math.min(MAX_EDGE_TOLERANCE, 4 * getQuantile(edgeErrors, 0.5));
   const motion = createPlane(luma);
   for (let index = 0; index < gradients.length; index++) {
     const excess = (differences.values[index] ?? 0) - noiseLevel - edgeTolerance * (gradients[index] ?? 0);

@@ -25,7 +25,11 @@ export function estimateQuantile({ values }: Plane, fraction: number): number {
   return getQuantile(samples, fraction);
 }
 
-export const getMean = ({ values }: Plane) => values.reduce((total, value) => total + value, 0) / values.length;
+export function getMean(values: Float32Array): number {
+  let total = 0;
+  for (let index = 0; index < values.length; index++) total += values[index] ?? 0;
+  return total / values.length;
+}
 
 export function getMaximum(values: Float32Array): number {
   let maximum = 0;
@@ -52,10 +56,11 @@ function blurRowsAndTranspose({ width, height, values }: Plane, radius: number):
   for (let y = 0; y < height; y++) {
     const rowStart = y * width;
     let sum = 0;
-    for (let x = -radius; x < width; x++) {
+    for (let x = 0; x < radius && x < width; x++) sum += values[rowStart + x] ?? 0;
+    for (let x = 0; x < width; x++) {
       if (x + radius < width) sum += values[rowStart + x + radius] ?? 0;
-      if (x > radius) sum -= values[rowStart + x - radius - 1] ?? 0;
-      if (x >= 0) output[x * height + y] = sum / windowSize;
+      output[x * height + y] = sum / windowSize;
+      if (x >= radius) sum -= values[rowStart + x - radius] ?? 0;
     }
   }
   return { width: height, height: width, values: output };

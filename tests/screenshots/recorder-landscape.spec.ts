@@ -4,7 +4,7 @@ import { expect, getButton, openApp, openRoute, test } from '@/tests/support/pre
 
 test.use({
   viewport: { width: 844, height: 390 },
-  launchOptions: [createPictureCameraFixture('scene-1.jpg', 1280, 720), { scope: 'worker' }],
+  launchOptions: [createPictureCameraFixture('scene-1.jpg'), { scope: 'worker' }],
 });
 
 test('recorder in landscape', async ({ page }) => {

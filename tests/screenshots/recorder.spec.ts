@@ -2,7 +2,10 @@ import { captureScreen } from '@/tests/support/capture-screen';
 import { createPictureCameraFixture } from '@/tests/support/fake-camera';
 import { expect, getButton, openApp, openRoute, test } from '@/tests/support/preview';
 
-test.use({ launchOptions: [createPictureCameraFixture('vertical.jpg', 720, 1280), { scope: 'worker' }] });
+/** Keeps the picture at 9:16 and steps the performer back into the guide. */
+const MARGINS = { top: 100, bottom: 92, left: 54, right: 54 };
+
+test.use({ launchOptions: [createPictureCameraFixture('vertical.jpg', MARGINS), { scope: 'worker' }] });
 
 async function openRecorder(page, params) {
   await openApp(page, { hasSampleData: true });
