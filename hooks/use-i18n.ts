@@ -7,6 +7,7 @@ import { createAppTranslator } from '@/locales/app';
 import { getTextDirection, type Language } from '@/locales/languages';
 import { isStorageFullError } from '@/services/core/file-store';
 import { createFormatter } from '@/shared/format';
+import { GIGABYTE } from '@/shared/units';
 
 /** Returns the translator for `language` and the formatters for the BCP 47 tag `locale`. */
 export function createI18n(language: Language, locale: string) {
@@ -17,7 +18,10 @@ export function createI18n(language: Language, locale: string) {
     t,
     language,
     direction: getTextDirection(language),
-    formatSize: (sizeBytes: number) => t('common.megabytes', { size: formatter.formatMegabytes(sizeBytes) }),
+    formatSize: (sizeBytes: number) =>
+      sizeBytes >= 10 * GIGABYTE
+        ? t('common.gigabytes', { size: formatter.formatNumber(sizeBytes / GIGABYTE) })
+        : t('common.megabytes', { size: formatter.formatMegabytes(sizeBytes) }),
     /** Formats the deadline in the user's local time. */
     formatDeadline: (deadline: Deadline) =>
       (deadline.time ? formatter.formatDateTime : formatter.formatDate)(getDeadlineInstant(deadline)),

@@ -1,4 +1,5 @@
 export const MEGABYTE = 1_000_000;
+export const GIGABYTE = 1000 * MEGABYTE;
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;

@@ -36,6 +36,7 @@ export const common = {
   },
   loading: 'Loading',
   remainingTime: 'About {{time}} left',
+  gigabytes: '{{size}} GB',
   megabytes: '{{size}} MB',
   discardChanges: { title: 'Discard your changes?', message: 'What you entered here has not been saved.' },
   timeLeft: {
