@@ -51,7 +51,10 @@ export const pickField = (values: ReviewValues, field: ReviewField): Partial<Rev
   [field]: values[field],
 });
 
-export const isSameValue = (first: ReviewValues, second: ReviewValues, field: ReviewField) =>
+export const clearFields = (values: ReviewValues, fields: ReviewField[]): ReviewValues =>
+  Object.assign({}, values, ...fields.map((field) => pickField(EMPTY_VALUES, field)));
+
+const isSameValue = (first: ReviewValues, second: ReviewValues, field: ReviewField) =>
   JSON.stringify(first[field]) === JSON.stringify(second[field]);
 
 interface ValueLayers {

@@ -1,9 +1,9 @@
 import { getStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 
-import { confirmDiscard } from '@/app/brief/confirm-discard';
 import { PasswordField } from '@/components/password-field';
 import { Button, Sheet, Text, TextField } from '@/components/ui';
+import { confirmDiscard } from '@/hooks/use-discard-guard';
 import { useErrorReporter } from '@/hooks/use-error-reporter';
 import { useI18n } from '@/hooks/use-i18n';
 import { BRIEF_LIMITS } from '@/shared/input-limits';

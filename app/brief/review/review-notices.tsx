@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { FIELD_ICONS, formatFieldValue } from '@/app/brief/fields/field-format';
 import { Button, Notice, Text } from '@/components/ui';
 import { useI18n } from '@/hooks/use-i18n';
-import { pickField } from '@/lib/review/review-values';
 
 import type { Review } from './use-review';
 
@@ -14,14 +13,14 @@ export function ConflictNotices({ review }: { review: Review }) {
   return review.conflicts.map((field) => (
     <Notice
       key={field}
-      tone="info"
+      tone="warning"
       icon={FIELD_ICONS[field]}
       title={t(`brief.field.${field}`)}
       message={t('brief.review.conflict', {
         saved: formatFieldValue(field, review.saved, i18n),
         suggested: formatFieldValue(field, review.suggested, i18n),
       })}
-      action={{ label: t('brief.review.useNew'), onPress: () => review.editFields(pickField(review.suggested, field)) }}
+      action={{ label: t('brief.review.useNew'), onPress: () => review.acceptSuggestion(field) }}
     />
   ));
 }

@@ -121,3 +121,14 @@ test('sides that arrive on their own can be saved to an existing project', async
 
   expect(listScriptLines(services.database, id)).toHaveLength(4);
 });
+
+test('an ambiguous deadline that replaces a saved one needs a choice too', async () => {
+  const { id } = insertTestProject(services.database);
+  const deadline = { date: '2091-01-15', time: null, utcOffsetMinutes: null };
+  insertTestRequirements(services.database, id, { deadline });
+  await openReview('Deadline: 04/06/2091', id);
+
+  await pressControl('Use the new one');
+
+  expect(screen.getByText('This date can be read two ways. Which is right?')).toBeOnTheScreen();
+});

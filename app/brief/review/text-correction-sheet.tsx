@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button, IconButton, Sheet, Text, TextField } from '@/components/ui';
-import { confirmDiscard } from '@/app/brief/confirm-discard';
+import { confirmDiscard } from '@/hooks/use-discard-guard';
 import { useI18n } from '@/hooks/use-i18n';
 import { findPartIndex, splitIntoParts } from '@/lib/review/text-parts';
 import { BRIEF_LIMITS } from '@/shared/input-limits';

@@ -6,12 +6,14 @@ import { useLocalQuery } from '@/hooks/use-local-data';
 import { parseBrief } from '@/lib/brief/parse-brief';
 import { toIsoDate } from '@/lib/review/field-input';
 import {
+  clearFields,
   EMPTY_VALUES,
   hasValue,
   listConflicts,
   mergeValues,
   REVIEW_FIELDS,
   type ChecklistEntry,
+  type ReviewField,
   type ReviewValues,
 } from '@/lib/review/review-values';
 import { getSourceRanges, toSuggestedValues } from '@/lib/review/suggestions';
@@ -23,9 +25,11 @@ export function useReview(initialText: string, projectId: string | undefined) {
   const [referenceDate] = useState(() => toIsoDate(new Date()));
   const [edits, setEdits] = useState<Partial<ReviewValues>>({});
   const [checklistEdits, setChecklistEdits] = useState<Record<string, ChecklistEntry | null>>({});
-  const saved = useLocalQuery(['reviewValues', projectId], (database) =>
+  const [replacedFields, setReplacedFields] = useState<ReviewField[]>([]);
+  const stored = useLocalQuery(['reviewValues', projectId], (database) =>
     projectId ? getReviewValues(database, projectId) : EMPTY_VALUES,
   );
+  const saved = clearFields(stored, replacedFields);
 
   const parsed = useMemo(() => parseBrief(text, { locale, referenceDate }), [text, locale, referenceDate]);
   const suggested = toSuggestedValues(parsed, ({ value, detail }) =>
@@ -52,6 +56,8 @@ export function useReview(initialText: string, projectId: string | undefined) {
     deadlineReadings: usedDeadline?.alternativeDate
       ? ([usedDeadline.value, { ...usedDeadline.value, date: usedDeadline.alternativeDate }] as const)
       : null,
+    /** Gives up a saved value for the suggestion, which is then reviewed like any other. */
+    acceptSuggestion: (field: ReviewField) => setReplacedFields((current) => [...current, field]),
     editFields: (changes: Partial<ReviewValues>) => setEdits((current) => ({ ...current, ...changes })),
     editChecklist: (entryId: string, entry: ChecklistEntry | null) =>
       setChecklistEdits((current) => ({ ...current, [entryId]: entry })),
