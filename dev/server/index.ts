@@ -1,5 +1,3 @@
-import { MailDev } from 'maildev';
-
 import { findUserByEmail } from '@/server/accounts/repository';
 import type { ServerContext } from '@/server/context';
 
@@ -37,6 +35,8 @@ async function main() {
     return;
   }
 
+  // maildev has no CommonJS entry point.
+  const { MailDev } = await import('maildev');
   const mailCatcher = new MailDev({
     ip: LOOPBACK_ADDRESS,
     smtp: SMTP_PORT,

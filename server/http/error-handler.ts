@@ -9,6 +9,7 @@ import { MEGABYTE, SECOND_MS } from '@/shared/units';
 import { RefusalError } from './refusal-error';
 
 const DISK_FULL_CODES = ['ENOSPC', 'EDQUOT', 'EFBIG'];
+const RANGE_NOT_SATISFIABLE = 416;
 const LINGER_MS = 2 * SECOND_MS;
 
 function getRefusal(error: unknown): Refusal {
@@ -41,6 +42,8 @@ function discardBody(request: Request, status: number) {
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   // Express recognises an error handler by its four parameters.
   return (error: unknown, request, response, _next) => {
+    // `sendFile` has already set the Content-Range header of this response.
+    if (Object(error).status === RANGE_NOT_SATISFIABLE) return void response.status(RANGE_NOT_SATISFIABLE).end();
     const refusal = getRefusal(error);
     const status = REFUSAL_STATUSES[refusal.code];
     if (status >= 500) logger.error({ error }, 'Request failed');

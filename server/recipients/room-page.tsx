@@ -61,11 +61,11 @@ function RoomContent({ locale: { t }, room, videos }: RoomProps & { videos: Vide
   }
   return (
     <div className="room-content">
-      <Player t={t} version={firstVersion} isDownloadEnabled={room.downloadEnabled} />
       <div className="stack">
+        <Player t={t} version={firstVersion} isDownloadEnabled={room.downloadEnabled} />
         <VersionList t={t} versions={versions} isDownloadEnabled={room.downloadEnabled} />
-        {room.notesEnabled && <NoteForm t={t} action={`${getRoomPath(room)}/notes`} videoId={firstVersion.id} />}
       </div>
+      {room.notesEnabled && <NoteForm t={t} action={`${getRoomPath(room)}/notes`} videoId={firstVersion.id} />}
     </div>
   );
 }

@@ -1,8 +1,10 @@
-import { EncodedPacketSink, FilePathSource, Input, MP4, type InputVideoTrack } from 'mediabunny';
+import { FilePathSource, Input, MP4, type InputVideoTrack } from 'mediabunny';
 
 import { ROOM_VIDEO_LIMITS } from '@/shared/cloud-limits';
 import { findNearestRatio, type Ratio } from '@/shared/ratio';
 import { MEGABYTE } from '@/shared/units';
+
+import { hasCompleteBoxes } from './mp4-boxes';
 
 export type VideoInspection =
   | { isValid: true; durationSec: number; ratio: Ratio }
@@ -22,9 +24,7 @@ async function hasPlayableCodecs(input: Input, videoTrack: InputVideoTrack): Pro
 
 async function inspectInput(input: Input): Promise<VideoInspection> {
   const videoTrack = await input.getPrimaryVideoTrack();
-  // A truncated file can have a complete index, so the last packet is read too.
-  const lastPacket = videoTrack && (await new EncodedPacketSink(videoTrack).getPacket(Infinity));
-  if (!videoTrack || !lastPacket) return { isValid: false, code: 'not_mp4' };
+  if (!videoTrack) return { isValid: false, code: 'not_mp4' };
   if (!(await hasPlayableCodecs(input, videoTrack))) return { isValid: false, code: 'unsupported_codec' };
 
   // Durations come from the sample tables, not from the duration that the header states.
@@ -42,6 +42,7 @@ async function inspectInput(input: Input): Promise<VideoInspection> {
 
 /** Measures the file at `filePath` from its content, without decoding any frame. */
 export async function inspectVideo(filePath: string): Promise<VideoInspection> {
+  if (!(await hasCompleteBoxes(filePath))) return { isValid: false, code: 'not_mp4' };
   const input = new Input({ formats: [MP4], source: new FilePathSource(filePath, { maxCacheSize: MEGABYTE }) });
   try {
     return await inspectInput(input);

@@ -74,10 +74,10 @@ h2 {
   background: var(--surface);
 }
 
-/* A warm light from one side, as in the app's name. */
+/* Light from one side, as in the app's name. */
 .featured {
   background:
-    radial-gradient(90% 160% at 100% 0, color-mix(in srgb, var(--accent) 22%, transparent), transparent 60%),
+    radial-gradient(90% 160% at 100% 0, color-mix(in srgb, var(--info) 28%, transparent), transparent 60%),
     var(--featured);
   color: var(--text);
 }

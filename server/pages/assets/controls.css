@@ -25,8 +25,10 @@
     color: var(--textMuted);
   }
 
-  &:hover {
-    border-color: var(--accent);
+  @media (hover: hover) {
+    &:hover {
+      border-color: var(--accent);
+    }
   }
 
   &:active {

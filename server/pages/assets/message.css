@@ -3,6 +3,12 @@ body {
   min-height: 100dvh;
   padding: 16px;
   place-items: center;
+
+  /* High on a phone, so that the keyboard covers no field. */
+  @media (max-width: 30rem) {
+    padding-top: 6dvh;
+    align-items: start;
+  }
 }
 
 .message {
@@ -45,6 +51,7 @@ body {
   gap: 8px;
   padding: 24px 20px;
   text-align: center;
+  text-wrap: balance;
 
   h1 {
     font: 700 var(--font-title) var(--heading);

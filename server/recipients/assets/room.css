@@ -78,6 +78,8 @@ video {
 }
 
 .versions {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(16rem, 100%), 1fr));
   padding: 4px;
 }
 
@@ -125,7 +127,7 @@ video {
   display: grid;
   flex: none;
   width: 80px;
-  height: 48px;
+  height: 45px;
   overflow: hidden;
   border-radius: 8px;
   background: var(--featured);
@@ -139,9 +141,8 @@ video {
 
   img {
     width: 80px;
-    height: 48px;
-    object-fit: cover;
-    object-position: 50% 30%;
+    height: 45px;
+    object-fit: contain;
   }
 }
 
@@ -171,7 +172,18 @@ video {
     padding: 24px 28px;
   }
 
-  .room-content {
+  /* The note box takes up the rest of the player's height. */
+  #note-form {
+    display: flex;
+    flex-direction: column;
+
+    .field:has(textarea) {
+      flex: 1;
+      grid-template-rows: auto 1fr;
+    }
+  }
+
+  .room-content:has(form) {
     grid-template-columns: minmax(0, 1fr) 23rem;
   }
 }

@@ -2,7 +2,9 @@
 import { startDevServer } from '@/dev/server/start-dev-server';
 
 process.on('disconnect', () => process.exit());
-process.on('message', () => process.send?.({ peakMemoryBytes: process.resourceUsage().maxRSS * 1024 }));
+process.on('message', () =>
+  process.send?.({ current: process.memoryUsage.rss(), peak: process.resourceUsage().maxRSS * 1024 }),
+);
 // Otherwise the IPC channel would keep the process alive after a graceful shutdown.
 process.channel?.unref();
 

@@ -48,10 +48,11 @@ export async function startServerProcess(
   return {
     url,
     readLog: () => log,
-    async getPeakMemoryBytes(): Promise<number> {
+    /** Returns the process's resident memory. */
+    async getMemoryBytes(measure: 'current' | 'peak'): Promise<number> {
       child.send('memory');
-      const [{ peakMemoryBytes }] = await once(child, 'message');
-      return peakMemoryBytes;
+      const [memoryBytes] = await once(child, 'message');
+      return memoryBytes[measure];
     },
     /** Sends `signal` and returns the exit code. */
     async stop(signal: NodeJS.Signals = 'SIGKILL'): Promise<number | null> {

@@ -1,0 +1,86 @@
+import fc from 'fast-check';
+
+import { startTestServer } from '@/tests/support/server';
+
+import { suggestIdeas } from './service';
+
+const suggest = (keywords, requirements = {}) => suggestIdeas({ keywords, requirements: { framing: null, ratios: [], ...requirements } }, 'en');
+const listTitles = (keywords, requirements?) => suggest(keywords, requirements).ideas.map(({ title }) => title);
+
+test.each([
+  ['noir', 'After dark'],
+  ['GRITTY Détective', 'After dark'],
+  ['thirller', 'After dark'],
+  ['shakespear', 'Period portrait'],
+  ['scifi', 'Other worlds'],
+  ['dry office comedy', 'Deadpan'],
+  ['playful dog', 'Ready to play'],
+  ['playful', 'Bright and quick'],
+])('the keywords "%s" lead with "%s"', (keywords, expectedTitle) => {
+  expect(listTitles(keywords)[0]).toBe(expectedTitle);
+});
+
+test('unknown keywords give general ideas', () => {
+  expect(suggest('xylophone quokka').isGeneral).toBe(true);
+});
+
+test('the ratio changes which general ideas come first', () => {
+  expect([listTitles('', { ratios: ['9:16'] })[0], listTitles('', { ratios: ['4:5'] })[0]]).toEqual(['Straight to camera', 'Front cover']);
+});
+
+test('the framing changes which matching idea comes first', () => {
+  expect(listTitles('commercial', { framing: 'fullBody' })[0]).toBe('In motion');
+});
+
+test('an idea covers mood, wardrobe, palette and layout for the framing and ratio', () => {
+  expect(suggest('noir', { framing: 'closeUp', ratios: ['9:16'] }).ideas[0].body.split('\n')).toEqual([
+    'Mood: One hard lamp at the side, with the far half of the room left dark.',
+    'Wardrobe: A charcoal coat or a dark open collar. In close-up, only the neckline shows.',
+    'Palette: Ink, slate and one touch of amber.',
+    'Layout: Half picture, half plain colour for the text. In 9:16, keep text out of the bottom third.',
+  ]);
+});
+
+test('any keywords give 3 to 5 distinct ideas', () => {
+  const word = fc.oneof(fc.constantFrom('drama', 'cat', 'fun', 'neon', 'model'), fc.string({ unit: 'grapheme' }));
+
+  fc.assert(
+    fc.property(fc.array(word), (words) => {
+      const titles = listTitles(words.join(' '));
+      expect([3, 4, 5]).toContain(titles.length);
+      expect(new Set(titles).size).toBe(titles.length);
+    }),
+    { seed: 1 },
+  );
+});
+
+describe('POST /dna', () => {
+  let server;
+  beforeAll(async () => {
+    server = await startTestServer();
+  });
+  afterAll(() => server.stop());
+
+  const postKeywords = (keywords, clientAddress) =>
+    fetch(`${server.url}/dna`, {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json', 'X-Forwarded-For': clientAddress },
+      body: JSON.stringify({ keywords }),
+    });
+
+  test('needs no account', async () => {
+    const response = await postKeywords('noir', '192.0.2.1');
+
+    expect((await response.json()).ideas[0].title).toBe('After dark');
+  });
+
+  test('refuses keywords of more than 200 characters', async () => {
+    expect((await postKeywords('a'.repeat(201), '192.0.2.2')).status).toBe(400);
+  });
+
+  test('refuses the 31st request of a client', async () => {
+    await Promise.all(Array.from({ length: 30 }, () => postKeywords('noir', '192.0.2.3')));
+
+    expect((await postKeywords('noir', '192.0.2.3')).status).toBe(429);
+  });
+});
