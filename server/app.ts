@@ -8,6 +8,7 @@ import { MAX_JSON_BYTES } from '@/shared/cloud-limits';
 import { createAccountRouter } from './accounts/routes';
 import { createAuthRouter } from './auth/routes';
 import type { ServerContext } from './context';
+import { createDnaRouter } from './dna/routes';
 import { createErrorHandler } from './http/error-handler';
 import { createRequestLogger, setSecurityHeaders } from './http/middleware';
 import { RefusalError } from './http/refusal-error';
@@ -23,6 +24,7 @@ const ROUTER_FACTORIES = [
   createRoomRouter,
   createVideoRouter,
   createNoteRouter,
+  createDnaRouter,
   createSignedMediaRouter,
   createRecipientRouter,
 ];

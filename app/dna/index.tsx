@@ -1,1 +1,5 @@
-export const dnaScreens = <></>;
+import { Stack } from '@/app/navigation/stack';
+
+import { CastingDnaScreen } from './casting-dna-screen';
+
+export const dnaScreens = <Stack.Screen name="CastingDna" component={CastingDnaScreen} />;

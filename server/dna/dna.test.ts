@@ -4,7 +4,8 @@ import { startTestServer } from '@/tests/support/server';
 
 import { suggestIdeas } from './service';
 
-const suggest = (keywords, requirements = {}) => suggestIdeas({ keywords, requirements: { framing: null, ratios: [], ...requirements } }, 'en');
+const suggest = (keywords, requirements = {}) =>
+  suggestIdeas({ keywords, requirements: { framing: null, ratios: [], ...requirements } }, 'en');
 const listTitles = (keywords, requirements?) => suggest(keywords, requirements).ideas.map(({ title }) => title);
 
 test.each([
@@ -25,7 +26,10 @@ test('unknown keywords give general ideas', () => {
 });
 
 test('the ratio changes which general ideas come first', () => {
-  expect([listTitles('', { ratios: ['9:16'] })[0], listTitles('', { ratios: ['4:5'] })[0]]).toEqual(['Straight to camera', 'Front cover']);
+  expect([listTitles('', { ratios: ['9:16'] })[0], listTitles('', { ratios: ['4:5'] })[0]]).toEqual([
+    'Straight to camera',
+    'Front cover',
+  ]);
 });
 
 test('the framing changes which matching idea comes first', () => {

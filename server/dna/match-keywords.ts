@@ -10,7 +10,12 @@ const UNSPACED_SCRIPT_PATTERN = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=
 
 function splitWords(text: string): string[] {
   const unaccentedText = text.normalize('NFKD').replace(/[\u0300-\u036f]/g, '');
-  return unaccentedText.normalize('NFC').toLowerCase().match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  return (
+    unaccentedText
+      .normalize('NFC')
+      .toLowerCase()
+      .match(/[\p{L}\p{M}\p{N}]+/gu) ?? []
+  );
 }
 
 function isApproximateMatch(word: string, keyword: string): boolean {
@@ -18,7 +23,11 @@ function isApproximateMatch(word: string, keyword: string): boolean {
   if (keyword.length < MIN_APPROXIMATE_LENGTH) return false;
   const maxEditCount = keyword.length >= TWO_EDIT_LENGTH ? 2 : 1;
   if (word.startsWith(keyword)) return true;
-  return word[0] === keyword[0] && Math.abs(word.length - keyword.length) <= maxEditCount && getEditDistance(word, keyword).steps <= maxEditCount;
+  return (
+    word[0] === keyword[0] &&
+    Math.abs(word.length - keyword.length) <= maxEditCount &&
+    getEditDistance(word, keyword).steps <= maxEditCount
+  );
 }
 
 /** Returns a function that scores how well `typedText` matches a comma-separated keyword list. 0 is no match. */

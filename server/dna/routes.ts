@@ -10,6 +10,9 @@ const DNA_RATE_LIMIT = { name: 'dna', maxRequestCount: 30, windowMs: 10 * MINUTE
 
 export function createDnaRouter(context: ServerContext) {
   return createApiRouter(context, dnaEndpoints, {
-    suggestIdeas: { rateLimit: DNA_RATE_LIMIT, handle: ({ body, request }) => suggestIdeas(body, getLanguage(request)) },
+    suggestIdeas: {
+      rateLimit: DNA_RATE_LIMIT,
+      handle: ({ body, request }) => suggestIdeas(body, getLanguage(request)),
+    },
   });
 }

@@ -24,7 +24,10 @@ export type Idea = z.infer<typeof ideaSchema>;
 const dnaRequestSchema = z.object({
   keywords: createTextSchema(MAX_KEYWORDS_LENGTH),
   requirements: z
-    .object({ framing: z.enum(FRAMINGS).nullable().default(null), ratios: z.array(z.enum(RATIOS)).max(RATIOS.length).default([]) })
+    .object({
+      framing: z.enum(FRAMINGS).nullable().default(null),
+      ratios: z.array(z.enum(RATIOS)).max(RATIOS.length).default([]),
+    })
     .prefault({}),
 });
 export type DnaRequest = z.infer<typeof dnaRequestSchema>;

@@ -1,5 +1,6 @@
 import { accountEndpoints } from './account';
 import { authEndpoints } from './auth';
+import { dnaEndpoints } from './dna';
 import { noteEndpoints } from './notes';
 import { roomEndpoints } from './rooms';
 import { videoEndpoints } from './videos';
@@ -10,6 +11,7 @@ export const ENDPOINTS = {
   ...roomEndpoints,
   ...videoEndpoints,
   ...noteEndpoints,
+  ...dnaEndpoints,
 };
 
 export type Endpoints = typeof ENDPOINTS;
