@@ -1,5 +1,6 @@
 import { getStringAsync } from 'expo-clipboard';
 import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routes';
 import { Button, Header, Notice, Screen, TextField } from '@/components/ui';
@@ -15,7 +16,10 @@ import { parsePastedSides } from '@/lib/script/parse-pasted-sides';
 import { BRIEF_LIMITS } from '@/shared/input-limits';
 
 import { replaceScript } from './script-actions';
+import { SpeakerLabel, SpeechText } from './speech-text';
 import { useScriptLines } from './use-script';
+
+const PREVIEW_LINE_COUNT = 6;
 
 export function PasteSidesScreen({ route, navigation }: ScreenProps<'PasteSides'>) {
   const { projectId } = route.params;
@@ -83,7 +87,7 @@ export function PasteSidesScreen({ route, navigation }: ScreenProps<'PasteSides'
             : undefined
         }
         autoCorrect={false}
-        className="h-72"
+        className="h-56"
         onChangeText={setText}
       />
       {text === '' && (
@@ -102,6 +106,12 @@ export function PasteSidesScreen({ route, navigation }: ScreenProps<'PasteSides'
           message={isMonologue ? t('rehearsal.paste.monologue') : listSpeakers(lines).join(' · ')}
         />
       )}
+      {lines.slice(0, PREVIEW_LINE_COUNT).map((line, index) => (
+        <View key={index} className="gap-0.5 px-3.5">
+          <SpeakerLabel color="info">{line.speaker}</SpeakerLabel>
+          <SpeechText speech={line} numberOfLines={3} />
+        </View>
+      ))}
     </Screen>
   );
 }

@@ -36,7 +36,7 @@ export function RehearsalChips({ reader: { myRole, partnerVoices }, hideMode, on
       <Chip
         icon="eye-off-outline"
         isSelected={hideMode !== 'visible'}
-        label={t(hideMode === 'visible' ? 'rehearsal.hide.title' : `rehearsal.hide.${hideMode}`)}
+        label={t('rehearsal.hide.title')}
         onPress={() => onOpen('hideMode')}
       />
     </ChipRow>

@@ -57,7 +57,7 @@ export function RehearsalView({ projectId, reader }: { projectId: string; reader
   );
   return (
     <>
-      <View className="px-4">
+      <View className="px-4 pb-1">
         <RehearsalChips reader={reader} hideMode={hideMode} onOpen={openSheet} />
       </View>
       <ScriptList

@@ -11,7 +11,7 @@ import { TurnStatus } from './turn-status';
 import type { Rehearsal } from './use-rehearsal';
 
 /** Leaves the cue above the current line in view. */
-const CURRENT_LINE_VIEW_POSITION = 0.4;
+const CURRENT_LINE_VIEW_POSITION = 0.5;
 
 interface ScriptListProps {
   lines: ScriptLine[];

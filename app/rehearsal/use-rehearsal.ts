@@ -89,23 +89,25 @@ export function useRehearsal(projectId: string, reader: Reader, isPreviewingVoic
   });
 
   const performCurrentLine = useEffectEvent(async (signal: AbortSignal) => {
-    try {
-      await monitor.stop();
-      if (!signal.aborted) await audioOutput.activate();
-      if (!signal.aborted && line) await reader.performLine(line);
-      if (!signal.aborted) advance();
-    } catch (error) {
-      if (signal.aborted) return;
-      pause();
-      reportError(error);
-    }
+    await monitor.stop();
+    if (!signal.aborted) await audioOutput.activate();
+    if (!signal.aborted && line) await reader.performLine(line);
+  });
+  const handleLineEnd = useEffectEvent(advance);
+  const handleLineError = useEffectEvent((error: unknown) => {
+    pause();
+    reportError(error);
   });
 
   const stopReader = reader.stop;
   useEffect(() => {
     if (turn !== 'device' || areVoicesLoading) return;
     const controller = new AbortController();
-    void performCurrentLine(controller.signal);
+    const { signal } = controller;
+    performCurrentLine(signal).then(
+      () => !signal.aborted && handleLineEnd(),
+      (error) => !signal.aborted && handleLineError(error),
+    );
     return () => {
       controller.abort();
       stopReader();

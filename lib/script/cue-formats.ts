@@ -73,6 +73,12 @@ export const CUE_FORMATS: CueFormat[] = [
     name: 'block',
     match: (text) => matchCue(BLOCK_CUE, text, (name) => isMixedCaseName(name) && !/[:：]$/.test(text)),
   },
+  // Printed plays end the name with a full stop.
+  {
+    name: 'block',
+    match: (text) =>
+      text.endsWith('.') && isUpperCase(text) ? matchCue(BLOCK_CUE, text.slice(0, -1), () => true) : undefined,
+  },
   { name: 'colon', match: (text) => (/[:：]/.test(text) ? matchCue(COLON_CUE, text, () => false) : undefined) },
   { name: 'bracket', match: (text) => (/[「『]/.test(text) ? matchCue(BRACKET_CUE, text, () => false) : undefined) },
   { name: 'enclosed', match: (text) => matchCue(ENCLOSED_CUE, text, () => false) },

@@ -41,6 +41,9 @@ const END_MARKER_SET = new Set(END_MARKERS);
 const SIDES_TITLE_SET = new Set(SIDES_TITLES);
 const CJK_SIDES_TITLES = SIDES_TITLES.filter((title) => CJK_CHARACTER.test(title));
 
+export const isSceneHeading = (text: string) =>
+  text.length <= MAX_HEADING_LENGTH && (SLUG_LINE.test(text) || NUMBERED_SCENE.test(text));
+
 function getMarkerKind(text: string): LineKind | undefined {
   if (text.length > 40) return undefined;
   const marker = text.replace(MARKER_DECORATION, ' ').trim().toLowerCase().replace(MARKER_SUFFIX, '');
@@ -78,10 +81,8 @@ function classifyLine(text: string): LineKind {
   const markerKind = getMarkerKind(text);
   if (markerKind) return markerKind;
   if (TRANSITION.test(text) || PRODUCTION_CUE.test(text)) return 'action';
-  if (text.length <= MAX_HEADING_LENGTH) {
-    if (SLUG_LINE.test(text) || NUMBERED_SCENE.test(text)) return 'heading';
-    if (isSidesTitle(text)) return 'title';
-  }
+  if (isSceneHeading(text)) return 'heading';
+  if (text.length <= MAX_HEADING_LENGTH && isSidesTitle(text)) return 'title';
   return isHeaderLine(text) ? 'label' : 'text';
 }
 

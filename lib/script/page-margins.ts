@@ -1,5 +1,6 @@
 import { groupBy } from '@/lib/collections';
 
+import { isSceneHeading } from './line-kinds';
 import type { SourceLine } from './source-lines';
 import { endsSentence, isUpperCase } from './text-features';
 
@@ -12,8 +13,13 @@ const REVISION_HEADER = /\b(?:rev\.|revised|revisions?|draft)\W.{0,20}\d{1,2}[/.
 const WATERMARK =
   /^(?:©|copyright\b|scanned (?:with|by)\b|property of\b|sides by\b)|\b(?:do not (?:copy|distribute|duplicate)|(?:audition|casting) (?:use|purposes) only|not for distribution)\b|^confiden[tc]i[ae]l\b|^vertraulich$/i;
 
+/** A running head whose spacing the PDF extraction has collapsed: "SALT HOUSE 101 13." */
+const isTitleWithPageNumber = (text: string) =>
+  /^[^:.]{6,} \d{1,3}\.$/.test(text) && isUpperCase(text) && !isSceneHeading(text);
+
 const isPageMark = ({ text }: SourceLine) =>
-  text.length <= MAX_MARGIN_LENGTH && (PAGE_NUMBER.test(text) || CONTINUATION.test(text) || REVISION_HEADER.test(text));
+  text.length <= MAX_MARGIN_LENGTH &&
+  (PAGE_NUMBER.test(text) || CONTINUATION.test(text) || REVISION_HEADER.test(text) || isTitleWithPageNumber(text));
 
 const isWatermark = ({ text }: SourceLine) =>
   text.length <= MAX_MARGIN_LENGTH && WATERMARK.test(text) && (!endsSentence(text) || isUpperCase(text));
@@ -26,7 +32,7 @@ function findRunningHeads(lines: SourceLine[], isMargin: boolean[]): number[] {
     index === 0 || index === lines.length - 1 || isMargin[index - 1] || isMargin[index + 1];
   return [...groups]
     .filter(([text, group]) => group.length > 1 && !endsSentence(text) && !text.endsWith(')') && !text.endsWith('」'))
-    .filter(([, group]) => group.every(isAtPageEdge))
+    .filter(([text, group]) => group.every(isAtPageEdge) && !isSceneHeading(text))
     .flatMap(([, group]) => group);
 }
 

@@ -25,12 +25,15 @@ interface Candidate extends Cue {
   /** The first lines of the speech. */
   excerpt: string;
   followsBlank: boolean;
+  indent: number;
   /** True when the speech is a sentence and neither it nor the name belongs to a brief. */
   isPlausible: boolean;
 }
 
 const MAX_EXCERPT_LINE_COUNT = 8;
 const MAX_EXCERPT_LENGTH = 400;
+/** Centred names of different lengths start up to this many columns apart. */
+const MAX_INDENT_VARIATION = 10;
 /** Japanese and Korean dialogue often has no full stop, and ends in a quotation mark, hiragana or a verb ending. */
 const UNPUNCTUATED_SENTENCE_END = /[」』\u3041-\u309f요야어아지까네]/;
 /** "35-45, any ethnicity" or "Female, 30s" after a name describes the role. */
@@ -47,7 +50,8 @@ function describeCue(lines: ClassifiedLine[], cue: Cue, nextCue?: Cue): Candidat
   const excerpt = texts.join(' ').slice(0, MAX_EXCERPT_LENGTH);
   const isSentence = texts.some((text) => endsSentence(text) || UNPUNCTUATED_SENTENCE_END.test(text.slice(-1)));
   const isPlausible = isSentence && !isInstruction(excerpt) && !containsHeaderLabel(cue.speaker);
-  return { ...cue, excerpt, isPlausible, followsBlank: lines[cue.lineIndex]?.followsBlank ?? false };
+  const { followsBlank = false, indent = 0 } = lines[cue.lineIndex] ?? {};
+  return { ...cue, excerpt, isPlausible, followsBlank, indent };
 }
 
 /** Counts the cues whose speaker has spoken before and differs from the previous one. */
@@ -88,6 +92,10 @@ function resemblesShortScene(candidates: Candidate[], run: Run): boolean {
   const hasSeveralCues = candidates.length > 1;
   const hasSpeech = candidates.some((cue) => resemblesSpeech(cue.excerpt));
   if (run.isAnnounced) return hasSeveralCues || hasSpeech;
+  const [first, second] = candidates;
+  const isQuestionAndAnswer =
+    first?.followsBlank && /[?？؟]$/.test(first.excerpt) && second?.lineIndex === first.lineIndex + 1;
+  if (isQuestionAndAnswer && candidates.every((cue) => cue.isPlausible)) return true;
   const usesCapitals = candidates.every((cue) => isUpperCase(cue.speaker));
   return run.opensText && [hasSeveralCues, hasSpeech, usesCapitals].filter(Boolean).length >= 2;
 }
@@ -100,10 +108,12 @@ function trimExchange(candidates: Candidate[], run: Run, knownSpeakers: Readonly
     .map((key) => knownSpeakers.has(key) || (bySpeaker.get(key)?.length ?? 0) > 1);
   const [firstIndex, lastIndex] = [isEstablished.indexOf(true), isEstablished.lastIndexOf(true)];
   const usesCapitals = isUpperCase(candidates[firstIndex]?.speaker ?? '');
+  const minIndent = Math.min(candidates[firstIndex]?.indent ?? 0, candidates[lastIndex]?.indent ?? 0);
   const usesBlanks = candidates.slice(firstIndex + 1, lastIndex + 1).every((cue) => cue.followsBlank);
   return candidates.filter((cue, index) => {
     if (index >= firstIndex && index <= lastIndex) return true;
     if (!cue.isPlausible || isUpperCase(cue.speaker) !== usesCapitals) return false;
+    if (cue.indent < minIndent - MAX_INDENT_VARIATION) return false;
     if (index > lastIndex) return usesCapitals || usesBlanks || !cue.followsBlank;
     if (run.isAnnounced || run.opensText) return true;
     return index === firstIndex - 1 && (usesBlanks || !candidates[firstIndex]?.followsBlank);
