@@ -1,6 +1,7 @@
 import { checkProject } from '@/lib/check/project-check';
 import { groupByRequiredFile, selectSubmissions } from '@/lib/check/submissions';
 import { getClipsDurationMs } from '@/lib/export-job/clips';
+import { listClips } from '@/lib/export-job/export-setup';
 import { getProjectBaseName, isNamingIncomplete, type Naming } from '@/lib/file-name/export-names';
 import { getRuleNeeds } from '@/lib/file-name/name-rule';
 
@@ -47,6 +48,7 @@ export function getProjectCheck(database: Database, { projectId, exportIds, perf
     requirements,
     exports: chosenExports.length > 0 ? chosenExports : submissions.flatMap(({ videos }) => videos),
     requiredFileCount: files.length,
+    hasSlateClip: listClips(files).some(({ take }) => take.kind === 'slate'),
     hasSlateTake: drafts.some(({ take }) => take.kind === 'slate'),
   };
 }

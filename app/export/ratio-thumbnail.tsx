@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Thumbnail } from '@/components/thumbnail';
 
-const BOX_WIDTH = 76;
+const BOX_WIDTH = 68;
 const BOX_HEIGHT = 64;
 
 /** A thumbnail in the file's own shape, centred in a box of a fixed size so that rows line up. */

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 're
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { mergeClassNames } from '@/components/ui';
-import { snapToFrame } from '@/lib/export-job/frame-time';
+import { getLastKeptMs, snapToFrame } from '@/lib/export-job/frame-time';
 import { clamp } from '@/lib/math';
 
 import { getAdjustableProps, type AdjustableTime } from './adjustable-time';
@@ -38,7 +38,7 @@ export function TrimHandle({ edge, positionMs, pointsPerMs, frameDurationMs, onD
       const atMs = clamp(snapToFrame(dragOriginMs.get() + translationX / pointsPerMs, frameDurationMs), minMs, maxMs);
       if (atMs === positionMs.get()) return;
       positionMs.set(atMs);
-      onDrag(atMs);
+      onDrag(edge === 'start' ? atMs : getLastKeptMs(atMs));
     })
     .onEnd(() => {
       'worklet';

@@ -6,7 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { useI18n } from '@/hooks/use-i18n';
 import type { TrimRange } from '@/lib/export-job/draft-edits';
-import { snapToFrame } from '@/lib/export-job/frame-time';
+import { getLastKeptMs, snapToFrame } from '@/lib/export-job/frame-time';
 import { clamp } from '@/lib/math';
 
 import type { AdjustableTime } from './adjustable-time';
@@ -48,7 +48,7 @@ export function useTrimEdges({ durationMs, range, onRangeChange, onSeek }: TrimP
     maxMs: durationMs,
     onChange(trimOutMs) {
       onRangeChange({ trimInMs: range.trimInMs, trimOutMs });
-      onSeek(trimOutMs);
+      onSeek(getLastKeptMs(trimOutMs));
     },
   };
   return { start, end };
@@ -77,7 +77,7 @@ export function TrimTimeline({
   }
   const scrubGesture = createScrubGesture((x) => {
     'worklet';
-    movePlayhead(clamp(snapToFrame(x / pointsPerMs, frameDurationMs), startMs.get(), endMs.get()));
+    movePlayhead(clamp(snapToFrame(x / pointsPerMs, frameDurationMs), startMs.get(), getLastKeptMs(endMs.get())));
   });
   const playheadStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: HANDLE_WIDTH + playheadMs.get() * pointsPerMs - 1.5 }],

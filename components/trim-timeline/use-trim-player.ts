@@ -3,6 +3,7 @@ import { useVideoPlayer, type VideoPlayer } from 'expo-video';
 import { useSharedValue } from 'react-native-reanimated';
 
 import type { TrimRange } from '@/lib/export-job/draft-edits';
+import { getLastKeptMs } from '@/lib/export-job/frame-time';
 import { SECOND_MS } from '@/shared/units';
 
 const TIME_UPDATE_INTERVAL_SEC = 1 / 30;
@@ -22,11 +23,11 @@ export function useTrimPlayer(uri: string, { trimInMs, trimOutMs }: TrimRange) {
   });
   const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: player.playing });
 
-  /** Pauses at `atMs`. The trim's end is exclusive, so it shows the last frame that is kept. */
+  /** Pauses at `atMs`. */
   function seekTo(atMs: number) {
     player.pause();
     playheadMs.set(atMs);
-    seekPlayer(player, atMs === trimOutMs ? atMs - 1 : atMs);
+    seekPlayer(player, atMs);
   }
 
   function togglePlayback() {
@@ -38,7 +39,7 @@ export function useTrimPlayer(uri: string, { trimInMs, trimOutMs }: TrimRange) {
   useEventListener(player, 'timeUpdate', ({ currentTime }) => {
     if (!player.playing) return;
     const atMs = currentTime * SECOND_MS;
-    if (atMs >= trimOutMs) seekTo(trimOutMs);
+    if (atMs >= trimOutMs) seekTo(getLastKeptMs(trimOutMs));
     else playheadMs.set(atMs);
   });
 

@@ -9,6 +9,7 @@ import type { Ratio } from '@/shared/ratio';
 import type { Clip } from './clips';
 import { getTargetSizeBytes, listIncludedFiles, type ExportOptions } from './export-options';
 import { findPreviewClip, type ExportSetup, type SetupFile } from './export-setup';
+import { getLastKeptMs } from './frame-time';
 
 /** One required file in each of its ratios. */
 export interface VideoTask {
@@ -39,9 +40,9 @@ export interface JobLabels {
   getFileLabel(file: SetupFile): string;
 }
 
-/** Returns the source time of the cover, kept inside the trim. The trim's end is exclusive. */
+/** Returns the source time of the cover, kept inside the trim. */
 export function getCoverTimeMs({ trimInMs, trimOutMs }: DraftContent, coverAtMs: number | null): number {
-  return clamp(coverAtMs ?? Math.round((trimInMs + trimOutMs) / 2), trimInMs, trimOutMs - 1);
+  return clamp(coverAtMs ?? Math.round((trimInMs + trimOutMs) / 2), trimInMs, getLastKeptMs(trimOutMs));
 }
 
 export function createExportJob(setup: ExportSetup, options: ExportOptions, labels: JobLabels): ExportJob {

@@ -46,5 +46,11 @@ export function getTargetSizeBytes(target: SizeTarget, requirements: Requirement
   return { brief: getMaxSizeBytes(requirements), room: ROOM_VIDEO_LIMITS.maxSizeBytes, best: null }[target.kind];
 }
 
+/** Returns the longest length that both the brief and the target accept, or null if neither limits it. */
+export function getMaxDurationSec(target: SizeTarget, { maxDurationSec }: Requirements): number | null {
+  if (target.kind !== 'room') return maxDurationSec;
+  return Math.min(maxDurationSec ?? Infinity, ROOM_VIDEO_LIMITS.maxDurationSec);
+}
+
 export const listIncludedFiles = ({ files }: ExportSetup, { skippedFileIds }: ExportOptions) =>
   files.filter((file) => file.clips.length > 0 && !skippedFileIds.includes(file.id));

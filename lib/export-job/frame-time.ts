@@ -9,6 +9,12 @@ export function snapToFrame(atMs: number, frameDurationMs: number): number {
   return Math.ceil(Math.round(frameStartMs * 1000) / 1000);
 }
 
+/** Returns a time inside the last frame that a trim keeps, since `trimOutMs` is exclusive. */
+export function getLastKeptMs(trimOutMs: number): number {
+  'worklet';
+  return trimOutMs - 1;
+}
+
 /** Formats `atMs` with hundredths of a second, such as 1:48.20, which tells neighbouring frames apart. */
 export function formatPreciseTimecode(atMs: number): string {
   const hundredths = Math.floor((atMs % SECOND_MS) / 10);

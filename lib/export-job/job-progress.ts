@@ -25,6 +25,7 @@ export interface FileProgress {
 export type ProgressUpdate = Pick<FileProgress, 'fileName' | 'stage' | 'fraction'>;
 
 const COVER_WEIGHT = 200;
+const TRACKING_SHARE = 0.1;
 const MIN_FRACTION_FOR_ESTIMATE = 0.03;
 const WAITING = { stage: 'waiting', fraction: 0, stageStartedAtMs: 0, remainingMs: null } as const;
 
@@ -56,7 +57,10 @@ export function applyProgressUpdate(files: FileProgress[], update: ProgressUpdat
 
 /** Returns how much of the job is done. A second pass counts as done, so the figure never falls. */
 export function getJobFraction(files: readonly FileProgress[]): number {
-  const getDoneWeight = ({ stage, fraction, weight }: FileProgress) =>
-    weight * { waiting: 0, tracking: 0, encoding: fraction, refitting: 1, finished: 1 }[stage];
+  const getDoneWeight = ({ stage, fraction, weight }: FileProgress) => {
+    const tracking = TRACKING_SHARE * fraction;
+    const encoding = TRACKING_SHARE + (1 - TRACKING_SHARE) * fraction;
+    return weight * { waiting: 0, tracking, encoding, refitting: 1, finished: 1 }[stage];
+  };
   return sum(files.map(getDoneWeight)) / sum(files.map((file) => file.weight));
 }

@@ -20,6 +20,10 @@ test.each([
   ['姓_名', '李小明', '李_小明'],
   ['서윤_이름_나이', '김하늘', '서윤_김하늘_나이'],
   ['Lastname_Firstname_MAYA', 'Cher', 'Cher_MAYA'],
+  ['Last_First', 'Ana Reyes', 'Reyes_Ana'],
+  ['Ad_Soyad', 'Elif Kaya', 'Elif_Kaya'],
+  ['Spring_Ad_Name', 'Ana Reyes', 'Spring_Ad_AnaReyes'],
+  ['Last_Light_Firstname_Lastname', 'Ana Reyes', 'Last_Light_Ana_Reyes'],
   ['Nameless_Lastname', 'Ana Reyes', 'Nameless_Reyes'],
 ])('fills the rule %s for %s', (fileNameRule, performerName, expectedName) => {
   expect(getProjectBaseName({ ...naming, fileNameRule, performerName })).toBe(expectedName);

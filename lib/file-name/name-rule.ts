@@ -1,5 +1,5 @@
 import { splitPersonName } from './person-name';
-import { RULE_VOCABULARY, type RuleField } from './rule-vocabulary';
+import { AMBIGUOUS_WORDS, RULE_VOCABULARY, type RuleField } from './rule-vocabulary';
 
 export interface NameValues {
   performerName: string;
@@ -42,16 +42,26 @@ function matchFields(text: string): RuleField[] | null {
   return fields.length > 0 ? fields : null;
 }
 
+const listFields = (parts: RulePart[]) => new Set(parts.flatMap((part) => part.fields ?? []));
+
+function isOrdinaryWord(part: RulePart, parts: RulePart[]): boolean {
+  if (!AMBIGUOUS_WORDS.includes(foldText(part.text))) return false;
+  const otherFields = listFields(parts.filter((other) => other !== part));
+  const [field] = part.fields ?? [];
+  return (
+    field === undefined || otherFields.has(field) || !otherFields.has(field === 'firstName' ? 'lastName' : 'firstName')
+  );
+}
+
 function parseRule(rule: string): RulePart[] {
   const pattern = rule.slice(0, MAX_RULE_LENGTH).normalize('NFKC').replace(BRACKETS_AND_QUOTES, '').trim();
-  return pattern
+  const parts = pattern
     .replace(VIDEO_EXTENSION, '')
     .split(SEPARATOR)
     .flatMap((segment) => (matchFields(segment) ? segment.split(/(^\s+|\s+$)/) : segment.split(/(\s+)/)))
     .map((text) => ({ text, fields: matchFields(text) }));
+  return parts.map((part) => (isOrdinaryWord(part, parts) ? { ...part, fields: null } : part));
 }
-
-const listFields = (parts: RulePart[]) => new Set(parts.flatMap((part) => part.fields ?? []));
 
 /** Returns which values `rule` needs. `unknown` is one that the user has to type into the name. */
 export function getRuleNeeds(rule: string) {

@@ -35,9 +35,12 @@ function describeSize({ sizeBytes, status }: LineOf<'size'>, requirements: Requi
 }
 
 function describeRatio({ exportedRatios, status }: LineOf<'ratio'>, requirements: Requirements, { t }: I18n): string {
-  if (exportedRatios.length === 0) return t('exporting.check.notExported');
-  const parameters = { ratios: exportedRatios.join(', '), requested: requirements.ratios.join(', ') };
-  return t(status === 'pass' ? 'exporting.check.exported' : 'exporting.check.ratioMismatch', parameters);
+  const value =
+    exportedRatios.length > 0
+      ? t('exporting.check.exported', { ratios: exportedRatios.join(', ') })
+      : t('exporting.check.notExported');
+  if (status === 'pass' || requirements.ratios.length === 0) return value;
+  return t('exporting.check.withRequested', { value, requested: requirements.ratios.join(', ') });
 }
 
 /** Returns the measured value and the limit of `line`, as the user reads them. */

@@ -42,6 +42,7 @@ export function findFix(line: CheckLine, check: ProjectCheck, navigation: RootNa
 
   switch (line.item.topic) {
     case 'slate':
+      if (check.hasSlateClip) return createExportFix('exporting.title');
       return check.hasSlateTake
         ? createExportFix('exporting.check.fix.join', 'file')
         : createRecordFix({ kind: 'slate' });

@@ -36,7 +36,7 @@ export function HistoryRow({ entry, isSelected, onPress, onLongPress, onShare }:
       >
         <RatioThumbnail path={getPicturePath(entry)} aspectRatio={entry.width / entry.height} />
         <View className="flex-1 items-start">
-          <Text weight="semibold" numberOfLines={2} className="max-w-full">
+          <Text weight="semibold" numberOfLines={1} ellipsizeMode="middle" className="max-w-full">
             {fileName}
           </Text>
           <Text variant="secondary" color="textMuted" isTabular>

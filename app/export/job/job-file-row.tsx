@@ -24,23 +24,26 @@ export function JobFileRow({ file, finishedFile, isRunning }: JobFileRowProps) {
   const { fileName, ratio, stage, remainingMs } = file;
   const isActive = stage !== 'waiting' && stage !== 'finished';
   const status = isRunning && stage !== 'finished' ? t(`exporting.job.stage.${stage}`) : t('exporting.job.notExported');
-  const details = [
-    file.isCover ? t('exporting.cover.title') : ratio,
-    finishedFile ? formatSize(finishedFile.sizeBytes) : status,
-    ...(isActive && remainingMs !== null ? [formatRemainingTime(remainingMs, t)] : []),
-  ];
+  const shape = file.isCover ? t('exporting.cover.title') : ratio;
   const finishedPath = file.isCover ? finishedFile?.path : finishedFile?.thumbnailPath;
   return (
     <View className="flex-row items-center gap-3 p-3">
       <RatioThumbnail path={finishedPath ?? file.clip?.take.thumbnailPath ?? null} aspectRatio={ASPECT_RATIOS[ratio]} />
       <View className="flex-1 gap-1">
-        <Text weight="semibold" numberOfLines={2} className="max-w-full self-start">
+        <Text weight="semibold" numberOfLines={1} ellipsizeMode="middle" className="max-w-full self-start">
           {fileName}
         </Text>
         {isActive && <ProgressBar label={fileName} fraction={file.fraction} />}
-        <Text variant="secondary" color="textMuted" isTabular className="self-start">
-          {details.join(' · ')}
-        </Text>
+        <View className="flex-row flex-wrap justify-between gap-x-2">
+          <Text variant="secondary" color="textMuted" isTabular className="shrink">
+            {`${shape} · ${finishedFile ? formatSize(finishedFile.sizeBytes) : status}`}
+          </Text>
+          {isActive && remainingMs !== null && (
+            <Text variant="secondary" color="textMuted" isTabular className="shrink">
+              {formatRemainingTime(remainingMs, t)}
+            </Text>
+          )}
+        </View>
       </View>
       {finishedFile && <Icon name="checkmark-circle" size={24} color="success" />}
     </View>

@@ -3,6 +3,7 @@ import { useI18n } from '@/hooks/use-i18n';
 import { useServices } from '@/hooks/use-services';
 import type { Clip } from '@/lib/export-job/clips';
 import { getCoverTimeMs } from '@/lib/export-job/export-job';
+import { getLastKeptMs } from '@/lib/export-job/frame-time';
 
 import type { ExportForm } from './use-export-form';
 
@@ -14,7 +15,7 @@ export function CoverFramePicker({ form, clip, hasStepper }: { form: ExportForm;
     frameDurationMs: useFrameDuration(uri),
     valueMs: getCoverTimeMs(clip.content, form.options.coverAtMs),
     minMs: clip.content.trimInMs,
-    maxMs: clip.content.trimOutMs - 1,
+    maxMs: getLastKeptMs(clip.content.trimOutMs),
     onChange: (coverAtMs: number) => form.changeOptions({ coverAtMs, hasCover: true }),
   };
   return (

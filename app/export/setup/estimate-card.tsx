@@ -22,9 +22,8 @@ export function EstimateCard({ form, estimate, onTrim }: { form: ExportForm; est
     return <Notice tone="danger" message={formatError(estimate.error)} action={action} />;
   }
 
-  const { requirements } = form.setup;
   const { maxSizeBytes, shortSide, durationMs, videoCount } = estimate;
-  const briefLimitBytes = getMaxSizeBytes(requirements);
+  const briefLimitBytes = getMaxSizeBytes(form.setup.requirements);
   const limitBytes = Math.min(briefLimitBytes ?? Infinity, form.job.maxSizeBytes ?? Infinity);
   const fitsLimit = maxSizeBytes <= limitBytes;
   const size = formatSize(Math.min(roundSizeUp(maxSizeBytes), fitsLimit ? limitBytes : Infinity));
@@ -45,11 +44,11 @@ export function EstimateCard({ form, estimate, onTrim }: { form: ExportForm; est
       {limitLabel && <ProgressBar label={limitLabel} fraction={maxSizeBytes / limitBytes} color={tone} />}
       <Text
         variant="secondary"
-        color={exceedsDuration(durationMs, requirements.maxDurationSec) ? 'danger' : 'textMuted'}
+        color={exceedsDuration(durationMs, form.maxDurationSec) ? 'danger' : 'textMuted'}
         isTabular
         className="self-start"
       >
-        {`${shortSide}p · ${formatLengthOfLimit(durationMs, requirements.maxDurationSec, t)}`}
+        {`${shortSide}p · ${formatLengthOfLimit(durationMs, form.maxDurationSec, t)}`}
       </Text>
     </Card>
   );

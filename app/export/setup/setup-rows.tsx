@@ -5,9 +5,9 @@ import { useI18n, type I18n } from '@/hooks/use-i18n';
 import { findMainClip, getClipsDurationMs } from '@/lib/export-job/clips';
 import { listJoinedCues } from '@/lib/export-job/draft-edits';
 import type { SetupFile } from '@/lib/export-job/export-setup';
+import { sum } from '@/lib/math';
 import { formatTimecode } from '@/shared/format';
 import { SECOND_MS } from '@/shared/units';
-import { sum } from '@/lib/math';
 
 import { getFraming } from './framing-sheet';
 import type { OpenSheet } from './setup-sheets';
@@ -81,7 +81,7 @@ export function OptionRows({ form, onOpenSheet }: RowsProps) {
       <ListRow
         icon="image-outline"
         title={t('exporting.cover.title')}
-        subtitle={options.hasCover ? options.coverRatio : t('exporting.cover.off')}
+        subtitle={job.cover ? `${job.cover.ratio} · ${formatTimecode(job.cover.atMs)}` : t('exporting.cover.off')}
         onPress={() => onOpenSheet({ name: 'cover' })}
       />
     </RowGroup>

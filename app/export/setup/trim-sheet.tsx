@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { exceedsDuration, formatLengthOfLimit } from '@/app/export/length-label';
 import { TrimSteppers, TrimTimeline, useFrameDuration, useTrimPlayer } from '@/components/trim-timeline';
 import { Badge, Button, Chip, ChipRow, IconButton, Sheet } from '@/components/ui';
+import { SCREEN_MARGIN } from '@/constants/design-tokens';
 import { useI18n } from '@/hooks/use-i18n';
 import { useServices } from '@/hooks/use-services';
 import { findMainClip, getClipsDurationMs, type Clip } from '@/lib/export-job/clips';
@@ -33,10 +34,11 @@ function ClipTrimmer({ form, clip }: { form: ExportForm; clip: Clip }) {
       form.editDrafts({ clips: [clip], edit: (savedContent) => ({ ...savedContent, ...newRange }) });
     },
   };
-  const { maxDurationSec } = form.setup.requirements;
+  const { maxDurationSec } = form;
   const fileClips = form.includedFiles.find((file) => file.clips.some(({ id }) => id === clip.id))?.clips;
   const fileDurationMs = getClipsDurationMs(fileClips ?? [clip]);
-  const height = Math.min((window.width * take.height) / take.width, window.height * MAX_WINDOW_HEIGHT_FRACTION);
+  const playerWidth = window.width - 2 * SCREEN_MARGIN;
+  const height = Math.min((playerWidth * take.height) / take.width, window.height * MAX_WINDOW_HEIGHT_FRACTION);
 
   return (
     <>

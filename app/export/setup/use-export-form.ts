@@ -12,7 +12,12 @@ import { useSettings } from '@/hooks/use-settings';
 import type { DraftContent } from '@/lib/draft/draft';
 import type { Clip } from '@/lib/export-job/clips';
 import { createExportJob } from '@/lib/export-job/export-job';
-import { createDefaultOptions, listIncludedFiles, type ExportOptions } from '@/lib/export-job/export-options';
+import {
+  createDefaultOptions,
+  getMaxDurationSec,
+  listIncludedFiles,
+  type ExportOptions,
+} from '@/lib/export-job/export-options';
 import { findPreviewClip, listClips, type ExportSetup, type SetupFile } from '@/lib/export-job/export-setup';
 
 interface DraftEdit {
@@ -56,6 +61,7 @@ export function useExportForm({ projectId, draftId, fitTo }: ExportRoutes['Expor
     options,
     naming: { performerName, title: setup.title, role: setup.role, fileNameRule: setup.requirements.fileNameRule },
     job: createJob(setup, performerName),
+    maxDurationSec: getMaxDurationSec(options.sizeTarget, setup.requirements),
     includedFiles,
     clips: listClips(includedFiles),
     previewClip: findPreviewClip(includedFiles),
