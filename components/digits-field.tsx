@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { View, type TextInputProps } from 'react-native';
 import OtpTextInput from 'react-native-otp-textinput';
 
@@ -24,6 +24,7 @@ const CELL_STYLE = {
   borderWidth: 1.5,
   borderBottomWidth: 1.5,
   borderRadius: 12,
+  outlineStyle: 'solid',
   outlineWidth: 0,
   fontFamily: FONT_FAMILIES.bold,
   fontSize: FONT_SIZES.title[0],
@@ -36,6 +37,8 @@ export function DigitsField({ label, length, hint, error, onChange, ...inputProp
   const { colors, colorScheme } = useTheme();
   const inputRef = useRef<OtpTextInput>(null);
   const joinedTextRef = useRef('');
+  const [isFocused, setIsFocused] = useState(false);
+  const borderColor = error ? colors.danger : colors.border;
   const cellStyle = { ...CELL_STYLE, color: colors.text, backgroundColor: colors.surface };
   const note = error ?? hint;
 
@@ -68,10 +71,13 @@ export function DigitsField({ label, length, hint, error, onChange, ...inputProp
         keyboardAppearance={colorScheme}
         selectTextOnFocus
         maxFontSizeMultiplier={1.4}
-        tintColor={error ? colors.danger : colors.accent}
-        offTintColor={error ? colors.danger : colors.border}
+        // The library tints the current cell whether or not it has focus.
+        tintColor={isFocused ? colors.accent : borderColor}
+        offTintColor={borderColor}
         containerStyle={{ gap: 8, direction: 'ltr' }}
         textInputStyle={cellStyle}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         handleTextChange={handleTextChange}
         handleCellTextChange={redistributeDigits}
       />

@@ -52,8 +52,6 @@ export function AuthFields({ flow }: { flow: AuthFlowState }) {
       {hasPassword && (
         <PasswordField
           ref={passwordRef}
-          icon="lock-closed-outline"
-          returnKeyType="go"
           maxLength={PASSWORD_LIMITS.maxLength}
           label={t(step === 'reset' ? 'account.newPassword' : 'account.password')}
           value={values.password}

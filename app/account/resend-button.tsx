@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { Button } from '@/components/ui';
+import { Button, Text } from '@/components/ui';
 import { useApiMutation, type CallApi } from '@/hooks/use-api';
 import { useI18n } from '@/hooks/use-i18n';
 import { showToast } from '@/hooks/use-toast';
@@ -29,12 +29,18 @@ export function ResendButton({ resendCode }: { resendCode(callApi: CallApi): Pro
     return () => clearInterval(intervalId);
   }, [isWaiting]);
 
+  if (isWaiting) {
+    return (
+      <Text color="textMuted" isTabular className="py-3 text-center">
+        {t('account.resendIn', { time: formatTimecode(remainingMs) })}
+      </Text>
+    );
+  }
   return (
     <Button
       variant="plain"
       size="small"
-      label={isWaiting ? t('account.resendIn', { time: formatTimecode(remainingMs) }) : t('account.resend')}
-      disabled={isWaiting}
+      label={t('account.resend')}
       isLoading={resend.isPending}
       onPress={() => resend.mutate()}
     />

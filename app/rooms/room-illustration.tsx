@@ -7,8 +7,8 @@ import { PIN_LENGTH } from '@/shared/cloud-limits';
 /** A tape behind a PIN, with a note on it. */
 export function RoomIllustration() {
   return (
-    <View aria-hidden className="items-center pt-3">
-      <PerformerIllustration className="h-[126px] w-56" />
+    <View aria-hidden className="items-center pt-2">
+      <PerformerIllustration className="h-28 w-52" />
       <View className="absolute -end-4 top-0 rounded-full border-2 border-background bg-accent p-2.5">
         <Icon name="chatbubble-ellipses" color="onAccent" />
       </View>

@@ -3,10 +3,13 @@ import { useState, type ReactNode } from 'react';
 import { Button, Card, Notice, Sheet } from '@/components/ui';
 import { useApiMutation } from '@/hooks/use-api';
 import { useI18n } from '@/hooks/use-i18n';
+import { useNow } from '@/hooks/use-now';
 import { showToast } from '@/hooks/use-toast';
 import { generatePin } from '@/lib/rooms/pin';
 import { ENDPOINTS } from '@/shared/api';
 import type { Room, RoomSettings } from '@/shared/api/rooms';
+import { ROOM_LIMITS } from '@/shared/cloud-limits';
+import { DAY_MS } from '@/shared/units';
 
 import { DEFAULT_EXPIRY_DAYS, DetailsFields, ExpiryField, PinField, type RoomDetails } from './room-fields';
 import { useRoomPinActions } from './use-room-pin';
@@ -75,7 +78,10 @@ function PinSheet(props: RoomSheetProps) {
 
 function ExpirySheet(props: RoomSheetProps) {
   const { t } = useI18n();
-  const [expiryDays, setExpiryDays] = useState(DEFAULT_EXPIRY_DAYS);
+  const remainingDays = Math.ceil((Date.parse(props.room.expiresAt) - useNow().getTime()) / DAY_MS);
+  const [expiryDays, setExpiryDays] = useState(
+    remainingDays > 0 ? Math.min(remainingDays, ROOM_LIMITS.maxExpiryDays) : DEFAULT_EXPIRY_DAYS,
+  );
   return (
     <UpdateSheet
       {...props}

@@ -36,9 +36,11 @@ export function StorageMeter({ quota, segments, hasChevron }: StorageMeterProps)
   const { t, formatSize } = i18n;
   const { colors } = useTheme();
   const sizes = Object.entries({ ...segments, uploading: useSendingBytes() }) as [SegmentName, number][];
+  const isOverQuota = (segments.selected ?? 0) > quota.remainingBytes;
+  const getColor = (name: SegmentName) => colors[name === 'selected' && isOverQuota ? 'danger' : SEGMENT_COLORS[name]];
   const parts = sizes
     .filter(([, sizeBytes]) => sizeBytes > 0)
-    .map(([name, sizeBytes]) => ({ name, sizeBytes, backgroundColor: colors[SEGMENT_COLORS[name]] }));
+    .map(([name, sizeBytes]) => ({ name, sizeBytes, backgroundColor: getColor(name) }));
   const isLow = quota.remainingBytes < ROOM_VIDEO_LIMITS.maxSizeBytes;
   return (
     <View className="gap-2.5">
@@ -60,7 +62,7 @@ export function StorageMeter({ quota, segments, hasChevron }: StorageMeterProps)
         {parts.map(({ name, sizeBytes, backgroundColor }) => (
           <View
             key={name}
-            className="min-w-1.5 shrink"
+            className="min-w-1"
             style={{ width: `${(100 * sizeBytes) / quota.limitBytes}%`, backgroundColor }}
           />
         ))}
