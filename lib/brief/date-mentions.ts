@@ -6,6 +6,7 @@ export type DateParts =
   | { kind: 'named'; year: number | null; month: number; day: number }
   | { kind: 'numeric'; year: number | null; first: number; second: number; isDotted: boolean }
   | { kind: 'dayOfMonth'; day: number }
+  | { kind: 'endOfMonth'; month: number }
   | { kind: 'relative'; dayCount: number }
   | { kind: 'weekday'; week: 'upcoming' | 'following' | 'ambiguous' };
 
@@ -18,7 +19,7 @@ export interface DateMention extends TextRange {
 const YEAR = '20\\d\\d';
 const YEAR_FIRST_DATE = /(?<!\d)(20\d\d) ?[-/.] ?(\d\d?) ?[-/.] ?(\d\d?)(?!\d)/g;
 const FULL_NUMERIC_DATE = /(?<!\d[./]?)(\d\d?)([-/.]) ?(\d\d?)\2(?: ?(20\d\d)|(\d\d))(?![\d:]|[./-]\d\d(?![./]))/g;
-const SHORT_NUMERIC_DATE = /(?<![\d/$£€]|\d[.:])(\d\d?)(?:\/(\d\d?)|\.(\d\d?)\.(?!\d)|\.(\d\d))(?![\d/%]|\.\d)/g;
+const SHORT_NUMERIC_DATE = /(?<![\d/$£€]|\d[.:])(\d\d?)(?:\/(\d\d?)|\. ?(\d\d?)\.(?!\d)|\.(\d\d))(?![\d/%]|\.\d)/g;
 /** The largest gap between a weekday and the date that it belongs to: "Friday, the 15th". */
 const MAX_WEEKDAY_GAP = 7;
 
@@ -80,6 +81,18 @@ function findNamedDates(sentence: Sentence): DateMention[] {
       }),
     );
   return [...dayFirstDates, ...monthFirstDates, ...suffixedDates];
+}
+
+function findMonthEnds(sentence: Sentence): DateMention[] {
+  if (!sentence.has('endOfMonth')) return [];
+  const { lexicon } = sentence;
+  return sentence
+    .matchSource('month', () => `${captureEach(lexicon.monthSources)}|(\\d\\d?) ?${lexicon.getSource('monthSuffix')}`)
+    .flatMap((match) => {
+      const term = sentence.findNear('endOfMonth', match, 1);
+      const month = Number(match.groups[12] ?? match.groups.findIndex(Boolean) + 1);
+      return term ? createMention(joinRanges(match, term), { kind: 'endOfMonth', month }) : [];
+    });
 }
 
 function isQuantity(sentence: Sentence, range: TextRange): boolean {
@@ -187,7 +200,11 @@ function mergeRestatedDates(dates: DateMention[]): DateMention[] {
 
 /** Returns the dates that `sentence` states, in text order. A weekday beside a date becomes part of it. */
 export function findDateMentions(sentence: Sentence): DateMention[] {
-  const explicitDates = keepLongest([...findNamedDates(sentence), ...findNumericDates(sentence)]);
+  const explicitDates = keepLongest([
+    ...findNamedDates(sentence),
+    ...findNumericDates(sentence),
+    ...findMonthEnds(sentence),
+  ]);
   const relativeDates = findRelativeDates(sentence).filter(
     (date) => !explicitDates.some((other) => getGap(date, other) === 0),
   );

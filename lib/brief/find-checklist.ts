@@ -11,6 +11,7 @@ const OPPOSITE_TOPICS: Partial<Record<ChecklistTopic, ChecklistTopic>> = {
   separateFiles: 'singleFile',
 };
 const SLATE_DETAIL = /^([^(:,]{0,14}[(:] ?)([^()]{3,90}?)(?:\)|[.。]?$)/;
+const UNDERSCORED_NAME = /(?<=^|[ :"'「])[^ _@#/:.]{2,20}(?:_[^ _@/:.]{1,20}){1,5}(?![^ ]*[@/:])/g;
 const MAX_REQUIRED_FILE_COUNT = 8;
 
 function findSlateDetail(source: string, sentence: Sentence, term: TextRange): string | null {
@@ -18,6 +19,13 @@ function findSlateDetail(source: string, sentence: Sentence, term: TextRange): s
   const range = { start: term.end + prefix.length, end: term.end + prefix.length + detail.length };
   const isList = detail.includes(',') || sentence.has('and', range);
   return detail && isList ? readSource(source, sentence, range).value : null;
+}
+
+/** Returns the text that implies `topic` without naming it: a list of personal details, or Surname_Role. */
+function findImplicitTerms(sentence: Sentence, topic: ChecklistTopic): TextRange[] {
+  if (topic !== 'slate' && topic !== 'fileName') return [];
+  const terms = topic === 'slate' ? sentence.find('personalDetails') : sentence.matchRegExp(UNDERSCORED_NAME);
+  return terms.length === 0 || sentence.has('message') || (topic === 'slate' && sentence.has('fileName')) ? [] : terms;
 }
 
 /** Returns the requested topics in the order of the text. `fullBodyShot` is a source range from `findFraming`. */
@@ -32,7 +40,9 @@ export function findChecklistTopics(
     const deliveryTerms = sentence.findAny(['singleFile', 'separateFiles']);
     for (const topic of CHECKLIST_TOPICS) {
       const terms =
-        topic in OPPOSITE_TOPICS ? deliveryTerms.filter(({ concept }) => concept === topic) : sentence.find(topic);
+        topic in OPPOSITE_TOPICS
+          ? deliveryTerms.filter(({ concept }) => concept === topic)
+          : [...sentence.find(topic), ...findImplicitTerms(sentence, topic)];
       for (const term of terms) {
         const value = isNegated(sentence, term, deliveryTerms) ? OPPOSITE_TOPICS[topic] : topic;
         if (!value) continue;

@@ -14,6 +14,8 @@ interface Candidate extends ResolvedDate {
   mention: DateMention;
   /** The text between the neighbouring dates. */
   window: TextRange;
+  /** Whether the date is in an older message that a reply quotes. */
+  isQuoted: boolean;
   score: number;
 }
 
@@ -21,13 +23,27 @@ interface Candidate extends ResolvedDate {
 const MAX_MESSAGE_AGE_DAYS = 30;
 const MAX_TIME_GAP = 45;
 const OVERDUE_PENALTY = 1.5;
+const QUOTED_PENALTY = 3;
 
 function isMessageHeader(sentence: Sentence): boolean {
   const label = sentence.getLabel();
   return (
     CHAT_TIMESTAMP.test(sentence.text) ||
+    sentence.has('replyHeader') ||
     (label !== null && sentence.find('sentHeader').some(({ start, end }) => start === 0 && end >= label.end - 2))
   );
+}
+
+/** Returns the evidence beyond the date's own sentence terms. `previousSentence` is one without dates. */
+function scoreContext(candidate: Candidate, previousSentence: Sentence | undefined, referenceDate: string): number {
+  if (candidate.score < 0) return 0;
+  const isAnnounced = previousSentence?.has('deadline') === true && !previousSentence.has('negation');
+  const isExtended =
+    previousSentence?.has('extension') === true && !previousSentence.has('negation') && !previousSentence.has('shoot');
+  // Of the dates that no term explains, the one with a clock time is the deadline.
+  const isTimed = candidate.date > referenceDate && findTime(candidate)?.sentence === candidate.sentence;
+  if (candidate.score >= MIN_DEADLINE_SCORE) return (isExtended ? 4 : 0) + (isTimed ? 0.5 : 0);
+  return isTimed || isAnnounced ? MIN_DEADLINE_SCORE : 0;
 }
 
 function listCandidates(
@@ -37,8 +53,10 @@ function listCandidates(
   referenceDate: string,
 ): Candidate[] {
   let messageDate = referenceDate;
+  let isQuoted = false;
   return sentences.flatMap((sentence, sentenceIndex) => {
     const dates = mergeDateRanges(sentence, mentions[sentenceIndex] ?? []);
+    isQuoted ||= sentence.has('replyHeader');
     if (dates[0] && isMessageHeader(sentence)) {
       const sentDate = resolveDate(dates[0], order, referenceDate)?.date ?? referenceDate;
       const ageDays = countDaysBetween(sentDate, referenceDate);
@@ -50,7 +68,17 @@ function listCandidates(
       if (!resolvedDate) return [];
       const window = { start: dates[index - 1]?.end ?? 0, end: dates[index + 1]?.start ?? sentence.text.length };
       const nextSentence = mentions[sentenceIndex + 1]?.length === 0 ? sentences[sentenceIndex + 1] : undefined;
-      return { ...resolvedDate, sentence, nextSentence, mention, window, score: scoreDeadline(sentence, dates, index) };
+      const candidate = {
+        ...resolvedDate,
+        sentence,
+        nextSentence,
+        mention,
+        window,
+        isQuoted,
+        score: scoreDeadline(sentence, dates, index),
+      };
+      const previousSentence = mentions[sentenceIndex - 1]?.length === 0 ? sentences[sentenceIndex - 1] : undefined;
+      return { ...candidate, score: candidate.score + scoreContext(candidate, previousSentence, referenceDate) };
     });
   });
 }
@@ -103,12 +131,15 @@ export function findDeadline(
     referenceDate,
   );
   const candidates = allCandidates.filter(({ score }) => score >= MIN_DEADLINE_SCORE);
+  const getRank = ({ score, date, isQuoted }: Candidate) =>
+    score - (date < referenceDate ? OVERDUE_PENALTY : 0) - (isQuoted ? QUOTED_PENALTY : 0);
   // Without a vocabulary nothing tells the dates apart, and the deadline precedes the callback and the shoot.
   const best =
-    findBest(candidates, ({ score, date }) => score - (date < referenceDate ? OVERDUE_PENALTY : 0)) ??
+    findBest(candidates, getRank) ??
     findBest(language ? [] : allCandidates.filter(({ date }) => date > referenceDate), ({ date }) => -Date.parse(date));
   if (!best) return null;
 
+  const rival = candidates.find((other) => other.date !== best.date && getRank(best) - getRank(other) < 1);
   // A brief may repeat its deadline and give the time once, or extend it to another day at the "same time".
   const keepsTime = best.sentence.has('sameTime') || best.nextSentence?.has('sameTime');
   const restatements = keepsTime
@@ -124,7 +155,7 @@ export function findDeadline(
   };
   return {
     ...best.sentence.suggest(deadline, range),
-    alternativeDate: best.alternativeDate,
+    alternativeDate: best.alternativeDate ?? rival?.date ?? null,
     timeZoneName: zoned ? readSource(source, zoned.sentence, zoned.zone).value : null,
   };
 }

@@ -24,7 +24,7 @@ function findBound(sentence: Sentence, mention: DurationMention, mentions: Durat
     const owner = findNearest(clauseMentions.length > 0 ? clauseMentions : mentions, term);
     return (
       getGap(term, mention) <= (contains(clause, term) ? MAX_BOUND_GAP : 4) &&
-      (owner === mention || getGap(term, mention) <= 1)
+      (owner === mention || getGap(term, mention) <= 6)
     );
   });
   return findBest(bounds, (term) => -getGap(term, mention) - (term.start > mention.start ? 0.5 : 0))?.concept ?? null;
@@ -44,12 +44,13 @@ function scoreDuration(
 
   let score = (isBounded ? 2 : 0) + (isLength ? 1 : 0);
   if (subject?.concept === 'video' || subject?.concept === 'scene') score += subject.scope === 'clause' ? 1.5 : 1;
-  else if (subject) {
+  else {
     const isIncluded =
-      subject.concept === 'slate' && (isTotal || sentence.findNear('including', subject, 12) !== undefined);
-    const isBound = subject.scope === 'clause' || subject.scope === 'label';
-    if (isBound && !(isIncluded && isBounded)) return 0;
-    score -= subject.scope === 'heading' ? 2 : 0.5;
+      subject?.concept === 'slate' && (isTotal || sentence.findNear('including', subject, 12) !== undefined);
+    if ((subject?.scope === 'clause' || subject?.scope === 'label') && !(isIncluded && isBounded)) return 0;
+    // A length in a list of technical requirements is the video's.
+    if (sentence.findAny(['landscape', 'portrait', 'subtitles', 'megabyte']).length > 0) score += 1;
+    else if (subject) score -= subject.concept === 'slate' && subject.scope === 'heading' ? 1.5 : 0.5;
   }
   if (isTotal) score += hasSeparateFiles ? -0.5 : 2;
   if (sentence.has('each', clause)) score += hasSeparateFiles ? 1 : -0.5;

@@ -135,7 +135,8 @@ export function findSubmitTo(source: string, sentences: Sentence[]): Suggestion<
   const candidates = sentences.flatMap((sentence) => {
     const matches = [...sentence.matchRegExp(EMAIL_ADDRESS), ...sentence.matchRegExp(URL)];
     if (matches.length === 0 || ADDRESS_HEADER.test(sentence.text)) return [];
-    const isDelivery = sentence.has('submit') || sentence.has('deadline') || sentence.has('until');
+    const isDelivery =
+      sentence.has('submit') || sentence.has('deadline') || sentence.has('until') || sentence.has('untilAfter');
     return matches
       .filter(
         (match) => !sentence.has('inquiry', sentence.getClause(match)) && (isDelivery || !sentence.has('inquiry')),

@@ -49,6 +49,16 @@ export function findRatios(sentences: Sentence[]): Suggestion<Ratio>[] {
         ratio: concept === 'landscape' ? '16:9' : '9:16',
       }));
     const mentions = [...numericRatios, ...orientations].sort((first, second) => first.start - second.start);
+    // "Portrait or landscape" leaves the choice open.
+    const [first, second] = orientations;
+    if (
+      first &&
+      second &&
+      first.ratio !== second.ratio &&
+      getGap(first, second) <= 12 &&
+      sentence.has('or', { start: first.end, end: second.start })
+    )
+      continue;
     for (const mention of mentions.filter((candidate) => !isAboutPhoto(sentence, candidate))) {
       const synonym = mentions.find((other) => other.ratio === mention.ratio && getGap(other, mention) <= 3) ?? mention;
       const rivals = mentions.filter(({ ratio }) => ratio !== mention.ratio);
@@ -64,6 +74,8 @@ export function findRatios(sentences: Sentence[]): Suggestion<Ratio>[] {
 function isExtraShot(sentence: Sentence, term: Term<Framing>): boolean {
   const subject = findSubject(sentence, term, ['scene', 'video', 'slate', 'photo', 'headshot', 'profiles', 'hands']);
   if (subject?.concept === 'scene' && subject.scope === 'clause') return false;
+  // In "film full length and slate first" the slate is a request of its own.
+  if (subject?.concept === 'slate' && sentence.has('and', { start: term.end, end: subject.start })) return false;
   const isOtherSubject = subject !== null && subject.concept !== 'scene' && subject.concept !== 'video';
   if (term.concept !== 'fullBody')
     return (

@@ -60,7 +60,7 @@ export class Lexicon {
     for (const [value, spellings] of Object.entries(this.vocabulary.numbers)) {
       for (const spelling of foldPattern(spellings).split('|')) this.numberValues.set(spelling, Number(value));
     }
-    this.numberSource = `(?:(?<![\\d.]|\\d[,:/])\\d{1,5}(?:[.,]\\d{1,3})?|(?<=[a-z]\\.)\\d{1,5}|${this.getSpelledNumberSource()})`;
+    this.numberSource = `(?:(?<![\\d.]|\\d[,:/])\\d{1,5}(?:[.,]\\d{1,3})?|(?<=[a-z]\\.)\\d{1,5}|(?:${this.getSpelledNumberSource()})(?: \\(\\d+\\))?)`;
     this.monthSources = en.months.map((_, index) => this.mergePatterns(({ months }) => months[index]));
     this.weekdaySources = en.weekdays.map((_, index) => this.mergePatterns(({ weekdays }) => weekdays[index]));
     this.zoneSources = [...new Set([this.vocabulary, en])].flatMap(({ zones }) =>
@@ -118,8 +118,9 @@ export class Lexicon {
       this.getNumberWordSource(20, 90),
       this.getNumberWordSource(100),
     ];
+    const multipliers = `(?:${this.getNumberWordSource(10, 10)}|${hundreds})`;
     const and = ` ?${this.getSource('and')} ?`;
-    return `${tens}${and}${units}|${units}${and}${tens}|(?:${units} )?${hundreds}${and}${tens}|${word}(?:[ -]?${word}){0,3}`;
+    return `${tens}${and}${units}|${units}${and}${tens}|(?:${units} )?${hundreds}${and}${tens}|(?:${units}[ -]?)?${multipliers}(?:[ -]?${word}){0,3}|${tens}(?:[ -]?${word})?|${word}`;
   }
 
   private mergePatterns(getPattern: (vocabulary: Vocabulary) => string | undefined): string {

@@ -21,7 +21,7 @@ function getScope(sentence: Sentence, range: TextRange): TextRange {
 
 /** "No longer than" and "don't forget" contain a negation but negate no request. */
 function isIdiom(sentence: Sentence, negation: TextRange): boolean {
-  return (['affirmation', 'max', 'min', 'until'] as const).some((concept) =>
+  return (['affirmation', 'max', 'min', 'until', 'untilAfter'] as const).some((concept) =>
     sentence.find(concept).some((term) => overlaps(term, negation)),
   );
 }
@@ -41,11 +41,9 @@ export function isNegated(sentence: Sentence, range: TextRange, rivals: TextRang
     .find('negation', { start: endsList ? 0 : scope.start, end: range.start })
     .some((negation) => {
       const between = { start: negation.end, end: range.start };
-      return (
-        reaches(negation, between, MAX_GAP_BEFORE) &&
-        !sentence.has('and', between) &&
-        !sentence.getText(between).includes(':')
-      );
+      // Directly after the negation, "e" is the folded verb of "não é" and "non è".
+      const hasConjunction = sentence.has('and', { start: negation.end + 2, end: range.start });
+      return reaches(negation, between, MAX_GAP_BEFORE) && !hasConjunction && !sentence.getText(between).includes(':');
     });
   const isNegatedAfter = sentence.find('negationAfter', { start: range.end, end: scope.end }).some((negation) => {
     const between = { start: range.end, end: negation.start };

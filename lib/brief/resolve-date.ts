@@ -55,6 +55,14 @@ function listReadings(
       const readings = order.isMonthFirst ? [monthFirst, dayFirst] : [dayFirst, monthFirst];
       return order.isCertain && (parts.isDotted || readings[0]) ? readings.slice(0, 1) : readings;
     }
+    case 'endOfMonth': {
+      const year = Number(referenceDate.slice(0, 4));
+      return [
+        [year, year + 1]
+          .map((candidate) => toIsoDate(candidate, parts.month + 1, 0))
+          .find((date) => date >= referenceDate),
+      ];
+    }
     case 'relative':
       return [addDays(referenceDate, parts.dayCount)];
     case 'dayOfMonth': {

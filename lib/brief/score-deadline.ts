@@ -8,6 +8,7 @@ export const MIN_DEADLINE_SCORE = 2;
 
 const EVENT_SCORES = { deadline: 4, submit: 2, shoot: -4, otherEvent: -4 };
 const UNTIL_SCORE = 2;
+const VIDEO_SCORE = 0.75;
 const EXTENSION_SCORE = 7;
 /** The largest gap between "by" and its date, which leaves room for a time and a zone. */
 const MAX_UNTIL_GAP = 28;
@@ -16,6 +17,15 @@ const OTHER_CLAUSE_DISTANCE = 60;
 type EventTerm = Term<keyof typeof EVENT_SCORES>;
 
 const findEvents = (sentence: Sentence) => sentence.findAny(['otherEvent', 'deadline', 'shoot', 'submit']);
+
+/** "5 to 30 April" is a range whose first date has no month. */
+function followsBareDay(sentence: Sentence, date: TextRange): boolean {
+  const connectors = sentence.matchSource(
+    'bareDay',
+    () => `\\d\\d?\\.? ?(?:-|${sentence.lexicon.getSource('rangeConnector')})`,
+  );
+  return connectors.some(({ end }) => end <= date.start && end >= date.start - 1);
+}
 
 /** Joins "1 June to 13 June" into one mention with the later date. */
 export function mergeDateRanges(sentence: Sentence, dates: DateMention[]): (DateMention & { isRange: boolean })[] {
@@ -32,7 +42,7 @@ export function mergeDateRanges(sentence: Sentence, dates: DateMention[]): (Date
         /[-~]/.test(sentence.getText(between))) &&
       !findEvents(sentence).some((term) => contains(between, term));
     if (isRange) mergedDates[mergedDates.length - 1] = { ...date, ...joinRanges(previous, date), isRange };
-    else mergedDates.push({ ...date, isRange: false });
+    else mergedDates.push({ ...date, isRange: followsBareDay(sentence, date) });
   }
   return mergedDates;
 }
@@ -46,13 +56,20 @@ function findOwnEvent(
 ): EventTerm | undefined {
   const clause = sentence.getClause(date);
   const label = sentence.getLabel();
-  // A term between two dates belongs to the nearer one.
+  // A term between two dates of one clause belongs to the nearer one.
   const isForNextDate = (event: EventTerm) =>
-    window.end < sentence.text.length && event.start > date.start && window.end - event.end < getGap(event, date);
+    window.end < sentence.text.length &&
+    event.start > date.start &&
+    sentence.getClause(event).end >= window.end &&
+    window.end - event.end < getGap(event, date);
+  // "Results on 4 May, party on 9 May": a term in the previous date's clause is that date's.
+  const isForPreviousDate = (event: EventTerm) =>
+    window.start > 0 && sentence.getClause(event).start <= window.start && !contains(clause, event);
   const ownEvents = events.filter(
     (event) =>
       contains(window, event) &&
       !isForNextDate(event) &&
+      !isForPreviousDate(event) &&
       (event.start < date.start ||
         contains(clause, event) ||
         event.concept === 'deadline' ||
@@ -75,16 +92,29 @@ function findOwnEvent(
 
 function getHeadingScore({ heading }: Sentence): number {
   const event = heading && findEvents(heading)[0];
-  return event ? Math.min(EVENT_SCORES[event.concept], 3) : 0;
+  return event ? EVENT_SCORES[event.concept] + (event.concept === 'deadline' ? 1 : 0) : 0;
 }
 
 function isSuperseded(sentence: Sentence, date: TextRange, window: TextRange): boolean {
   return (
     sentence
       .find('superseded', { start: window.start, end: date.start })
-      .some((term) => getGap(term, date) <= 20 && !sentence.has('extension', { start: term.end, end: date.start })) ||
+      .some(
+        (term) =>
+          getGap(term, date) <= 20 &&
+          !sentence.has('until', { start: term.end, end: date.start }) &&
+          !sentence.has('extension', { start: term.end, end: date.start }),
+      ) ||
     sentence.find('supersededAfter', { start: date.end, end: window.end }).some((term) => getGap(term, date) <= 6)
   );
+}
+
+function hasUntilTerm(sentence: Sentence, date: TextRange, window: TextRange): boolean {
+  const clause = sentence.getClause(date);
+  return [
+    ...sentence.find('until', { start: window.start, end: date.end }),
+    ...sentence.find('untilAfter', { start: date.start, end: window.end }),
+  ].some((term) => getGap(term, date) <= (contains(clause, term) ? MAX_UNTIL_GAP : MAX_UNTIL_GAP / 2));
 }
 
 /** Returns the evidence that `dates[index]` is the deadline. A negative score is evidence of another event. */
@@ -98,10 +128,7 @@ export function scoreDeadline(
   const window = { start: dates[index - 1]?.end ?? 0, end: dates[index + 1]?.start ?? sentence.text.length };
   if (isSuperseded(sentence, date, window)) return -1;
 
-  const clause = sentence.getClause(date);
-  const hasUntil = sentence
-    .find('until', window)
-    .some((term) => getGap(term, date) <= MAX_UNTIL_GAP && (contains(clause, term) || getGap(term, date) <= 14));
+  const hasUntil = hasUntilTerm(sentence, date, window);
   const allEvents = findEvents(sentence);
   // In "shoot it and send it by Friday" the shoot is the performer's.
   const isOwnShoot =
@@ -114,7 +141,7 @@ export function scoreDeadline(
   const replacesPreviousDate =
     previousDate !== undefined && isSuperseded(sentence, previousDate, { start: 0, end: date.start });
   const isExtension = replacesPreviousDate || sentence.find('extension').some((term) => !isNegated(sentence, term));
-  const earlierEvent = isExtension ? events.find(({ start }) => start < date.start) : undefined;
+  const earlierEvent = events.find(({ start, concept }) => start < date.start && (isExtension || concept === 'shoot'));
   const subject = event ?? earlierEvent;
   const hasDeadlineTerm = events.some((term) => term.concept === 'deadline' && contains(window, term));
   const eventScore = subject
@@ -126,5 +153,11 @@ export function scoreDeadline(
     date.parts.kind === 'relative' && date.parts.dayCount === 0 && !hasUntil && eventScore < EVENT_SCORES.deadline;
   // In "moved from 4 May to 9 May" the later mention is the new date.
   if (isExtension) return EXTENSION_SCORE + (eventScore > 0 ? 1 : 0) + Math.min(index, 1) * 2;
-  return eventScore + (hasUntil ? UNTIL_SCORE : 0) - (isCasual ? 1 : 0);
+  // "Within 14 days" is as often the sender's promise.
+  if (eventScore === 0 && date.parts.kind === 'relative' && date.parts.dayCount > 2) return 0;
+  const isPeriodEnd = date.isRange && eventScore > 0;
+  const score = eventScore + (hasUntil || isPeriodEnd ? UNTIL_SCORE : 0) - (isCasual ? 1 : 0);
+  // Of a schedule's several deliveries, the video's is the deadline.
+  const isAboutVideo = sentence.find('video', window).some((term) => contains(sentence.getClause(date), term));
+  return score >= MIN_DEADLINE_SCORE && isAboutVideo ? score + VIDEO_SCORE : score;
 }

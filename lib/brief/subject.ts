@@ -24,8 +24,9 @@ export function findSubject<Name extends Concept>(
       const gap = getGap(term, range);
       if (term.start < range.start) return -gap - MAX_ATTRIBUTE_GAP;
       const between = { start: range.end, end: term.start };
-      const isDetached = sentence.has('and', between) || /[()]/.test(sentence.getText(between));
-      return isDetached ? -gap - 100 : gap <= MAX_ATTRIBUTE_GAP ? -gap : -gap * 2;
+      const isDetached =
+        sentence.has('and', between) || sentence.has('with', between) || /[()]/.test(sentence.getText(between));
+      return isDetached ? -gap - 100 : gap <= MAX_ATTRIBUTE_GAP ? -gap : -gap * 2 - 12;
     },
   );
   if (clauseTerm) return { ...clauseTerm, scope: 'clause' };

@@ -48,7 +48,10 @@ function createClockTime(sentence: Sentence, match: Match): TimeMention | null {
   const hasPrefix = sentence.find('hourPrefix').some(({ end }) => end <= match.start && end >= match.start - 1);
   const isInDigits = /\d/.test(hourText);
   const isTime =
-    suffix !== undefined || (isInDigits ? minuteText !== undefined || period || hasPrefix : period && hasPrefix);
+    suffix !== undefined ||
+    (isInDigits
+      ? minuteText !== undefined || period || hasPrefix
+      : period && (hasPrefix || sentence.lexicon.parseNumber(hourText) > 1));
   const isDuration =
     sentence.findAny(['minute', 'second']).some(({ start }) => start === match.end + 1) && !suffixedMinutes;
   if (!isTime || isDuration || (/^\d:\d\d$/.test(sentence.getText(match)) && sentence.findNear('length', match, 12)))

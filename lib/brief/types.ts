@@ -1,5 +1,5 @@
 import type { ChecklistTopic, Deadline, TakeKind } from '@/lib/requirements/requirements';
-import type { parseScript } from '@/lib/script/parse-script';
+import type { ParsedLine } from '@/lib/script/types';
 import type { Framing } from '@/shared/framing';
 import type { Ratio } from '@/shared/ratio';
 
@@ -16,7 +16,7 @@ export interface Suggestion<Value> {
 }
 
 export interface DeadlineSuggestion extends Suggestion<Deadline> {
-  /** The other reading (yyyy-MM-dd) of an ambiguous date such as 04/06 or "next Friday". */
+  /** The other reading (yyyy-MM-dd) of 04/06 or "next Friday", or a second date that is as likely the deadline. */
   alternativeDate: string | null;
   /** The time zone as the brief writes it, such as "PT" or "heure de Paris". */
   timeZoneName: string | null;
@@ -61,5 +61,5 @@ export interface ParsedBrief {
   /** Empty unless the brief asks for separate files. */
   requiredFiles: Suggestion<RequiredFileValue>[];
   checklistTopics: ChecklistSuggestion[];
-  script: ReturnType<typeof parseScript>;
+  script: ParsedLine[];
 }

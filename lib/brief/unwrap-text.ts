@@ -1,5 +1,6 @@
-import { foldText, type FoldedText } from './fold-text';
+import { foldPattern, foldText, type FoldedText } from './fold-text';
 import type { TextRange } from './types';
+import { VOCABULARIES } from './vocabulary';
 
 interface Line extends FoldedText {
   /** Columns in the source, without the quote markers. */
@@ -14,6 +15,11 @@ const RAGGED_FRACTION = 0.85;
 
 const WIDE_CHARACTERS = /[\u3000-\u9fff\uac00-\ud7af\uff01-\uff60]/g;
 const UNSPACED_CHARACTER = /[\u3000-\u9fff]/;
+const MAX_ORPHAN_WIDTH = 14;
+const DANGLING_WORDS = new Set(
+  Object.values(VOCABULARIES).flatMap(({ terms }) => terms.danglingWords?.split('|').map(foldPattern) ?? []),
+);
+
 const HYPHENATED_END = /[a-zа-я]-$/;
 const QUOTE_PREFIX = /^[>\s]*/;
 const ITEM_START =
@@ -65,6 +71,10 @@ function isFull(line: Line, nextLine: Line, wrapWidth: number): boolean {
   return line.width + 1 + firstWordWidth > wrapWidth * RAGGED_FRACTION;
 }
 
+function isUnfinished({ text }: Line): boolean {
+  return DANGLING_WORDS.has(text.slice(text.lastIndexOf(' ') + 1)) || text.lastIndexOf('(') > text.lastIndexOf(')');
+}
+
 const getMaxWidth = (lines: Line[]) => lines.reduce((width, line) => Math.max(width, line.width), 0);
 
 /** Returns, for each line of a paragraph, whether it continues on the next line. */
@@ -83,10 +93,14 @@ function findWrappedLines(lines: Line[], documentWidth: number): boolean[] {
     wrapWidth >= MIN_WRAP_WIDTH &&
     wrapWidth <= MAX_WRAP_WIDTH &&
     (fullCount > 1 || wrapWidth >= documentWidth * RAGGED_FRACTION);
-  const isProse = fullCount > 1 && fullCount * 2 >= lines.length - 1;
+  const isProse = fullCount > 1 && fullCount * 3 >= lines.length - 1;
   return lines.map((line, index) => {
-    const isNearlyFull = isProse && canContinue[index] === true && line.width * 2 > wrapWidth;
-    return HYPHENATED_END.test(line.text) || (isWrapped && (fullLines[index] === true || isNearlyFull));
+    // Wrapping twice, as quoting does, leaves a word or two on a line of their own.
+    const isOrphan = fullLines[index - 1] === true && line.width <= MAX_ORPHAN_WIDTH;
+    const isNearlyFull = canContinue[index] === true && (isOrphan || (isProse && line.width * 2 > wrapWidth));
+    return (
+      HYPHENATED_END.test(line.text) || isUnfinished(line) || (isWrapped && (fullLines[index] === true || isNearlyFull))
+    );
   });
 }
 

@@ -11,7 +11,7 @@ export const de: Vocabulary = {
     until: 'bis|spätestens|vor dem',
     shoot: 'dreh~|gedreht|shooting|aufzeichnung|produktionszeit~',
     otherEvent:
-      'ergebnis~|rückmeldung~|zusagen?|proben~|anprobe|kostümprobe|(?:zweite|2[.]) runde|endrunde|live casting|vor ort|premiere|ausstrahlung|veröffentlich~|online ab|stand|zahlung|bestätig~|verfügbar~|sperrtermine?|semester~|beginn~|schrieb|entscheid~|melden uns|produktversand|freigabe',
+      'ergebnis~|rückmeldung~|zusagen?|proben~|anprobe|kostümprobe|(?:zweite|2[.]) runde|endrunde|live casting|vor ort|premiere|ausstrahlung|veröffentlich~|online ab|stand|zahlung|bestätig~|verfügbar~|sperrtermine?|semester~|beginn~|schrieb|entscheid~|melden uns|produktversand|freigabe|paket|sendestart|gewinner~|vorsprechen (?:ist|findet|am)',
     extension:
       'verläng~|verschoben|verschiebt|vorgezogen|neue[rs]? (?:frist|termin|dead line|abgabe~|einsendeschluss)|jetzt bis|nun bis',
     superseded: '(?:an)?statt|ursprünglich~|war|bisher~|nicht(?: mehr)?',
@@ -45,15 +45,15 @@ export const de: Vocabulary = {
     length: '~länge|~dauer~|lang|laufzeit',
     video: '~videos?|video~|aufnahmen?|e casting',
     scene: '~szenen?|monolog~|texte?|lied~|impro~|spiel|choreo~',
-    photo: '~fotos?|bilder|bild|jpe?g|pdf|dokumente?|unterlagen',
+    photo: '~fotos?|bilder|bild(?<!im bild)|jpe?g|pdf|dokumente?|unterlagen',
     otherLength: '~spots?|werbung|werbefilm|folgen?|episoden?|kurzfilm|serie|hook|ersten|showreel|demoband',
-    and: 'und|sowie|mit',
+    and: 'und|sowie',
     or: 'oder|noch',
     also: 'auch|außerdem|zusätzlich|zum schluss|am ende|einmal',
     clauseBreak: 'aber|dann|danach|anschließend|sondern|weil',
     negation: 'nicht|kein~|nie(?:mals)?|ohne|(?:an)?statt|vermeid~|verzicht~|weder',
     negationAfter:
-      'nicht(?! (?:vergessen|länger|größer|mehr|im|in|hoch|quer|zu))|optional|freiwillig|unerwünscht|unnötig|weglassen|aussortiert|verzicht~|nein|keine$',
+      'nicht(?! (?:vergessen|länger|größer|mehr|im|in|hoch|quer|zu))|optional|freiwillig|unerwünscht|unnötig|weglassen|aussortiert|verzicht~|nein|keine$|(?:machen|ergänzen|übernehmen|erstellen) wir',
     affirmation: '(?:vergiss|vergesst|vergessen sie)(?: bitte)? nicht|nicht vergessen|nicht nur',
     landscape: 'quer(?:format)?|waagerecht|horizontal~|breitbild',
     portrait: 'hoch(?:format|kant)~|senkrecht|vertikal~',
@@ -64,11 +64,12 @@ export const de: Vocabulary = {
     medium: 'halb nah~|(?:ab|bis|von)(?: der| zur)? (?:hüfte|taille|bauchnabel)|(?:hüfte|taille) aufwärts|oberkörper',
     threeQuarter:
       'amerikanisch~(?! (?:akzent|englisch|serie|film|produktion))|(?:ab|bis)(?: den| zum| zu den| dem)? (?:knie~|oberschenkel~)|dreiviertel~|knie aufwärts',
-    fullBody: 'ganzkörper~|kopf bis fuß|(?:halb)?totalen?|ganze[nr]? (?:körper|figur)',
+    fullBody:
+      'ganzkörper~|kopf bis fuß|(?:halb)?totalen?|ganze[nr]? (?:körper|figur)|(?:komplett|ganz|vollständig) (?:im bild|zu sehen)',
     slate:
-      '(?:selbst|kurz)?vorstellung(?:svideo)?|stell~ (?:dich|sie sich|euch)|(?:dich|sich|euch)…vor(?:zu)?stell~|(?:nenn|sag)~…namen|about me|vorstellen(?<!(?:mir|uns) vorstellen)|name,? (?:alter|größe)',
+      '(?:selbst|kurz)?vorstellung(?:svideo)?|stell~ (?:dich|sie sich|euch)|(?:dich|sich|euch)…vor(?:zu)?stell~|(?:nenn|sag)~…namen|about me|vorstellen(?<!(?:mir|uns) vorstellen)|wer (?:du bist|sie sind)',
     profiles:
-      '(?:seiten)?profile|(?:im|linkes|rechtes) profil|seitenansicht~|profil (?:links|rechts|von)|von beiden seiten(?<!hände von beiden seiten)',
+      '(?:seiten)?profile|(?:im|linkes|rechtes) profil|seitenansicht~|profil (?:links|rechts|von)|von beiden seiten(?<!hände von beiden seiten)|profilen',
     hands: 'händen?',
     headshot:
       'portr[aä]i?t(?:foto|bild|aufnahme)~|portr[aä]i?ts?(?! (?:modus|format))|aktuelle~ fotos?|passfoto|passbild',
@@ -80,11 +81,18 @@ export const de: Vocabulary = {
     singleFile:
       '(?:in|als|zu) (?:eine[rm]?|ein)(?: (?:einzig|gemeinsam|zusammenhängend)~)? (?:datei|video|clip)~|einzige[ns]? (?:datei|video)|zusammen(?:ge)?schn~|nur eine datei',
     separateFiles:
-      '(?:getrennt|separat|einzeln|eigen)~ (?:datei|video|clip)~|einzeldateien|(?:datei|video) pro|(?:einzeln|getrennt|separat) (?:hoch|schick|send|einreich)~|(?:zwei|drei|[23]) (?:dateien|videos)',
+      '(?:getrennt|separat|einzeln|eigen)~ (?:datei|video|clip)~|einzeldateien|(?:datei|video) pro|(?:einzeln|getrennt|separat) (?:hoch|schick|send|einreich)~|(?:zwei|drei|[23]) (?:dateien|videos)|(?:vorstellung|szene)n?…(?:separat|getrennt|extra)|extra (?:datei|video|clip)~',
     titleLabel: 'projekt|titel|produktion|kampagne|film|serie',
     roleLabel: 'rolle(?: der| des)?|figur',
     piece: 'szenen?|monologe?|lied(?:er)?',
     inquiry: '(?:rück)?fragen',
+    with: 'mit',
+    personalDetails: 'name[,/]? (?:alter|größe)',
+    untilAfter: 'spätestens',
+    replyHeader: 'schrieb(?=.{0,80}:$)|ursprüngliche nachricht',
+    endOfMonth: 'ende',
+    message: '(?:e )?mail|betreff|formular|instagram',
+    danglingWords: 'der|die|das|und|im|von|bis|zum|mit',
   },
   months: [
     'jan(?:uar)?|jänner',

@@ -5,15 +5,15 @@ export const en: Vocabulary = {
     commonWords:
       'the|and|to|of|your|you|for|with|please|is|by|we|be|on|it|at|send|tape|due|from|this|than|should|shoot|deadline|under|pls|name|until|only|must|shot|up',
     deadline:
-      'dead line~|due(?! to)|closing (?:date|time|day)|clos(?:e|es|ing)(?! up| to| shot| on (?:the|your))|cut off|last (?:date|day)|final date|no later than|not later than|at the latest|latest by|(?:tapes?|entries|videos?|submissions?) (?:in|back)|(?:entry|submission|application|upload) (?:window|period|date)|(?:submit|apply|return|deliver|send|tape|upload) by|expires?|delivery date|in by|locks?|shuts?|(?:window|call|search|contest|competition) ends|last (?:call|chance)|needed by|turn around',
+      'dead line~|due(?! to)|closing (?:date|time|day)|clos(?:e|es|ing)(?! up| to| shot| on (?:the|your))|cut off|last (?:date|day)|final date|no later than|not later than|at the latest|latest by|(?:tapes?|entries|videos?|submissions?) (?:in|back)|(?:entry|submission|application|upload) (?:window|period|date)|(?:submit|apply|return|deliver|send|tape|upload) by|expires?|delivery date|in by|locks?|shuts|(?:window|call|search|contest|competition) ends|last (?:call|chance)|needed by|turn around',
     submit:
-      'send~|submi~|upload~|return~|deliver(?:y|ed)?|appl(?:y|ications?)|entr(?:y|ies)|enter|e mail|receiv~|reach~|arrive|need~|want(?:s|ed)?|(?:get|have) (?:it|this|them|these|that|yours|something|one)|with (?:us|me)|to (?:us|me)|in my inbox|self tapes?|tapes?|accept(?:ed|ing)|drafts?|content|share|whatsapp|hand in|turn in|turn around|everything to|drop (?:it|them|your)|materials?|open (?:until|till|through)',
+      'send~|submi~|upload~|return~|deliver(?:y|ed)?|appl(?:y|ications?)|entr(?:y|ies)|enter|e mail|receiv~|reach~|arrive|need~|want(?:s|ed)?|(?:get|have) (?:it|this|them|these|that|yours|something|one)|with (?:us|me)|to (?:us|me)|in my inbox|self tapes?|tapes?|accept(?:ed|ing)|drafts?|content|share|whatsapp|hand in|turn in|turn around|everything to|drop (?:it|them|your)|materials?|open (?:until|till|through)|asking for|looking for (?:it|them|tapes)|expect~|get (?:back|yours|tapes)|come in|be in|land~(?<!landscape)|ping|dm|wetransfer|dropbox|post it to|have until|got until|responses?|get (?:us|me)',
     until:
-      'by|before|until|till?|through|thru|no later than|not later than|latest|ahead of|prior to|within|eod|cob|end of (?:the )?(?:day|play|business)|close of (?:play|business)',
+      'by|before|until|till?|through|thru|no later than|not later than|latest|ahead of|prior to|within|eod|cob|end of (?:the )?(?:day|play|business)|close of (?:play|business)|ends? (?:on|at)',
     shoot:
-      'shoot~|filming|films|records|recording (?:dates?|session|day)|production(?: dates?)?|principal photography|works|work dates?|outside dates?|on set|wraps?|session',
+      'shoot~|filming|films|records|recording (?:dates?|session|day)|production(?: dates?)?|principal photography|works|work dates?|outside dates?|on set|wraps?|session|(?:we|it|they) (?:film|tape|record)s?|taping dates?|dates of (?:work|engagement)',
     otherEvent:
-      'call backs?|recalls?|fittings?|wardrobe|rehears~|results?|announc~|notif~|short list~|decisions?|decide~|hear (?:back|from)|let you know|get back to|be in touch|contacted|posted|released?|issued|published|revised|rev|updated|opens?(?! (?:until|till|through|call|to))|opening|go(?:es|ing)? live|live (?:date|on|by)|launch~|airs?|airing|air date|premieres?|ships?|shipped|shipping|product (?:arrives|will)|payment|paid(?= (?:on|by|within))|invoices?|contract|performances|tour|previews|table read|read through|chemistry|producer session|director session|in person|interviews?|workshops?|final rounds?|finals|second round|term|classes|avail~|unavailab~|conflicts?|confirm~|rsvp|let (?:me|us) know|questions|waiver|born|birth~|office|holiday|wrote|pencil~|on hold|travel|post(?:ing)? (?:date|on|by)|closed|early bird|starts?|begins?|out of (?:the )?office|approvals?|feedback|kick off|briefing call|winners?|voting|photographs on',
+      'call backs?|recalls?|fittings?|wardrobe|rehears~|results?|announc~|notif~|short list~|decisions?|decide~|hear (?:back|from)|let you know|get back to|be in touch|contacted|posted|released?|issued|published|revised|rev|updated|opens?(?! (?:until|till|through|call|to))|opening|go(?:es|ing)? live|live (?:date|on|by)|launch~|airs?|airing|air date|premieres?|ships?|shipped|shipping|product (?:arrives|will)|payment|paid(?= (?:on|by|within))|invoices?|contract|performances|tour|previews|table read|read through|chemistry|producer session|director session|in person|interviews?|workshops?|final rounds?|finals|second round|term|classes|avail~|unavailab~|conflicts?|confirm~|rsvp|let (?:me|us) know|questions|waiver|born|birth~|office|holiday|wrote|pencil~|on hold|travel|post(?:ing)? (?:date|on|by)|closed|early bird|starts?|begins?|out of (?:the )?office|approvals?|feedback|kick off|briefing call|winners?|voting|photographs on|respond|showcase|shut|wedding|festival|screening|concert|gig|event|ceremony|zoom|webinar|meeting|info session|open (?:day|house)|live auditions?|auditions? (?:are|will be) held|costume|medical|must be \\d+|aged?|review~|watch~|presenting|sent you|embargo~|usage|payday|reply|kits?|package|parcel|samples?|(?:script|concept|outline|storyboard)s? (?:to|due|by)|live(?= \\d)|goes out|references?|recommendations?|transcripts?|deposit|fee (?:is )?due|doorstep|mailbox|in the (?:mail|post)|tracking',
     extension:
       'extend~|extension|push(?:ed|ing)|postponed|moved|brought forward|new (?:dead line|due date|date|closing date)|(?:revised|updated) (?:dead line|due date)|now (?:due|closes?|have until|needs?|by|wants?)|is now|are now|changed to|correction|make that|rescheduled',
     superseded:
@@ -33,7 +33,7 @@ export const en: Vocabulary = {
     ordinalSuffix: 'st|nd|rd|th',
     dayOfMonth: 'the #(?:st|nd|rd|th)(?! (?:take|scene|round|floor|page|line|century|episode|time))',
     rangeConnector: 'to|through|thru|until|till',
-    hourPrefix: 'at',
+    hourPrefix: 'at|by|before|@',
     hourSuffix: "o'?clock|hrs|h",
     am: 'a[.]?m|in the morning',
     pm: 'p[.]?m|in the (?:afternoon|evening)|afternoon',
@@ -45,7 +45,7 @@ export const en: Vocabulary = {
     half: 'and a half',
     megabyte: 'mb|mbs|mib|megabytes?|megs?',
     gigabyte: 'gb|gib|gigabytes?|gigs?',
-    max: "max|maximum|(?:no|not|never|n't)…(?:longer|more|larger|bigger|exceed~|over|past|beyond|cross|above)|(?<![a-z])(?:don't|can't|cannot|mustn't|shouldn't)…(?:longer|more|exceed|over|past|beyond|cross)|under|below|less than|or (?:less|under|shorter|fewer|smaller)|up to|at (?:the )?most|tops|limit~|cap|capped|within|keep…to|at the outside|longer than|exceed~|shorter than|over(?= \\d)|ceiling|[<≤]",
+    max: "max|maximum|(?:no|not|never|n't)…(?:longer|more|larger|bigger|exceed~|over|past|beyond|cross|above)|(?<![a-z])(?:don't|can't|cannot|mustn't|shouldn't)…(?:longer|more|exceed|over|past|beyond|cross)|under|below|less than|or (?:less|under|shorter|fewer|smaller)|up to|at (?:the )?most|tops|limit~|cap|capped|within|keep…to|at the outside|longer than|exceed~|shorter than|over(?= \\d)|ceiling|[<≤]|longest|no (?:more|longer)|or below|at maximum|stop watching|cut off at|(?:rejects?|refuses?)…(?:over|above)|inside",
     min: 'minimum|min(?<!\\d min)(?<!(?:one|two|three|a) min)|at least|(?:no|not)(?: be)? (?:less|shorter) than|or (?:more|longer)|[>≥]',
     between: 'between',
     total: 'total|overall|altogether|combined|complete|whole|entire|in all|all in',
@@ -53,59 +53,68 @@ export const en: Vocabulary = {
     including: 'includ~|incl|inclusive|with',
     length: 'length|duration|run(?:ning)? time|long|lasts?|lasting|time limit|timing|aim for',
     video:
-      '(?:intro|introduction|introductory|audition) (?:video|clip|tape)s?|videos?|vids?|clips?|self (?:tape|test)s?|tapes?|recordings?|auditions?|submissions?|footage|reels?|tiktoks?|mp4|mov|uploads?|uploader|entry|entries',
+      '(?:intro|introduction|introductory|audition) (?:video|clip|tape)s?|videos?|vids?|clips?|self (?:tape|test)s?|tapes?|recordings?|auditions?|submissions?|footage|reels?|tiktoks?|mp4|mov|uploads?|uploader|entry|entries|(?:first|rough) cut',
     scene:
       'scenes?|sides|monologues?|speech(?:es)?|pieces?|songs?|takes|performance|improv~|story|reading|the read|script|routine|dance|walk|dialogue|the rest',
     photo:
       'photo(?:graph)?s?|pics?|pictures?|images?|digitals|polaroids|snaps?(?:hots)?|selfies?|stills|jpe?gs?|png|pdfs?|scans?|documents?|thumbnails?',
     otherLength:
       'spots?|ads?|adverts?|advertisements?|commercials?|tvcs?|cut downs?|episodes?|series|short(?= film|[.,]|$)|feature|pilot|documentary|single cam|hook|cta|first(?= \\d)|the last(?= \\d)|hold~|pause|silence|final (?:cut|edit|film)|finished (?:film|piece|video)|show reels?|demo reels?|slots?|appointments?|call backs?|recalls?|interviews?|early|walk from|drive|b roll|logo|zoom|break|psa|campaign|trim|deliverables(?=:)',
-    and: 'and|plus|&|with',
+    and: 'and|plus|&',
     or: 'or|nor',
     also: 'also|too|as well|additional~|extra|separate|plus|include|add|one(?= full)|end (?:with|on)|finish (?:with|on)|at the (?:end|start|top)|quick|pull~ (?:back|out)|step back|zoom out|pan',
     clauseBreak: 'but|then|so(?! that)|because|since|although|though|whereas|however|followed by|afterwards|otherwise',
     negation:
       "no|not|never|don'?t|doesn't|won't|can't|cannot|shouldn't|mustn't|needn't|without|avoid|skip|omit|instead of|rather than|optional|nothing|neither|forget about",
     negationAfter:
-      "not (?:be )?(?:needed|required|necessary|accepted|allowed|wanted|permitted|viewed|watched|considered|essential|mandatory|ok)|(?:is|are)n't (?:needed|required|necessary|accepted|allowed|wanted)|(?:won't|can't|cannot|will not) (?:be|work|do)|optional|unnecessary|off(?! white| camera| the)|rejected|ignored|disqualif~|deleted|binned|prohibited|up to you|if you (?:like|want|wish)|nice to have|(?<=[:|?] )(?:no|none|n/a)(?! more| long)|(?:added|done|handled) (?:by|in post)|we(?:'ll| will) (?:add|do|handle)|ourselves",
+      "not (?:be )?(?:needed|required|necessary|accepted|allowed|wanted|permitted|viewed|watched|considered|essential|mandatory|ok)|(?:is|are)n't (?:needed|required|necessary|accepted|allowed|wanted)|(?:won't|can't|cannot|will not) (?:be|work|do)|optional|unnecessary|off(?! white| camera| the)|rejected|ignored|disqualif~|deleted|binned|prohibited|up to you|if you (?:like|want|wish)|nice to have|(?<=[:|?] )(?:no|none|n/a)(?! more| long)|(?:added|done|handled) (?:by|in post)|we(?:'ll| will) (?:add|do|handle)|ourselves|doesn't matter|irrelevant|at your discretion|welcome but|a bonus|can be skipped|will (?:get )?bounce~|don't work|is a no|on our (?:end|side)|we (?:add|do|handle)",
     affirmation:
       "(?:don'?t|do not|never) (?:forget|skip|omit)|not only|no exceptions|if not|not optional|no matter|(?:won't|not|can't|cannot)…without|without…(?:won't|will not|rejected|be)",
-    landscape: 'landscape|horizontal~|side ways|wide screen|on its side|long ways',
+    landscape:
+      'landscape|horizontal~|side ways|wide screen|on its side|long ways|wide,? not tall|phone (?:turned|rotated)|long side down',
     portrait:
-      'vertical~|portrait(?! (?:photo|shot|pic|image|of)~)|(?:phone|it|held|filmed|shot|film|shoot) upright|upright (?:phone|video|format)|(?:reels?|tiktok|stories) format',
-    subtitles: 'subtitl~|(?:closed )?captions|captioned|captioning|subs|srt',
+      'vertical~|portrait(?! (?:photo|shot|pic|image|of)~)|(?:phone|it|held|filmed|shot|film|shoot) upright|upright (?:phone|video|format)|(?:reels?|tiktok|stories) format|tall,? not wide',
+    subtitles: 'subtitl~|(?:closed )?captions|captioned|captioning|subs|srt|on screen text of|open captions',
     closeUp:
-      '(?:tight |extreme )?close ups?|cu|ecu|tight on (?:the|your) face|(?:just|only) (?:your|the) face|face fill~|close shot|neck up',
+      '(?:tight |extreme )?close ups?|cu|ecu|tight on (?:the|your) face|(?:just|only) (?:your|the) face|face fill~|close shot|neck up|(?:frame|framed|framing|shot):? tight|tight (?:shot|frame|framing)|face only|close on (?:the|your) face',
     mediumCloseUp:
-      '(?:medium|mid|med[.]?|loose) close(?: up| shot)?|medium cu|mcu|head (?:and|&|n|to|[+]) (?:shoulders?|chest)|(?:mid )?chest(?: and| level)? up~|shoulders up|from (?:the |your )?(?:mid )?(?:chest|shoulders)|to (?:the |your )?(?:mid )?chest|bust shot',
+      '(?:medium|mid|med[.]?|loose) close(?: up| shot)?|medium cu|mcu|head (?:and|&|n|to|[+]) (?:shoulders?|chest)|(?:mid )?chest(?: and| level)? up~|shoulders up|from (?:the |your )?(?:mid )?(?:chest|shoulders)|to (?:the |your )?(?:mid )?chest|bust shot|shoulders (?:and|&) (?:up|above)|(?:chest|bust|sternum|ribs|armpits)(?: line| height)? (?:and above|to (?:just above|the top|top|head))|top of (?:the |your )?head to (?:the |your )?(?:shoulders|chest)|tight medium',
     medium:
-      '(?:medium|mid) (?:shot|frame|framing|length)|waist(?: and| level)? up~|(?:from|to|till|above) (?:the |your )?(?:waist|hips)|half (?:body|length)|hips up|upper body|(?<=(?:framing|frame|shot): )(?:medium|mid)',
+      '(?:medium|mid) (?:shot|frame|framing|length)|waist(?: and| level)? up~|(?:from|to|till|above) (?:the |your )?(?:waist|hips)|half (?:body|length)|hips up|upper body|(?<=(?:framing|frame|shot): )(?:medium|mid)|waist to (?:head|the top|just above)|belt up|navel up|mid torso|waist shot|ms(?<=[(]ms)',
     threeQuarter:
-      'three quarters?(?! (?:profile|turn|angle|of))|3/4 (?:shot|length|body|frame|framing)|knees? up|(?:from|to) (?:the |your )?(?:knees?|(?:mid )?thighs?)|cowboy(?= shot)|american shot|medium (?:long|wide|full)|thighs? up',
+      'three quarters?(?! (?:profile|turn|angle|of))|3/4 (?:shot|length|body|frame|framing)|knees? up|(?:from|to) (?:the |your )?(?:knees?|(?:mid )?thighs?)|cowboy(?= shot)|american shot|medium (?:long|wide|full)|thighs? up|knees? to (?:head|the top)|head to (?:the )?(?:knees?|thighs?)',
     fullBody:
-      'full (?:body|length(?! (?:feature|film|play|mirror))|figure|height|shot)|(?:whole|entire) body|head to (?:toes?|foot|feet)|top to toe|wide shot|long shot|all of you',
+      'full (?:body|length(?! (?:feature|film|play|mirror))|figure|height|shot)|(?:whole|entire) body|head to (?:toes?|foot|feet)|top to toe|wide shot|long shot|all of you|feet (?:included|in (?:the )?(?:frame|shot)|visible)|see your feet|head and feet|toe to head|(?<=(?:framing|frame|shot): )(?:wide|full)|(?:feet and head|head and (?:your )?feet)',
     slate:
-      'slat(?:e|es|ed|ing)|idents?|intro|introduction|introductory|introduc(?:e|ing) your~|(?:say|state|stating|saying|give|giving|tell us|tell me|telling us|(?:start|begin|open)~ with|mention)(?: us)? your (?:full |first )?name|who you are|name (?:and|&) (?:agent|agency|height) to camera|id to camera|(?:say|stat|tell|giv|mention|announc)~…(?:your|their|his|her) (?:full |first )?names?|name,? (?:age|height|agen~|location)',
+      'slat(?:e|es|ed|ing)|idents?|intro|introduction|introductory|introduc(?:e|ing) your~|(?:say|state|stating|saying|give|giving|tell us|tell me|telling us|(?:start|begin|open)~ with|mention)(?: us)? your (?:full |first )?name|who you are|name (?:and|&) (?:agent|agency|height) to camera|id to camera|(?:say|stat|tell|giv|mention|announc)~…(?:your|their|his|her) (?:full |first )?names?|id(?<=(?:quick|an|your|brief|short|with) id)|self intro~|say (?:hi|hello)|about yourself|chat to camera|(?:let us know|let me know|share|with) your name|id(?= (?:up front|first|at the|to camera|before))',
     profiles:
       '(?:both|side|your|left|right|two|show|give|and) profiles|profiles|(?:left|right|side) profile|profile (?:shots?|views?|turns?)|(?:turn|look)~ (?:to (?:the |your )?)?(?:left and right|each side|both sides|side to side)|both sides of your face|side views?|in profile',
     hands:
       '(?:your|both|of|and|show) hands(?! (?:free|still|out of|in your|down|off))|hands(?<=(?:, |[-•*+&:] |^)hands)(?! (?:free|on))|hands (?:to|front|back)|hand (?:shots?|close ups?)|palms',
     headshot:
-      'head shots?|(?:portrait|face|close up|profile|passport) (?:photo|pic|picture|image)~|(?:photo|pic|picture)~ of (?:your face|yourself|you)|(?:recent|current) (?:photo|pic|picture|selfie)~|h/s|pic(?= ?(?:and|&|/) res)|8x10',
+      'head shots?|(?:portrait|face|close up|profile|passport) (?:photo|pic|picture|image)~|(?:photo|pic|picture)~ of (?:your face|yourself|you)|(?:recent|current) (?:photo|pic|picture|selfie)~|h/s|pic(?= ?(?:and|&|/) res)|8x10|(?:one|photo|pic|picture|shot) of (?:your|their|his|her|the) face|(?:clear|smiling) (?:photo|pic|picture|selfie)~|head and shoulders (?:photo|pic|picture|image)~|(?:photo|pic|picture)(?= (?:and|&) (?:cv|resume))',
     resume: 'r[e]sumes?(?<!(?:will|to) resume)|cvs?|c[.]v|curriculum vitae|credits list|list of credits|bio data',
     fileName:
-      'file (?:names?|naming|label~|titles?)|naming|(?:re)?nam(?:e|ed) (?:the |your |each |all |every )?(?:video )?(?:files?|videos?|clips?|tapes?|uploads?|it|them)|label~(?<!(?:product|the|record|our) label)(?! (?:facing|visible))|(?:save|saved|title|export)(?: (?:it|them|the|your|each|files?|videos?|clips?)){0,2} as(?! (?:an? |one |separate |individual )?(?:mp4|mov|single|file|one|separate|h[.]?264))|(?:files?|clips?|videos?|tapes?)(?: (?:should|must|to) be| is| are)? (?:named|titled|called)|(?:title|call) (?:the|your|each) (?:file|video|clip)s?|rename|named(?= [a-z]+_)',
+      'file (?:names?|naming|label~|titles?)|naming|(?:re)?nam(?:e|ed) (?:the |your |each |all |every )?(?:video )?(?:files?|videos?|clips?|tapes?|uploads?|it|them)|label~(?<!(?:product|the|record|our) label)(?! (?:facing|visible))|(?:save|saved|title|export)(?: (?:it|them|the|your|each|files?|videos?|clips?)){0,2} as(?! (?:an? |one |separate |individual )?(?:mp4|mov|single|file|one|separate|h[.]?264))|(?:files?|clips?|videos?|tapes?)(?: (?:should|must|to) be| is| are)? (?:named|titled|called)|(?:title|call) (?:the|your|each) (?:file|video|clip)s?|title (?:it|them)|rename|named(?= [a-z]+_)',
     plainBackground:
-      '(?:plain|blank|bare|neutral|solid|clean|uncluttered|simple|white|grey|gray|blue|empty|light)~(?:,? [a-z]+){0,4}?,? (?:back grounds?|back drops?|walls?|backing|bg)|(?:back ground|back drop|wall)[:|]?…(?:plain|blank|neutral|solid|uncluttered|grey|gray)|(?:blue|grey|gray) screen',
+      '(?:plain|blank|bare|neutral|solid|clean|uncluttered|simple|white|grey|gray|blue|empty|light)~(?:,? [a-z]+){0,4}?,? (?:back grounds?|back drops?|walls?|backing|bg)|(?:back ground|back drop|wall)[:|]?…(?:plain|blank|neutral|solid|uncluttered|grey|gray)|(?:blue|grey|gray) screen|(?:nothing|no clutter|no distractions) (?:busy |distracting )?behind|(?:clutter|distraction) free (?:back ground|back drop|wall)',
     singleFile:
-      '(?:one|1|single|same)(?: (?:single|continuous|combined|long|video|edited)){0,2} (?:file|mp4)(?! (?:per|for each|each))|(?:as|in|into) (?:one|1|a single|the same)(?: (?:single|continuous|combined|long))? (?:video|clip|upload|recording|tape)(?! (?:per|for each|each))|single (?:video|clip|upload)|(?:one|1) (?:video|clip) (?:only|containing|with both)|(?:edit|join|stitch|splice|cut|string)~…together|(?:combin|merg)~…(?:scenes|clips|files|videos|takes|them|pieces)|compilation',
+      '(?:one|1|single|same)(?: (?:single|continuous|combined|long|video|edited)){0,2} (?:file|mp4)(?! (?:per|for each|each))|(?:as|in|into) (?:one|1|a single|the same)(?: (?:single|continuous|combined|long))? (?:video|clip|upload|recording|tape)(?! (?:per|for each|each))|single (?:video|clip|upload)|(?:one|1) (?:video|clip) (?:only|containing|with both)|(?:edit|join|stitch|splice|cut|string)~…together|(?:combin|merg)~…(?:scenes|clips|files|videos|takes|them|pieces)|compilation|(?:one|1|single) (?:continuous|combined|edited) (?:video|clip|recording)|all in (?:one|1)(?! take)|back to back in',
     separateFiles:
-      '(?:separate|individual|different|its own|their own)(?: video)? (?:files?|clips?|videos?|uploads?|mp4s?|attachments)|(?:upload|send|sent|submit|save|export|label|deliver)~…(?:separately|individually)|(?:one|1|a) (?:file|video|clip|upload) (?:per|for each|each)|(?:two|three|four|[234]) (?:files|clips|uploads)|(?:slate|scenes?|takes?|clips?|files?) (?:is |are |as )?separate~|separate slate|each (?:scene|take|piece|song) separately',
+      '(?:separate|individual|different|its own|their own)(?: video)? (?:files?|clips?|videos?|uploads?|mp4s?|attachments)|(?:upload|send|sent|submit|save|export|label|deliver)~…(?:separately|individually)|(?:one|1|a) (?:file|video|clip|upload) (?:per|for each|each)|(?:two|three|four|[234]) (?:files|clips|uploads)|(?:slate|scenes?|takes?|clips?|files?) (?:is |are |as )?separate~|separate slate|each (?:scene|take|piece|song) separately|(?:in|as) (?:its|their) own|each (?:one |scene |take |song |piece )?(?:in|as|on) (?:a|its) (?:new|own|separate)|split…(?:files|clips)|(?:two|three|[23]) (?:separate |different )videos|keep…separate',
     titleLabel: 'project(?: title| name)?|title|production|campaign|show|film|brand|job',
     roleLabel: 'role(?: of| name)?|character|part of|reading for|auditioning for|see you for',
     piece: 'scenes?|songs?|monologues?|speech(?:es)?|pieces?|takes?',
     inquiry:
       'questions?|queries|enquir~|inquir~|help|support|trouble|adjusted|example (?:video|reel)|reference|privacy|unsubscribe|sides (?:are|at)|download',
+    with: 'with',
+    personalDetails: 'name[,/]? (?:age|height|agen~|location)',
+    untilAfter:
+      '(?:at the )?latest|at the very latest|eod|cob|end of (?:the )?(?:day|play|business)|close of (?:play|business)|or (?:earlier|sooner|before)|sharp',
+    replyHeader: 'wrote(?=:)|original message',
+    endOfMonth: 'end of',
+    message: 'e mail|subject|form|body of|message|instagram|ig|handle|follow|password',
+    danglingWords: 'the|a|an|of|and|or|than|your|with|from|at|not',
   },
   months: [
     'jan(?:uary)?',

@@ -7,11 +7,11 @@ export const es: Vocabulary = {
     deadline:
       'plazo|fecha (?:límite|tope|máxima|de (?:entrega|cierre|envío))|límite de (?:entrega|envío)|cierr[ae]n?|último día|a más tardar|como (?:muy )?tarde|vence|dead line|entrega(?=:)|entrega de(?! (?:premios|producto))|(?:convocatoria|inscripción|recepción)…(?:termina|finaliza)',
     submit:
-      'env[ií]~|m[aá]nd~|entreg~|sub(?:e|ir|an|id|elo|ela)|recib~|recepción|necesit~|inscri~|postul~|candidaturas|solicitudes|tienes|tenés|tenéis|lleg~|pás(?:amelo|ame)|esper(?:o|amos)|acept~|quieren|material|self tapes?|convocatoria|tenerl[oa]',
+      'env[ií]~|m[aá]nd~|entreg~|sub(?:e|ir|an|id|elo|ela)|recib~|recepción|necesit~|inscri~|postul~|candidaturas|solicitudes|tienes|tenés|tenéis|lleg~|pás(?:amelo|ame)|esper(?:o|amos)|acept~|quieren|material|self tapes?|convocatoria|tenerl[oa]|compart~',
     until: 'antes del?|hasta|para(?= (?:el|este|mañana|hoy|pasado))|a más tardar|como (?:muy )?tarde|máximo',
     shoot: 'rodaje|rueda|rodar~|se grab~|grabaci(?:ón|ones)|grabamos|filmación|se filma|jornada|llamado|shooting',
     otherEvent:
-      'resultados?|seleccionad~|ensayos?|vestuario|presencial~|segunda (?:fase|ronda|etapa)|estreno|publica~|emisión|lanzamiento|pago|abre|apertura|confirm~|disponib~|funciones|clases|entrevistas?|escribió|avisaremos|comunicar~|nacid~|(?:envío|entrega) del? productos?|aprobación',
+      'resultados?|seleccionad~|ensayos?|vestuario|presencial~|segunda (?:fase|ronda|etapa)|estreno|publica~|emisión|lanzamiento|pago|abre|apertura|confirm~|disponib~|funciones|clases|entrevistas?|escribió|avisaremos|comunicar~|nacid~|(?:envío|entrega) del? productos?|aprobación|kit|paquete|muestras?|al aire|ganador~|responder~',
     extension:
       'ampl[ií]~|prórroga|prorrog~|ext(?:iende|endi~|ensión)|nuev[ao] (?:fecha|plazo)|aplaz~|pospon~|adelant~|se (?:pasa|mueve|movió|recorre)|cambi[aó]~',
     superseded: 'en (?:vez|lugar) del?|era|ya no|originalmente|inicialmente|no(?= el)',
@@ -40,20 +40,20 @@ export const es: Vocabulary = {
     half: 'y medi[oa]',
     megabyte: 'megas?',
     gigabyte: 'gigas?',
-    max: 'máx|máxim[oa]s?|como mucho|a lo sumo|no…(?:más|super~|exced~|pas~|mayor|sobrepas~)|sin (?:pasar|superar|exceder)~|hasta|menos de|límite|tope|o menos|inferior|[<≤]',
+    max: 'máx|máxim[oa]s?|como mucho|a lo sumo|no…(?:más|super~|exced~|pas~|mayor|sobrepas~)|sin (?:pasar|superar|exceder)~|hasta|menos de|límite|tope|o menos|inferior|[<≤]|ningun[oa] (?:pase|supere|exceda)|sin que (?:pase|supere)',
     min: 'mínim[oa]|al menos|por lo menos|no menos de',
     between: 'entre',
     total: 'total|en conjunto|completo',
     each: 'cada|por (?:vídeo|archivo|escena)',
     including: 'inclu~',
     length: 'dur~|extensión',
-    video: 'vídeos? de presentación|vídeos?|clips?|prueba|audición|grabación',
+    video: 'vídeos? de presentación|vídeos?|clips?|prueba|audición|grabación|registro',
     scene:
       'escenas?|separatas?|monólogos?|texto|canci(?:ón|ones)|improvisación|actuación|interpretación|coreografía|baile',
     photo: 'fotos?|fotografías?|imágenes|imagen|jpe?g|pdf|documentos?',
     otherLength:
       'spots?|anuncios?|comercial~|capítulos?|episodios?|corto(?:metraje)?|serie|gancho|primeros|pieza final|publicidad|videobook',
-    and: 'y|e|con',
+    and: 'y|e',
     or: 'o|ni|u',
     also: 'también|además|al final|añad~|agreg~|inclu~',
     clauseBreak: 'pero|luego|después|porque|sino|a continuación',
@@ -61,7 +61,7 @@ export const es: Vocabulary = {
     negationAfter:
       'no (?:se |serán? |son |es |hacen? )?(?:acept~|admit~|necesari~|falta|sirve~|vale~|válid~|obligatori~)|no$|opcional~|descart~|prohibid~|los ponemos',
     affirmation: 'no (?:te |se |os )?olvid~|sin falta|no solo',
-    landscape: 'apaisad[oa]|horizontal~|acostado|panorámico',
+    landscape: 'apaisad[oa]|horizontal~|acostado|panorámico|echado|de lado(?<=(?:móvil|celular|teléfono) de lado)',
     portrait: 'vertical~|(?:celular|teléfono|móvil) parado|(?:modo|formato) retrato',
     subtitles: 'subt[ií]tul~',
     closeUp: 'primer(?:ísimo)? plano|plano (?:cerrado|corto)|solo (?:la cara|el rostro)',
@@ -70,26 +70,33 @@ export const es: Vocabulary = {
     medium: 'plano medio|(?:de|desde|hasta)(?: la)? cintura|medio cuerpo',
     threeQuarter: 'plano americano|tres cuartos|plano 3/4|(?:de|desde|hasta)(?: las?)? rodillas?',
     fullBody:
-      'cuerpo (?:entero|completo)|plano (?:entero|general|completo|abierto)|de (?:pies a cabeza|la cabeza a los pies)',
+      'cuerpo (?:entero|completo)|plano (?:entero|general|completo|abierto)|de (?:pies a cabeza|la cabeza a los pies)|todo (?:el|tu|su) cuerpo|figura (?:entera|completa)',
     slate:
-      'presentación|preséntate|preséntese|preséntense|presentaos|presentarte|presentarse|presentándo~|te presentes|(?:di|diga|digan|decir|diciendo|dinos|decí|digas|menciona)~ (?:tu|su|vuestro) nombre|claqueta|(?:di|decí|diga~|dec[ií]r~|diciendo|dinos|menciona~|indica~|cuéntanos)…nombre|nombre,? (?:edad|altura|estatura)',
+      'presentación|preséntate|preséntese|preséntense|presentaos|presentarte|presentarse|presentándo~|te presentes|(?:di|diga|digan|decir|diciendo|dinos|decí|digas|menciona)~ (?:tu|su|vuestro) nombre|claqueta|(?:di|decí|diga~|dec[ií]r~|diciendo|dinos|menciona~|indica~|cuéntanos)…nombre|quién eres|presentación personal|presentate|(?:empieza|comienza|inicia)~ con (?:tu|su) nombre|diga su nombre',
     profiles: 'perfiles|(?:de|ambos|cada) perfil|perfil (?:izquierdo|derecho)',
     hands: 'manos',
     headshot:
-      '(?:foto|fotografía)s?…(?:rostro|cara|primer plano|retrato|carnet|recientes?|actual~)|retratos?(?<!(?:modo|formato) retrato)|primer plano(?= y (?:otra|una))',
+      '(?:foto|fotografía)s?…(?:rostro|cara|primer plano|retrato|carnet|recientes?|actual~)|retratos?(?<!(?:modo|formato) retrato)|primer plano(?= y (?:otra|una))|foto(?= y (?:cv|curr|hoja))|(?<=(?:cv|currículum) y )foto',
     resume: 'cv|curr[ií]cul~|hoja de vida',
     fileName:
-      '(?:re)?n[oó]mbr~ (?:el|los|tu|cada|del?|de los) (?:archivo|vídeo|fichero)s?|nómbral[oa]s?|(?:archivo|fichero|vídeo)s?…(?:llamarse|nombrad~|nombrarse|titulad~)|guárdalo como|guarda…como|renombr~|nomenclatura|con el nombre|nombre del? archivo',
+      '(?:re)?n[oó]mbr~ (?:el|los|tu|cada|del?|de los) (?:archivo|vídeo|fichero)s?|nómbral[oa]s?|(?:archivo|fichero|vídeo)s?…(?:llamarse|nombrad~|nombrarse|titulad~)|guárdalo como|guarda…como|renombr~|nomenclatura|con el nombre|nombre del? archivo|llev~ (?:por|como|el|tu|su) nombre|titul~ (?:el|los) (?:archivo|vídeo)s?|etiquet~ (?:el|los) (?:archivo|vídeo)s?',
     plainBackground:
       '(?:fondo|pared)…(?:lis[oa]|neutr[oa]|blanc[oa]|gris|clar[oa]|uniforme|limpi[oa]|despejad[oa]|plano)',
     singleFile:
-      '(?:un (?:solo|único|mismo)|el mismo|único) (?:archivo|vídeo|clip|fichero)|todo (?:junto|en un (?:vídeo|archivo))|archivo único',
+      '(?:un (?:solo|único|mismo)|el mismo|único) (?:archivo|vídeo|clip|fichero)|todo (?:junto|en un (?:vídeo|archivo))|archivo único|en un (?:vídeo|archivo)(?! (?:aparte|distinto|separado))',
     separateFiles:
-      '(?:archivos|vídeos|clips|ficheros) (?:separados|distintos|independientes|diferentes|individuales)|por separado|(?:archivo|vídeo) (?:aparte|por (?:cada|escena|toma)|para cada|distinto|independiente)|(?:dos|tres|[23]) (?:archivos|vídeos)',
+      '(?:archivos|vídeos|clips|ficheros) (?:separados|distintos|independientes|diferentes|individuales)|por separado|(?:archivo|vídeo) (?:aparte|por (?:cada|escena|toma)|para cada|distinto|independiente)|(?:dos|tres|[23]) (?:archivos|vídeos)|un vídeo…y…(?:en )?otro|en otro (?:archivo|vídeo)',
     titleLabel: 'proyecto|título|producción|campaña|serie|película',
     roleLabel: 'personaje(?: de)?|papel(?: de)?|rol(?: de)?|prueba para',
     piece: 'escenas?|monólogos?|canci(?:ón|ones)|tomas?',
     inquiry: 'dudas?|preguntas|consultas',
+    with: 'con',
+    personalDetails: 'nombre[,/]? (?:edad|altura|estatura)',
+    untilAfter: 'a más tardar|como (?:muy )?tarde|como máximo|inclusive',
+    replyHeader: 'escribió(?=:)|mensaje original',
+    endOfMonth: 'fin(?:al|ales)? de',
+    message: 'correo|e?mail|asunto|formulario|mensaje|instagram',
+    danglingWords: 'el|la|los|las|del|de|y|en|con|un|una',
   },
   months: [
     'ene(?:ro)?',

@@ -7,12 +7,12 @@ export const fr: Vocabulary = {
     deadline:
       'date (?:limite|butoir|de (?:rendu|remise|clôture))|clôtur~|dernier délai|délai|au plus tard|échéance|dead line|à rendre|rendu(?= :)|retour(?= :)|remise|livraison(?! du produit)|fin des (?:candidatures|inscriptions)',
     submit:
-      'envo[iy]~|renvo[iy]~|dépos~|dépôt|transm~|parvenir|rendre|remettre|candidat~|inscri~|postul~|besoin|faut|faudrait|recev~|reçu~|réception|attend~|livr~|self tapes?|essais|tu as|vous avez',
+      'envo[iy]~|renvo[iy]~|dépos~|dépôt|transm~|parvenir|rendre|remettre|candidat~|inscri~|postul~|besoin|faut|faudrait|recev~|reçu~|réception|attend~|livr~|self tapes?|essais|tu as|vous avez|attendue?s?|retourn~',
     until:
       "avant|jusqu'(?:au|à)|d'ici|au plus tard|pour(?= (?:le|ce|demain|lundi|mardi|mercredi|jeudi|vendredi|samedi|dimanche))|dernier délai",
     shoot: 'tournage|tourn(?:é|ée|era|ons)|shooting|prises de vues?',
     otherEvent:
-      'rappels?|résultats?|réponses?|répétitions?|essayages?|(?:second|deuxième|2e|2nd) tour|présentiel|diffusion|mise en ligne|publi(?:cation|é~)|sortie|paiement|ouverture|confirm~|dispo~|représentations|rentrée|entretiens?|a écrit|retenus|sélectionnés|(?:envoi|réception|livraison) d(?:u|es) produits?|validation',
+      'rappels?|résultats?|réponses?|répétitions?|essayages?|(?:second|deuxième|2e|2nd) tour|présentiel|diffusion|mise en ligne|publi(?:cation|é~)|sortie|paiement|ouverture|confirm~|dispo~|représentations|rentrée|entretiens?|a écrit|retenus|sélectionnés|(?:envoi|réception|livraison) d(?:u|es) produits?|validation|colis|kit|post|épreuves|gagnant~|lauréat~',
     extension: 'prolong~|report~|repouss~|décal~|avancée?|nouve(?:lle date|au délai)|finalement|désormais',
     superseded: 'au lieu d[ue]|initialement|était|et non|non plus|pas(?= le)',
     sameTime: 'même heure',
@@ -49,13 +49,13 @@ export const fr: Vocabulary = {
     scene: 'scènes?|monologues?|textes?|chansons?|impro~|jeu|séquences?|chorégraphie',
     photo: 'photos?|photographies?|images?|polas?|jpe?g|pdf|documents?',
     otherLength: 'spots?|pubs?|publicité|épisodes?|court métrage|série|accroche|premières|film final|bande démo',
-    and: 'et|avec',
+    and: 'et',
     or: 'ou|ni',
     also: 'aussi|également|en plus|à la fin|ajout~|termin~',
     clauseBreak: 'mais|puis|ensuite|car|parce que',
     negation: 'pas|jamais|sans|ni|non|aucune?|évit~|inutile|au lieu de|plutôt que',
     negationAfter:
-      'pas (?:être )?(?:accept~|nécessaires?|obligatoires?|requis~|regard~|visionn~|utiles?|pris~)|facultati~|optionnel~|inutiles?|refusé~|interdit~|proscri~|non$',
+      "pas (?:être )?(?:accept~|nécessaires?|obligatoires?|requis~|regard~|visionn~|utiles?|pris~)|facultati~|optionnel~|inutiles?|refusé~|interdit~|proscri~|non$|(?:nous|on) (?:nous en|s'en) (?:charg|occup)~|par nos soins",
     affirmation: "n'oubli~ pas|ne pas oublier|sans (?:faute|oublier)",
     landscape: 'paysage|horizontal~',
     portrait: 'vertical~|(?:format|mode|en|orientation) portrait',
@@ -63,26 +63,36 @@ export const fr: Vocabulary = {
     closeUp: 'gros plan|plan serré|cadr~ serré',
     mediumCloseUp:
       '(?:plan )?(?:rapproché )?poitrine|plan (?:rapproché )?épaules?|plan rapproché(?! taille)|tête et (?:les )?épaules|buste|(?:aux|des) épaules',
-    medium: 'plan (?:rapproché )?taille|(?:à|de|dès) la taille|plan moyen|mi corps|cadr~ taille',
+    medium:
+      "plan (?:rapproché )?taille|(?:à|de|dès) la taille|plan moyen|mi corps|cadr~ taille|jusqu'à la taille|ceinture",
     threeQuarter: 'plan américain|plan italien|mi cuisses?|genoux|trois quarts',
-    fullBody: "(?:en|plein|plain) pied|plan (?:large|d'ensemble)|de la tête aux pieds|corps entier",
+    fullBody:
+      "(?:en|plein|plain) pied|plan (?:large|d'ensemble)|de la tête aux pieds|corps entier|corps…(?:en )?entier|en entier|tout (?:le|ton|votre) corps",
     slate:
-      'présentation|présente[zr]? (?:toi|vous)|(?:te|vous|se) présent~|(?:dis|dites|donne[zr]?|indique[zr]?|disant|dire) (?:ton|votre|vos|tes) (?:pré)?noms?|être présenté~|identification|(?:dis|dites|donn~|indiqu~|annonc~|précis~|dire)…(?:pré)?nom|(?:pré)?nom,? (?:âge|taille)',
+      'présentation|présente[zr]? (?:toi|vous)|(?:te|vous|se) présent~|(?:dis|dites|donne[zr]?|indique[zr]?|disant|dire) (?:ton|votre|vos|tes) (?:pré)?noms?|être présenté~|identification|(?:dis|dites|donn~|indiqu~|annonc~|précis~|dire)…(?:pré)?nom|qui (?:tu es|vous êtes)|dit son (?:pré)?nom',
     profiles: 'profils(?! recherch)(?<!des profils)|(?:de|chaque) profil|profil (?:gauche|droit)',
     hands: 'mains',
     headshot:
-      '(?:photo|photographie)s?…(?:portrait|visage|récentes?|identité)|(?:un|deux|\\d) portraits?|portraits? récents?',
+      '(?:photo|photographie)s?…(?:portrait|visage|récentes?|identité)|(?:un|deux|\\d) portraits?|portraits? récents?|portrait(?<=(?:cv,|cv et|cv [+]) portrait)|photos?(?= et (?:cv|votre cv))|(?<=cv et )photos?',
     resume: 'cv|curriculum',
-    fileName: '(?:re)?nomm~|nom (?:du|des|de) (?:fichier|la vidéo)s?|intitul~|nomenclature',
+    fileName:
+      '(?:re)?nomm~|nom (?:du|des|de) (?:fichier|la vidéo)s?|intitul~|nomenclature|(?:les?|la) appell?e~|appel~ (?:le|la|les|ton|ta|votre) (?:fichier|vidéo)s?',
     plainBackground: '(?:fond|mur|arrière plan)…(?:unie?|neutre|blanc|gris|clair|nu|vierge)',
     singleFile:
       '(?:une? (?:seule?|même|unique)|la même|le même) (?:et même )?(?:fichier|vidéo)|fichier unique|bout à bout',
     separateFiles:
-      '(?:fichiers?|vidéos?) (?:séparé~|distinct~|différent~|à part|par (?:scène|prise|texte))|séparément|(?:deux|trois|[23]) (?:fichiers|vidéos)',
+      '(?:fichiers?|vidéos?) (?:séparé~|distinct~|différent~|à part|par (?:scène|prise|texte))|séparément|(?:deux|trois|[23]) (?:fichiers|vidéos)|(?:présentation|scène)s? (?:à part|séparée?s?)',
     titleLabel: 'projet|titre|production|campagne|film|série',
     roleLabel: 'rôle(?: de)?|personnage(?: de)?',
     piece: 'scènes?|monologues?|chansons?|prises?',
     inquiry: 'questions?|renseignements?',
+    with: 'avec',
+    personalDetails: '(?:pré)?nom[,/]? (?:âge|taille)',
+    untilAfter: 'au plus tard|dernier (?:délai|carat)|max|inclus',
+    replyHeader: "a écrit(?= :)|message d'origine",
+    endOfMonth: 'fin',
+    message: 'e?mail|courriel|objet|formulaire|instagram',
+    danglingWords: 'le|les|du|des|et|au|une',
   },
   months: [
     'janv(?:ier)?',

@@ -12,7 +12,7 @@ export const it: Vocabulary = {
       'entro|fino a~|prima d~|non oltre|per(?= (?:il|domani|lunedì|martedì|mercoledì|giovedì|venerdì|sabato|domenica))',
     shoot: 'riprese|si gira|gir(?:eremo|iamo|erà)|shooting|set|pose',
     otherEvent:
-      'risultat[oi]|esit[oi]|prove|prova costum[ei]|in presenza|second[ao] (?:fase|turno)|selezionat[ei]|debutto|in onda|pubblica~|uscita|lancio|pagamento|apertura|conferm~|disponib~|lezioni|colloqui~|ha scritto|(?:invio|spedizione) (?:del )?prodott[oi]|approvazione',
+      'risultat[oi]|esit[oi]|prove|prova costum[ei]|in presenza|second[ao] (?:fase|turno)|selezionat[ei]|debutto|in onda|pubblica~|uscita|lancio|pagamento|apertura|conferm~|disponib~|lezioni|colloqui~|ha scritto|(?:invio|spedizione) (?:del )?prodott[oi]|approvazione|pacco|kit|premiazione|vincitor~|audizioni dal vivo',
     extension:
       'prorog~|posticip~|spostat[ao]|anticipat[ao]|rinviat[ao]|slitta~|estes[ao]|nuov[ao] (?:scadenza|termine|data)',
     superseded: 'invece d~|anziché|era|inizialmente|non più',
@@ -51,13 +51,13 @@ export const it: Vocabulary = {
     scene: 'scen[ae]|monolog~|stralci~|testo|bran[oi]|canzon[ei]|improvvisazione|coreografia',
     photo: 'foto|fotografi[ae]|immagin[ei]|jpe?g|pdf|document[oi]',
     otherLength: 'spot|pubblicità|episodi~|puntat[ae]|corto(?:metraggio)?|serie|primi|showreel',
-    and: 'e|ed|con',
+    and: 'e|ed',
     or: 'o|né|oppure',
     also: 'anche|inoltre|alla fine|aggiung~',
     clauseBreak: 'ma|poi|perché|quindi|infine|a seguire',
     negation: 'non|no|mai|senza|niente|nessun~|né|evit~|invece di|anziché',
     negationAfter:
-      'non (?:sono |è |saranno |verranno |vengono )?(?:accett~|necessari~|serv~|richiest~|obbligatori~|ammess~|pres[ie]|vision~)|facoltativ~|opzional~|scartat~|no$',
+      'non (?:sono |è |saranno |verranno |vengono )?(?:accett~|necessari~|serv~|richiest~|obbligatori~|ammess~|pres[ie]|vision~)|facoltativ~|opzional~|scartat~|no$|(?:li )?(?:mettiamo|aggiungiamo) noi',
     affirmation: 'non (?:ti )?(?:dimentic|scord)~|non solo',
     landscape: 'orizzontal~',
     portrait: 'vertical~',
@@ -66,24 +66,32 @@ export const it: Vocabulary = {
     mediumCloseUp: 'mezzo (?:busto|primo piano)|dal petto|testa e spalle|dalle spalle in su',
     medium: 'piano medio|mezza figura|dalla (?:vita|cintola)|fino alla vita',
     threeQuarter: 'piano americano|ginocchia|tre quarti',
-    fullBody: 'figura intera|corpo intero|dalla testa ai piedi|campo (?:lungo|totale)',
+    fullBody: 'figura intera|corpo intero|dalla testa ai piedi|campo (?:lungo|totale)|tutto il corpo|per intero',
     slate:
-      "presentazione|presentati|presentatevi|presentar(?:si|ti|vi)|presentando~|(?:ti|vi) present~|(?:di'?|dite|dicendo|dire|dicci) (?:il )?(?:tuo |vostro |proprio )?nome|nome,? (?:cognome|età|altezza)",
+      "presentazione|presentati|presentatevi|presentar(?:si|ti|vi)|presentando~|(?:ti|vi) present~|(?:di'?|dite|dicendo|dire|dicci) (?:il )?(?:tuo |vostro |proprio )?nome|chi (?:sei|siete)",
     profiles: 'profili|di profilo|profilo (?:destro|sinistro)',
     hands: 'mani',
-    headshot: '(?:foto|fotografi[ae])…(?:viso|volto|primo piano|ritratto|recent[ei])|ritratto|fototessera',
+    headshot:
+      '(?:foto|fotografi[ae])…(?:viso|volto|primo piano|ritratto|recent[ei])|ritratto|fototessera|foto(?= e (?:cv|curr))|(?<=(?:cv|curriculum) e )foto',
     resume: 'cv|curriculum',
     fileName:
       '(?:ri)?nomin(?:a|are|ate|ato|ati|alo|ali|ando)|nome (?:del |dei )?file|file…(?:chiamar~|denominat~)|salva~…come|chiama~ il file',
     plainBackground:
       '(?:sfondo|fondo|parete|muro|fondale)…(?:neutr[oa]|bianc[oa]|uniforme|tinta unita|chiar[oa]|grigi[oa]|lisci[oa]|pulit[oa])',
-    singleFile: '(?:unico|solo|stesso) (?:file|video|filmato)|(?:file|video) unico',
+    singleFile: '(?:unico|solo|(?:nello|uno) stesso) (?:file|video|filmato)|(?:file|video) unico',
     separateFiles:
-      '(?:file|video|clip) (?:separat~|distint~|divers~|a parte|per (?:ogni|ciascun~|scena))|separatamente|(?:due|tre|[23]) (?:file|video)',
+      '(?:file|video|clip) (?:separat~|distint~|divers~|a parte|per (?:ogni|ciascun~|scena))|separatamente|(?:due|tre|[23]) (?:file|video)|un (?:video|file)…e un altro',
     titleLabel: 'progetto|titolo|produzione|campagna|film|serie',
     roleLabel: 'ruolo(?: di)?|personaggio(?: di)?',
     piece: 'scen[ae]|monolog(?:o|hi)|bran[oi]',
     inquiry: 'info(?:rmazioni)?|dubbi',
+    with: 'con',
+    personalDetails: 'nome[,/]? (?:cognome|età|altezza)',
+    untilAfter: 'al più tardi|al massimo',
+    replyHeader: 'ha scritto(?=:)',
+    endOfMonth: 'fine',
+    message: 'e?mail|oggetto|modulo|instagram',
+    danglingWords: 'il|di|della|entro|per',
   },
   months: [
     'gen(?:naio)?',

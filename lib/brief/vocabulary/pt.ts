@@ -5,13 +5,13 @@ export const pt: Vocabulary = {
     commonWords:
       'o|os|as|de|do|da|e|em|com|para|um|uma|no|na|que|ate|nao|seu|sua|voce|ola|oi|envie|prazo|arquivo|fundo|pra|dia|ao|ou|gravacao',
     deadline:
-      'prazo|data (?:limite|final|máxima|de entrega)|encerr~|último dia|o mais tardar|impreterivelmente|dead line|entrega(?=:)|entrega d[oae]|(?:inscrições|candidaturas)…(?:terminam|fecham)',
+      'prazo|data (?:limite|final|máxima|de entrega)|encerr~|último dia|o mais tardar|impreterivelmente|dead line|entrega(?=:)|entrega d[oae]|(?:inscrições|candidaturas)…(?:terminam|fecham)|devolutiva|retorno do teste',
     submit:
       'envi~|mand~|entreg~|sub(?:a|ir|met~)|receb~|precis~|inscri~|inscrev~|candidat~|cheg~|aceit~|material|self tapes?|tem até|devolv~',
     until: 'até|antes d[eoa]s?|p(?:a)?ra(?= (?:o dia|amanhã|hoje|segunda|terça|quarta|quinta|sexta))',
     shoot: 'gravaç(?:ão|ões)|filmage(?:m|ns)|rodagem|diárias?|gravamos|shooting',
     otherEvent:
-      'resultados?|selecionad~|ensaios?|figurino|presencia~|segunda (?:fase|etapa)|estreia|publica~|veiculação|postagem|lançamento|pagamento|abertura|confirm~|disponib~|aulas|entrevistas?|escreveu|divulga~|(?:envio|entrega|recebimento) d[oe]s? produtos?|aprovação',
+      'resultados?|selecionad~|ensaios?|figurino|presencia~|segunda (?:fase|etapa)|estreia|publica~|veiculação|postagem|lançamento|pagamento|abertura|confirm~|disponib~|aulas|entrevistas?|escreveu|divulga~|(?:envio|entrega|recebimento) d[oe]s? produtos?|aprovação|kit|recursos|vencedor~|prova',
     extension: 'prorrog~|estendid~|adiad~|alargad~|antecipad~|nov[oa] (?:prazo|data)|mudou|passou para|agora (?:é|vai)',
     superseded: 'em vez d[eoa]|ao invés d[eoa]|era|inicialmente|não (?:é )?mais',
     sameTime: 'mesm[oa] hor~',
@@ -50,13 +50,13 @@ export const pt: Vocabulary = {
     scene: 'cenas?|monólogos?|texto|músicas?|canção|improvis~|atuação|coreografia',
     photo: 'fotos?|fotografias?|image(?:m|ns)|jpe?g|pdf|documentos?',
     otherLength: 'spots?|anúncios?|comercia~|episódios?|capítulos?|curta(?: metragem)?|série|gancho|primeiros|filme',
-    and: 'e|com',
+    and: 'e',
     or: 'ou|nem',
     also: 'também|além|no final|ao final|inclu~',
     clauseBreak: 'mas|depois|porque|em seguida|pois',
     negation: 'não|nunca|sem|nem|nada de|evit~|jamais|em vez de|dispens~',
     negationAfter:
-      'não (?:são |é |serão |será )?(?:aceit~|necessári~|precisa~|obrigatóri~|serve~|avaliad~|considerad~)|não$|opciona~|descartad~|desclassificad~|dispens~',
+      'não (?:são |é |serão |será )?(?:aceit~|necessári~|precisa~|obrigatóri~|serve~|avaliad~|considerad~)|não$|opciona~|descartad~|desclassificad~|dispens~|a gente (?:coloca|faz)|nossa conta',
     affirmation: 'não (?:se |te )?esque~|sem falta',
     landscape: 'horizonta~|deitad[oa]|paisagem',
     portrait: 'vertica~|(?:celular|telemóvel|câmera) (?:em|de) pé|(?:modo|formato) retrato',
@@ -66,24 +66,31 @@ export const pt: Vocabulary = {
       'plano médio (?:curto|fechado)|(?:do|até o) (?:peito|busto)|(?:cabeça|rosto) e ombros|dos ombros|plano (?:próximo|aproximado)|pelo peito|pelos ombros',
     medium: 'plano médio|(?:da|até a|pela) cintura|meio corpo',
     threeQuarter: 'plano americano|joelhos?|três quartos',
-    fullBody: 'corpo (?:inteiro|todo)|plano (?:inteiro|geral|aberto)|da cabeça aos pés|dos pés à cabeça',
+    fullBody: 'corpo (?:inteiro|todo)|plano (?:inteiro|geral|aberto)|da cabeça aos pés|dos pés à cabeça|todo o corpo',
     slate:
-      'apresentação|apresent[ea]m? (?:se|te)|(?:se|te) apresent~|apresentar se|(?:diga|diz|dizer|dizendo|fale|fala|falando|falar) (?:o )?(?:seu |teu )?nome|claquete|nome,? (?:idade|altura)',
+      'apresentação|apresent[ea]m? (?:se|te)|(?:se|te) apresent~|apresentar se|(?:diga|diz|dizer|dizendo|fale|fala|falando|falar) (?:o )?(?:seu |teu )?nome|claquete|quem (?:você é|és)',
     profiles: 'perfis|de perfil|perfil (?:direito|esquerdo)',
     hands: 'mãos',
     headshot:
-      '(?:foto|fotografia)s?…(?:rosto|retrato|close|recentes?|atua(?:l|is))|retratos?(?<!(?:modo|formato) retrato)',
+      '(?:foto|fotografia)s?…(?:rosto|retrato|close|recentes?|atua(?:l|is))|retratos?(?<!(?:modo|formato) retrato)|foto(?= e (?:cv|curr))|(?<=(?:cv|currículo) e )foto',
     resume: 'cv|curr[ií]cul~',
     fileName:
-      '(?:re)?nome(?:ie|ar|ad[oa]s?|ia|iem)|nome d[oe]s? (?:arquivo|ficheiro|vídeo)s?|salv~…como|(?:arquivo|ficheiro)…chamar|(?:com|ter) o nome',
+      '(?:re)?nome(?:ie|ar|ad[oa]s?|ia|iem)|nome d[oe]s? (?:arquivo|ficheiro|vídeo)s?|salv~…como|(?:arquivo|ficheiro)…chamar|(?:com|ter) o nome|identifi~ (?:o|os|seu) (?:arquivo|vídeo|ficheiro)s?',
     plainBackground: '(?:fundo|parede)…(?:lis[oa]|neutr[oa]|branc[oa]|cinza|clar[oa]|uniforme|limp[oa])',
     singleFile: '(?:único|só|mesmo) (?:arquivo|vídeo|ficheiro)|(?:arquivo|vídeo|ficheiro) (?:único|só)|tudo junto',
     separateFiles:
-      '(?:arquivo|vídeo|ficheiro)s? (?:separad~|distint~|diferentes|individua~|para cada|por (?:cena|música))|separadamente|em separado|(?:dois|três|[23]) (?:arquivos|vídeos|ficheiros)',
+      '(?:arquivo|vídeo|ficheiro)s? (?:separad~|distint~|diferentes|individua~|para cada|por (?:cena|música))|separadamente|em separado|(?:dois|três|[23]) (?:arquivos|vídeos|ficheiros)|(?:um|num) (?:vídeo|arquivo)…(?:em |n)?outro',
     titleLabel: 'projeto|título|produção|campanha|filme|série|job',
     roleLabel: 'personagem|papel(?: de)?',
     piece: 'cenas?|monólogos?|músicas?',
     inquiry: 'dúvidas?|perguntas',
+    with: 'com',
+    personalDetails: 'nome[,/]? (?:idade|altura)',
+    untilAfter: 'no máximo|o mais tardar',
+    replyHeader: 'escreveu(?=:)',
+    endOfMonth: '(?:fim|final) de',
+    message: '(?:e )?mail|assunto|formulário|instagram',
+    danglingWords: 'os|da|em|com|uma|até',
   },
   months: [
     'jan(?:eiro)?',

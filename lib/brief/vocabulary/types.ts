@@ -5,7 +5,9 @@ import type { Framing } from '@/shared/framing';
 type DeadlineConcept =
   | 'deadline' // Names the deadline: "due", "closing date".
   | 'submit' // The act of delivering: "send", "upload".
-  | 'until' // Stands next to a latest date: "by", "まで".
+  | 'until' // Precedes a latest date: "by".
+  | 'untilAfter' // Follows a latest date: "at the latest", "まで".
+  | 'replyHeader' // Introduces a quoted, older message: "wrote:".
   | 'shoot' // Filming, which can also be the performer's own.
   | 'otherEvent' // Any other dated event: callbacks, results, payment.
   | 'extension'
@@ -23,6 +25,7 @@ type CalendarConcept =
   | 'inHours'
   | 'nextWeek'
   | 'nextWeekday' // "Next" beside a weekday, which can mean this week or the following one.
+  | 'endOfMonth' // Beside a month without a day.
   | 'dateConnector' // Joins day, month and year: "of".
   | 'ordinalSuffix'
   | 'dayOfMonth' // A day without a month; `#` is the number.
@@ -52,15 +55,26 @@ type SubjectConcept = 'video' | 'scene' | 'photo' | 'otherLength';
 
 type GrammarConcept =
   | 'commonWords' // Identifies the language.
+  | 'danglingWords' // Literal words that cannot end a sentence, so their line continues.
   | 'and'
   | 'or'
+  | 'with'
   | 'also'
   | 'clauseBreak'
   | 'negation'
   | 'negationAfter'
   | 'affirmation'; // Contains a negation but negates nothing: "don't forget".
 
-type RequestConcept = 'landscape' | 'portrait' | 'subtitles' | 'titleLabel' | 'roleLabel' | 'piece' | 'inquiry';
+type RequestConcept =
+  | 'landscape'
+  | 'portrait'
+  | 'subtitles'
+  | 'titleLabel'
+  | 'roleLabel'
+  | 'piece'
+  | 'inquiry'
+  | 'personalDetails' // "Name, age": a slate, unless they go into a `message`.
+  | 'message';
 
 export type Concept =
   | DeadlineConcept

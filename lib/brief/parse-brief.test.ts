@@ -1,0 +1,135 @@
+import { parseBrief } from './parse-brief';
+import type { TextRange } from './types';
+
+/** The reference date is a Monday. */
+const parse = (text: string, locale = 'en-US') => parseBrief(text, { locale, referenceDate: '2027-03-01' });
+const slice = (text: string, range: TextRange | undefined) => text.slice(range?.start ?? 0, range?.end ?? 0);
+
+describe('deadline', () => {
+  test('offers the other order of a numeric date that only the locale decides', () => {
+    expect(parse('Deadline: 04/05/2027', 'en-GB').deadline).toMatchObject({
+      value: { date: '2027-05-04' },
+      alternativeDate: '2027-04-05',
+    });
+  });
+
+  test('offers no other order when a weekday decides', () => {
+    expect(parse('Deadline: Tuesday 04/05/2027').deadline).toMatchObject({
+      value: { date: '2027-05-04' },
+      alternativeDate: null,
+    });
+  });
+
+  test('proposes the earlier reading of "next Friday"', () => {
+    expect(parse('Please send it by next Friday.').deadline).toMatchObject({
+      value: { date: '2027-03-05' },
+      alternativeDate: '2027-03-12',
+    });
+  });
+
+  test('offers the stated weekday when it contradicts the date', () => {
+    expect(parse('Due Friday, March 11').deadline).toMatchObject({
+      value: { date: '2027-03-11' },
+      alternativeDate: '2027-03-12',
+    });
+  });
+
+  test('counts "tomorrow" from the date of the email', () => {
+    expect(parse('Sent: 26 February 2027 10:00\n\nWe need the tape by tomorrow.').deadline?.value.date).toBe(
+      '2027-02-27',
+    );
+  });
+
+  test('keeps a past deadline', () => {
+    expect(parse('Deadline: June 1, 2025').deadline?.value.date).toBe('2025-06-01');
+  });
+
+  test('ignores a date that does not exist', () => {
+    expect(parse('Deadline: February 30').deadline).toBeNull();
+  });
+
+  test('ignores shoot and callback dates', () => {
+    expect(parse('We shoot on April 4. Callbacks are March 20 at 2pm.').deadline).toBeNull();
+  });
+
+  test('names the time zone as written', () => {
+    expect(parse('Due March 20 at 5pm Pacific Time').deadline).toMatchObject({
+      value: { utcOffsetMinutes: -420 },
+      timeZoneName: 'Pacific Time',
+    });
+  });
+
+  test('has the range of its date and time in the source', () => {
+    const text = '🎬 Größe\r\n> Deadline: March 20 at 5pm, thanks';
+
+    expect(slice(text, parse(text).deadline?.range)).toBe('March 20 at 5pm');
+  });
+});
+
+describe('names', () => {
+  test('proposes a labelled title', () => {
+    expect(parse('Hello!\nProject: Night Ferry (short film)').title?.value).toBe('Night Ferry');
+  });
+
+  test('proposes the role without its description', () => {
+    expect(parse('Role: MAYA, 25-35, an accountant').role?.value).toBe('MAYA');
+  });
+
+  test('proposes the file-name rule as written', () => {
+    expect(parse('Please label the file Lastname_Firstname_MAYA.').fileNameRule?.value).toBe('Lastname_Firstname_MAYA');
+  });
+
+  test('proposes the delivery address, not the one for questions', () => {
+    expect(parse('Questions: help@example.com\nSend the tape to tapes@example.com.').submitTo?.value).toBe(
+      'tapes@example.com',
+    );
+  });
+
+  test('proposes an upload link', () => {
+    expect(parse('Upload it at https://example.com/Up?id=7.').submitTo?.value).toBe('https://example.com/Up?id=7');
+  });
+});
+
+describe('files', () => {
+  test('proposes the lower end of a range as the minimum length', () => {
+    expect(parse('The video should run 60-90 seconds.').minDurationSec?.value).toBe(60);
+  });
+
+  test('lists the slate and each named scene as required files', () => {
+    expect(
+      parse('Send your slate, Scene 1 and Scene 2 as separate files.').requiredFiles.map(({ value }) => value),
+    ).toEqual([
+      { kind: 'slate', label: null },
+      { kind: 'scene', label: 'Scene 1' },
+      { kind: 'scene', label: 'Scene 2' },
+    ]);
+  });
+
+  test('gives the contents of the slate', () => {
+    expect(parse('Start with a slate (name, height, city).').checklistTopics[0]?.detail).toBe('name, height, city');
+  });
+});
+
+describe('a language without a vocabulary', () => {
+  const POLISH_BRIEF = 'Zgłoszenia przyjmujemy 15.03.2027. Zdjęcia 20.04.2027. Nagranie 16:9, plik 200 MB.';
+
+  test('has no language', () => {
+    expect(parse(POLISH_BRIEF).language).toBeNull();
+  });
+
+  test('proposes the earliest numeric date', () => {
+    expect(parse(POLISH_BRIEF).deadline?.value.date).toBe('2027-03-15');
+  });
+
+  test('finds the size and the ratio', () => {
+    expect(parse(POLISH_BRIEF)).toMatchObject({ maxFileMB: { value: 200 }, ratios: [{ value: '16:9' }] });
+  });
+});
+
+test('suggests nothing for empty text', () => {
+  expect(Object.values(parse('')).flat().filter(Boolean)).toEqual([]);
+});
+
+test('refuses text past the character limit', () => {
+  expect(() => parse('a'.repeat(500_001))).toThrow('text.length (500001) must be at most 500000');
+});
