@@ -9,6 +9,7 @@ import { startTestServer, type TestServer } from '@/tests/support/server';
 import { callEndpoint, type TestAccount } from '@/tests/support/server/client';
 import { openUpload } from '@/tests/support/server/open-upload';
 import type { ServerProcess } from '@/tests/support/server/server-process';
+import { createUploader } from '@/tests/support/server/uploader';
 import { createMp4 } from '@/tests/support/server/videos';
 import { waitUntil } from '@/tests/support/server/wait-until';
 
@@ -20,27 +21,13 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-/** Creates an account with an empty room. `listNewFiles` returns the media files that appear afterwards. */
-async function createUploader(usedBytes = 0) {
-  const account = await server.createAccount({ usedBytes });
-  const { id: roomId } = await server.createRoom(account);
-  const existingFiles = await server.listMediaFiles();
-  return {
-    account,
-    roomId,
-    upload: (file: Uint8Array) => server.uploadVideo(account, roomId, file),
-    getUsedBytes: async () => (await server.call('getQuota', { account })).body.usedBytes,
-    listNewFiles: async () => (await server.listMediaFiles()).filter((name) => !existingFiles.includes(name)),
-  };
-}
-
 describe('limits', () => {
   test.each([
     ['30 MB', 0, { sizeBytes: 30_000_000 }],
     ['300 s', 0, { durationSec: 300 }],
     ['exactly the remaining quota', 290_000_000, { sizeBytes: 10_000_000 }],
   ])('accepts a video of %s', async (_, usedBytes, video) => {
-    const { upload } = await createUploader(usedBytes);
+    const { upload } = await createUploader(server, usedBytes);
 
     expect((await upload(await createMp4(video))).body.video).toMatchObject(video);
   });
@@ -62,14 +49,14 @@ describe('limits', () => {
     ],
     ['any size with nothing left', 300_000_000, {}, { code: 'quota_exceeded', remainingBytes: 0 }],
   ])('refuses a video of %s and keeps no file', async (_, usedBytes, video, expectedError) => {
-    const { upload, listNewFiles } = await createUploader(usedBytes);
+    const { upload, listNewFiles } = await createUploader(server, usedBytes);
 
     expect((await upload(await createMp4(video))).body.error).toEqual(expectedError);
     expect(await listNewFiles()).toEqual([]);
   });
 
   test('a room takes three videos and refuses the fourth', async () => {
-    const { upload } = await createUploader();
+    const { upload } = await createUploader(server);
     const file = await createMp4({ sizeBytes: MEGABYTE });
 
     const responses = [await upload(file), await upload(file), await upload(file), await upload(file)];
@@ -83,7 +70,7 @@ describe('limits', () => {
   });
 
   test('stops reading an endless upload soon after 30 MB', async () => {
-    const { account, roomId } = await createUploader();
+    const { account, roomId } = await createUploader(server);
     const upload = openUpload(server.url, account, roomId);
 
     let sentMegabytes = 0;
@@ -104,19 +91,19 @@ describe('content', () => {
     ['HEVC', 'unsupported_codec', () => readFile('tests/fixtures/server/hevc.mp4')],
     ['10-bit H.264', 'unsupported_codec', () => readFile('tests/fixtures/server/h264-10-bit.mp4')],
   ])('refuses %s that is named and typed as MP4 with %s', async (_, expectedCode, createFile) => {
-    const { upload } = await createUploader();
+    const { upload } = await createUploader(server);
 
     expect((await upload(await createFile())).body.error?.code).toBe(expectedCode);
   });
 
   test('measures the ratio', async () => {
-    const { upload } = await createUploader();
+    const { upload } = await createUploader(server);
 
     expect((await upload(await readFile('dev/sample-data/media/vertical.mp4'))).body.video.ratio).toBe('9:16');
   });
 
   test('refuses a request without a file', async () => {
-    const { account, roomId } = await createUploader();
+    const { account, roomId } = await createUploader(server);
 
     const { body } = await server.call('uploadVideo', { account, params: { roomId }, body: { label: 'Scene 1' } });
 
@@ -124,7 +111,7 @@ describe('content', () => {
   });
 
   test('re-encodes a poster without its metadata', async () => {
-    const { account, roomId, upload } = await createUploader();
+    const { account, roomId, upload } = await createUploader(server);
     const params = { roomId, videoId: (await upload(await createMp4())).body.video.id };
     const file = await sharp('dev/sample-data/media/slate.jpg')
       .withExif({ IFD0: { Artist: 'Ana' } })
@@ -140,7 +127,7 @@ describe('content', () => {
   });
 
   test('refuses an SVG poster', async () => {
-    const { account, roomId, upload } = await createUploader();
+    const { account, roomId, upload } = await createUploader(server);
     const params = { roomId, videoId: (await upload(await createMp4())).body.video.id };
     const file = Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>');
 
@@ -163,7 +150,7 @@ describe('50 concurrent uploads through two processes', () => {
   }
 
   test('fill the quota and never exceed it', async () => {
-    const { account, getUsedBytes, listNewFiles } = await createUploader(295 * MEGABYTE);
+    const { account, getUsedBytes, listNewFiles } = await createUploader(server, 295 * MEGABYTE);
     const rooms = await Promise.all(Array.from({ length: 17 }, () => server.createRoom(account)));
 
     const refusalCodes = await uploadConcurrently(
@@ -177,7 +164,7 @@ describe('50 concurrent uploads through two processes', () => {
   });
 
   test('put three videos in one room', async () => {
-    const { account, roomId, listNewFiles } = await createUploader();
+    const { account, roomId, listNewFiles } = await createUploader(server);
 
     expect(await uploadConcurrently(account, [roomId])).toEqual(Array(47).fill('room_full'));
     expect(await listNewFiles()).toHaveLength(3);
@@ -187,7 +174,7 @@ describe('50 concurrent uploads through two processes', () => {
 describe('interruptions', () => {
   /** Sends half of a video to the process at `url` and waits until its partial file exists. */
   async function startHalfUpload(url: string) {
-    const uploader = await createUploader();
+    const uploader = await createUploader(server);
     const file = await createMp4({ sizeBytes: 2 * MEGABYTE });
     const upload = openUpload(url, uploader.account, uploader.roomId);
     await upload.write(file.subarray(0, MEGABYTE));
@@ -211,7 +198,7 @@ describe('interruptions', () => {
 
   test('a full disk leaves no file and no used quota', async () => {
     const { url } = await server.startProcess({ maxFileSizeBytes: 2 * MEGABYTE });
-    const { account, roomId, listNewFiles, getUsedBytes } = await createUploader();
+    const { account, roomId, listNewFiles, getUsedBytes } = await createUploader(server);
     const file = await createMp4({ sizeBytes: 8 * MEGABYTE });
 
     const { body } = await callEndpoint(url, 'uploadVideo', { account, params: { roomId }, file });
@@ -221,7 +208,7 @@ describe('interruptions', () => {
   });
 
   test('a database error leaves no file and no used quota', async () => {
-    const { account, roomId, listNewFiles, getUsedBytes } = await createUploader();
+    const { account, roomId, listNewFiles, getUsedBytes } = await createUploader(server);
     await server.database.execute(sql`ALTER TABLE room_videos ADD CHECK (label <> 'Fails to insert')`);
 
     const { body } = await server.uploadVideo(account, roomId, await createMp4(), 'Fails to insert');
@@ -271,7 +258,7 @@ describe('interruptions', () => {
 
 describe('removal', () => {
   test('removing a video deletes its files and frees the quota', async () => {
-    const { account, roomId, upload, listNewFiles } = await createUploader();
+    const { account, roomId, upload, listNewFiles } = await createUploader(server);
     const params = { roomId, videoId: (await upload(await createMp4())).body.video.id };
     await server.call('uploadPoster', { account, params, file: await readFile('dev/sample-data/media/slate.jpg') });
 
@@ -281,7 +268,7 @@ describe('removal', () => {
   });
 
   test('deleting a room deletes its files and frees the quota', async () => {
-    const { account, roomId, upload, listNewFiles, getUsedBytes } = await createUploader();
+    const { account, roomId, upload, listNewFiles, getUsedBytes } = await createUploader(server);
     await upload(await createMp4());
 
     await server.call('deleteRoom', { account, params: { roomId } });
@@ -290,7 +277,7 @@ describe('removal', () => {
   });
 
   test("the storage list is ordered by size and includes a revoked room's videos", async () => {
-    const { account, roomId, upload } = await createUploader(MEGABYTE);
+    const { account, roomId, upload } = await createUploader(server, MEGABYTE);
     await upload(await createMp4({ sizeBytes: 2 * MEGABYTE }));
     await server.call('revokeRoom', { account, params: { roomId } });
 
