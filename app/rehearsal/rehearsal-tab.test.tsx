@@ -12,6 +12,7 @@ const SIDES = 'JONAH: (softly) You came?\nMARA: I had a ticket.\nJONAH: Stay.\nM
 const projectId = 'night-ferry';
 
 let services;
+let dateSpy;
 
 beforeEach(async () => {
   services = await createTestServices();
@@ -20,7 +21,7 @@ beforeEach(async () => {
   jest.mocked(AppState.addEventListener).mockClear();
 });
 
-afterEach(() => jest.useRealTimers());
+afterEach(() => dateSpy?.mockRestore());
 
 async function openRehearsal(settings?) {
   if (settings) updateRehearsalSettings(services.database, projectId, settings);
@@ -36,14 +37,14 @@ async function startPartnerLine() {
 
 async function reachMyLine() {
   await startPartnerLine();
-  jest.useFakeTimers();
+  dateSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
   await act(async () => services.speech.finishSpeaking());
 }
 
 async function emitSound(levelDb, durationMs) {
   for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += 100) {
     await act(async () => {
-      jest.advanceTimersByTime(100);
+      dateSpy.mockReturnValue(Date.now() + 100);
       services.microphone.emitLevel(levelDb);
     });
   }
