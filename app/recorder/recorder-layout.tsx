@@ -40,8 +40,12 @@ function PortraitLayout(parts: RecorderLayoutProps) {
 function LandscapeLayout(parts: RecorderLayoutProps) {
   const areSidesSwapped = useRecorderSettings((settings) => settings.areSidesSwapped);
   return (
-    <View pointerEvents="box-none" className={`flex-1 gap-2 p-2 ${areSidesSwapped ? 'flex-row-reverse' : 'flex-row'}`}>
-      <View pointerEvents="box-none" className="w-[32%] gap-1.5">
+    <View
+      pointerEvents="box-none"
+      className="flex-1 gap-2 p-2"
+      style={{ flexDirection: areSidesSwapped ? 'row-reverse' : 'row' }}
+    >
+      <View pointerEvents="box-none" className="gap-1.5" style={{ width: '32%' }}>
         <View className="min-h-11 flex-row items-center gap-1">
           {parts.closeButton}
           {parts.status}

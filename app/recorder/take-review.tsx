@@ -40,7 +40,7 @@ export function TakeReview({ take, shot: { maxDurationMs, orientation }, wasInte
 
   function togglePlayback() {
     if (isPlaying) return player.pause();
-    if (player.duration - player.currentTime < END_TOLERANCE_SEC) player.currentTime = 0;
+    if (player.duration - player.currentTime < END_TOLERANCE_SEC) player.replay();
     player.play();
   }
 

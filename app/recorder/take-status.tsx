@@ -1,9 +1,8 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
-import { listTakes } from '@/db/takes';
+import { useNextTakeLabel } from '@/app/takes';
 import { useI18n } from '@/hooks/use-i18n';
-import { useLocalQuery } from '@/hooks/use-local-data';
 import { formatTimecode } from '@/shared/format';
 
 import { OverlayPill, OverlayText } from './overlay';
@@ -24,8 +23,7 @@ function useElapsedMs(startedAtMs: number | null): number {
 /** Names the take and shows its time against the brief's limit. `startedAtMs` is null until recording starts. */
 export function TakeStatus({ shot, startedAtMs }: { shot: Shot; startedAtMs: number | null }) {
   const { t } = useI18n();
-  const takes = useLocalQuery(['takes', shot.projectId], (database) => listTakes(database, shot.projectId));
-  const label = t(`takes.label.${shot.kind}`, { number: takes.filter(({ kind }) => kind === shot.kind).length + 1 });
+  const label = useNextTakeLabel(shot.projectId, shot.kind);
   const elapsedMs = useElapsedMs(startedAtMs);
   const elapsed = formatTimecode(elapsedMs);
   const { maxDurationMs } = shot;

@@ -7,6 +7,8 @@ import type { SubjectBox } from './subject';
 const ACTIVITY_BLUR_RADIUS = 4;
 /** Activity is scaled to its peak, unless the peak is below this level, where it is mostly noise. */
 const MIN_ACTIVITY_PEAK = 0.02;
+/** Activity saturates at this fraction of its peak, so that a faint moving edge counts as much as a strong one. */
+const FULL_ACTIVITY_FRACTION = 0.6;
 const SILHOUETTE_WEIGHT = 0.03;
 const DETAIL_WEIGHT = 0.15;
 /** Detail that moves counts even where no edge separates it from the background. */
@@ -31,16 +33,17 @@ const MAX_FOREGROUND_COVERAGE = 0.5;
 /** As a fraction of the picture's short side. */
 const MAX_HEAD_WIDTH = 0.75;
 const OUTLINE_THRESHOLD = 0.25;
+const EVIDENCE_TOP_FRACTION = 0.25;
 
 /** `stillWeight`, from 0 to 1, scales the evidence that needs no motion. */
 function computeEvidence(foreground: Plane, detail: Plane, activity: Plane, stillWeight: number): Plane {
   const blurredActivity = blurPlane(activity, ACTIVITY_BLUR_RADIUS).values;
-  const activityPeak = Math.max(MIN_ACTIVITY_PEAK, getMaximum(blurredActivity));
+  const fullActivity = FULL_ACTIVITY_FRACTION * Math.max(MIN_ACTIVITY_PEAK, getMaximum(blurredActivity));
   const evidence = createPlane(foreground);
   for (let index = 0; index < evidence.values.length; index++) {
     const silhouette = foreground.values[index] ?? 0;
     const detailLevel = detail.values[index] ?? 0;
-    const activityLevel = (blurredActivity[index] ?? 0) / activityPeak;
+    const activityLevel = Math.min(1, (blurredActivity[index] ?? 0) / fullActivity);
     evidence.values[index] =
       stillWeight * silhouette * (SILHOUETTE_WEIGHT + DETAIL_WEIGHT * detailLevel) +
       (silhouette + MIN_FOREGROUND) * activityLevel * (0.3 + detailLevel);
@@ -121,11 +124,21 @@ function centerOnSilhouette({ width, height, values }: Plane, head: { x: number;
 }
 
 /** Follows the silhouette upwards from the head's centre to its last row. */
-function findTopRow({ width, height, values }: Plane, head: { x: number; y: number }): number {
+function findSilhouetteTop({ width, height, values }: Plane, head: { x: number; y: number }): number {
   const minY = Math.max(0, head.y - height * MAX_HEAD_RADIUS);
   let y = Math.round(head.y);
   while (y > minY && (values[(y - 1) * width + Math.round(head.x)] ?? 0) > OUTLINE_THRESHOLD) y -= 1;
   return y;
+}
+
+/** Returns the first row above the head's centre that holds strong evidence. It serves where no silhouette does. */
+function findEvidenceTop({ width, height, values }: Plane, head: { x: number; y: number }): number {
+  const [startX, endX] = [Math.max(0, head.x - COLUMN_RADIUS), Math.min(width, head.x + COLUMN_RADIUS)];
+  const rowMeans = Array.from({ length: height }, (_, y) =>
+    getMean(values.subarray(y * width + startX, y * width + endX)),
+  );
+  const threshold = EVIDENCE_TOP_FRACTION * Math.max(...rowMeans);
+  return rowMeans.findIndex((mean, y) => y >= head.y || (y >= head.y - height * MAX_HEAD_RADIUS && mean > threshold));
 }
 
 /**
@@ -144,7 +157,7 @@ export function locateSubject(planes: ColorPlanes, activity: Plane, previousHead
   if (!isCluttered) head.x = centerOnSilhouette(foreground, head);
   return {
     headX: (head.x + 0.5) / width,
-    top: findTopRow(isCluttered ? evidence : foreground, head) / height,
+    top: (isCluttered ? findEvidenceTop(evidence, head) : findSilhouetteTop(foreground, head)) / height,
     left: columns.left / width,
     right: (columns.right + 1) / width,
   };

@@ -1,15 +1,13 @@
 import { createPlane, estimateQuantile, getQuantile, type Plane } from './plane';
 
 /** The largest camera movement between two samples that is compensated, in pixels. */
-const MAX_SHIFT = 5;
-const SEARCH_OFFSETS = [
-  [-4, -2, 0, 2, 4],
-  [-1, 0, 1],
-];
-const SEARCH_STRIDE = 3;
-const COLUMN_STRIDE = 4;
+const MAX_SHIFT = 4;
+/** The search reads a diagonal lattice that touches every row and column, so that no straight edge is missed. */
+const LATTICE_STRIDE = 11;
+const LATTICE_ROW_OFFSET = 4;
+const EDGE_SAMPLE_STRIDE = 5;
 /** Caps one pixel's cost, so that the moving subject does not decide the camera's shift. */
-const MAX_PIXEL_COST = 16;
+const MAX_PIXEL_COST = 8;
 const MIN_NOISE_LEVEL = 2;
 const FULL_DIFFERENCE = 16;
 /** A pixel with this gradient counts as an edge when the alignment error is measured. */
@@ -17,15 +15,20 @@ const MIN_EDGE_GRADIENT = 8;
 /** An edge that moves by more than this many pixels is always motion. */
 const MAX_EDGE_TOLERANCE = 0.6;
 
-function computeShiftCost(luma: Plane, reference: Plane, shiftX: number, shiftY: number): number {
+/** Returns the mismatch at one shift. It stops adding once the cost reaches `maxCost`. */
+function computeShiftCost(luma: Plane, reference: Plane, shiftX: number, shiftY: number, maxCost: number): number {
   const { width, height, values } = luma;
   const referenceValues = reference.values;
   const indexOffset = shiftY * width + shiftX;
   const margin = MAX_SHIFT + 1;
   let cost = 0;
-  for (let y = margin; y < height - margin; y += SEARCH_STRIDE) {
+  for (let y = margin; y < height - margin && cost < maxCost; y++) {
     const rowEnd = (y + 1) * width - margin;
-    for (let index = y * width + margin + (y % COLUMN_STRIDE); index < rowEnd; index += COLUMN_STRIDE) {
+    for (
+      let index = y * width + margin + ((y * LATTICE_ROW_OFFSET) % LATTICE_STRIDE);
+      index < rowEnd;
+      index += LATTICE_STRIDE
+    ) {
       const difference = (values[index] ?? 0) - (referenceValues[index + indexOffset] ?? 0);
       const magnitude = difference < 0 ? -difference : difference;
       cost += magnitude < MAX_PIXEL_COST ? magnitude : MAX_PIXEL_COST;
@@ -40,18 +43,14 @@ function interpolateMinimum(before: number, middle: number, after: number): numb
   return slope > 0 && middle <= Math.min(before, after) ? (before - after) / (2 * slope) : 0;
 }
 
-/** Returns the sub-pixel shift at which `reference` best matches `luma`: a coarse search, then a fine one. */
+/** Returns the sub-pixel shift at which `reference` best matches `luma`. */
 function estimateCameraShift(luma: Plane, reference: Plane) {
-  const getCost = (x: number, y: number) => computeShiftCost(luma, reference, x, y);
+  const getCost = (x: number, y: number, maxCost = Infinity) => computeShiftCost(luma, reference, x, y, maxCost);
   let best = { x: 0, y: 0, cost: getCost(0, 0) };
-  for (const offsets of SEARCH_OFFSETS) {
-    const origin = best;
-    for (const offsetX of offsets) {
-      for (const offsetY of offsets) {
-        const [x, y] = [origin.x + offsetX, origin.y + offsetY];
-        const cost = getCost(x, y);
-        if (cost < best.cost) best = { x, y, cost };
-      }
+  for (let y = -MAX_SHIFT; y <= MAX_SHIFT; y++) {
+    for (let x = -MAX_SHIFT; x <= MAX_SHIFT; x++) {
+      const cost = getCost(x, y, best.cost);
+      if (cost < best.cost) best = { x, y, cost };
     }
   }
   const { x, y, cost } = best;
@@ -100,7 +99,7 @@ export function computeMotion(luma: Plane, reference: Plane): Plane {
   const noiseLevel = Math.max(MIN_NOISE_LEVEL, 4 * estimateQuantile(differences, 0.5));
   // Shake that the shift missed changes every edge in proportion to its gradient.
   const edgeErrors: number[] = [];
-  for (let index = 0; index < gradients.length; index += SEARCH_STRIDE) {
+  for (let index = 0; index < gradients.length; index += EDGE_SAMPLE_STRIDE) {
     const gradient = gradients[index] ?? 0;
     if (gradient > MIN_EDGE_GRADIENT) edgeErrors.push((differences.values[index] ?? 0) / gradient);
   }

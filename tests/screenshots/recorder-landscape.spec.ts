@@ -1,10 +1,10 @@
 import { captureScreen } from '@/tests/support/capture-screen';
-import { createPictureCameraFixture } from '@/tests/support/fake-camera';
+import { createPerformerCameraFixture } from '@/tests/support/fake-camera';
 import { expect, getButton, openApp, openRoute, test } from '@/tests/support/preview';
 
 test.use({
   viewport: { width: 844, height: 390 },
-  launchOptions: [createPictureCameraFixture('scene-1.jpg'), { scope: 'worker' }],
+  launchOptions: [createPerformerCameraFixture(), { scope: 'worker' }],
 });
 
 test('recorder in landscape', async ({ page }) => {

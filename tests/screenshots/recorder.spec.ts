@@ -1,11 +1,10 @@
 import { captureScreen } from '@/tests/support/capture-screen';
-import { createPictureCameraFixture } from '@/tests/support/fake-camera';
+import { createPerformerCameraFixture } from '@/tests/support/fake-camera';
 import { expect, getButton, openApp, openRoute, test } from '@/tests/support/preview';
 
-/** Keeps the picture at 9:16 and steps the performer back into the guide. */
-const MARGINS = { top: 100, bottom: 92, left: 54, right: 54 };
+const reframeToPortrait = (picture) => picture.resize(720, 1000).extend({ top: 230, bottom: 50, extendWith: 'copy' });
 
-test.use({ launchOptions: [createPictureCameraFixture('vertical.jpg', MARGINS), { scope: 'worker' }] });
+test.use({ launchOptions: [createPerformerCameraFixture(reframeToPortrait), { scope: 'worker' }] });
 
 async function openRecorder(page, params) {
   await openApp(page, { hasSampleData: true });
