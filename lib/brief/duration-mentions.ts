@@ -37,7 +37,7 @@ function findUnitDurations(sentence: Sentence): DurationMention[] {
         end,
         seconds,
         lowerSeconds: null,
-        isExplicit: /\d/.test(numberText) || count !== 1 || sentence.has('video'),
+        isExplicit: /\d/.test(numberText) || count !== 1 || sentence.has('video') || sentence.has('scene'),
       };
     });
 }
@@ -84,6 +84,22 @@ function mergeRanges(sentence: Sentence, mentions: DurationMention[]): DurationM
   return mergedMentions;
 }
 
+/** "At least 20 seconds, at most 45": the last number has the unit of `previous`. */
+function findElidedDuration(sentence: Sentence, previous: DurationMention | undefined): DurationMention[] {
+  const [match] = sentence.matchRegExp(/(?<= )(\d{1,3})\.?$/g);
+  if (
+    !previous ||
+    !match ||
+    match.start < previous.end ||
+    getGap(previous, match) > 28 ||
+    !sentence.findNear('max', match, 6)
+  )
+    return [];
+  if (!sentence.getText({ start: previous.end, end: match.start }).includes(',')) return [];
+  const seconds = Number(match.groups[0]) * (sentence.has('minute', previous) ? 60 : 1);
+  return [{ start: match.start, end: match.end, seconds, lowerSeconds: null, isExplicit: true }];
+}
+
 /** Returns the durations that `sentence` states, in text order. */
 export function findDurationMentions(sentence: Sentence): DurationMention[] {
   const fixedDurations = sentence.lexicon.fixedDurationSources.flatMap(([seconds, source]) =>
@@ -114,5 +130,6 @@ export function findDurationMentions(sentence: Sentence): DurationMention[] {
       };
     },
   );
-  return mergeRanges(sentence, keepLongest([...findUnitDurations(sentence), ...notatedDurations, ...fixedDurations]));
+  const mentions = keepLongest([...findUnitDurations(sentence), ...notatedDurations, ...fixedDurations]);
+  return mergeRanges(sentence, [...mentions, ...findElidedDuration(sentence, mentions[mentions.length - 1])]);
 }

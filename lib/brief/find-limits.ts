@@ -23,7 +23,7 @@ function findBound(sentence: Sentence, mention: DurationMention, mentions: Durat
     const clauseMentions = mentions.filter((other) => contains(sentence.getClause(term), other));
     const owner = findNearest(clauseMentions.length > 0 ? clauseMentions : mentions, term);
     return (
-      getGap(term, mention) <= (contains(clause, term) ? MAX_BOUND_GAP : 4) &&
+      getGap(term, mention) <= (contains(clause, term) ? MAX_BOUND_GAP : MAX_BOUND_GAP / 3) &&
       (owner === mention || getGap(term, mention) <= 6)
     );
   });

@@ -75,7 +75,12 @@ function isExtraShot(sentence: Sentence, term: Term<Framing>): boolean {
   const subject = findSubject(sentence, term, ['scene', 'video', 'slate', 'photo', 'headshot', 'profiles', 'hands']);
   if (subject?.concept === 'scene' && subject.scope === 'clause') return false;
   // In "film full length and slate first" the slate is a request of its own.
-  if (subject?.concept === 'slate' && sentence.has('and', { start: term.end, end: subject.start })) return false;
+  const untilSubject = { start: term.end, end: Math.max(term.end, subject?.start ?? 0) };
+  if (
+    subject?.concept === 'slate' &&
+    (sentence.has('and', untilSubject) || sentence.getText(untilSubject).includes(':'))
+  )
+    return false;
   const isOtherSubject = subject !== null && subject.concept !== 'scene' && subject.concept !== 'video';
   if (term.concept !== 'fullBody')
     return (

@@ -53,6 +53,7 @@ function foldCharacter(character: string): string {
 function repairOcrCharacters(text: string): string {
   return text
     .replace(/\b\d[\do]{1,3}(?=[^a-z]|$|[mg]b)/g, (digits) => digits.replace(/o/g, '0'))
+    .replace(/(?<=[bcdfgmnpstvz])l(?=[bcdfgmnprtvz])/g, 'i')
     .replace(/(?<=[a-z]{2})0(?=[a-z])|(?<=\b[a-gi-z])0(?=[a-z]{2})/g, 'o')
     .replace(/(?<=[a-z]{2})1(?=[a-z])|(?<=\b[a-gi-z])1(?=[a-z]{2})|(?<=[a-z]{3}a)1\b(?![:./])/g, 'l');
 }

@@ -26,8 +26,17 @@ function isIdiom(sentence: Sentence, negation: TextRange): boolean {
   );
 }
 
+/** "Don't:" negates the rest of its line, or the lines under it. */
+function isListOfProhibitions(sentence: Sentence): boolean {
+  return [sentence, sentence.heading].some((line) => {
+    const label = line?.getLabel();
+    return label && line?.find('negation', label).some(({ start, end }) => start <= 3 && end >= label.end - 2);
+  });
+}
+
 /** Returns whether the term at `range` is forbidden or optional. A negation stops at a competing term in `rivals`. */
 export function isNegated(sentence: Sentence, range: TextRange, rivals: TextRange[] = []): boolean {
+  if (isListOfProhibitions(sentence)) return true;
   const scope = getScope(sentence, range);
   // "No music, titles or subtitles" is one negated list.
   const endsList = sentence.has('or', { start: Math.max(scope.start, range.start - 8), end: range.start });

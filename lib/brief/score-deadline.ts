@@ -91,7 +91,7 @@ function findOwnEvent(
 }
 
 function getHeadingScore({ heading }: Sentence): number {
-  const event = heading && findEvents(heading)[0];
+  const event = heading && findBest(findEvents(heading), ({ concept }) => Math.abs(EVENT_SCORES[concept]));
   return event ? EVENT_SCORES[event.concept] + (event.concept === 'deadline' ? 1 : 0) : 0;
 }
 

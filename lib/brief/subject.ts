@@ -16,7 +16,9 @@ export function findSubject<Name extends Concept>(
   range: TextRange,
   concepts: readonly Name[],
 ): Subject<Name> | null {
-  const terms = sentence.findAny(concepts);
+  // A parenthesis with a number of its own, such as "(hook in the first 2s)", describes that number.
+  const asides = sentence.matchRegExp(/\([^()\d]*\d[^()]*\)/g).filter((aside) => aside.start >= range.end);
+  const terms = sentence.findAny(concepts).filter((term) => !asides.some((aside) => contains(aside, term)));
   const clause = sentence.getClause(range);
   const clauseTerm = findBest(
     terms.filter((term) => contains(clause, term)),

@@ -34,7 +34,7 @@ function createLine(source: string, sourceOffset: number): Line {
   return {
     ...foldText(content, sourceOffset + prefixLength),
     width: content.length + wideCount,
-    isTableRow: /\t| {3}| \| /.test(content),
+    isTableRow: /\t|\s{3}|\s\|\s/.test(content),
   };
 }
 

@@ -36,10 +36,10 @@ export const de: Vocabulary = {
     minute: 'minuten?|min|minütig~',
     second: 'sekunden?|sek|sec|s|sekündig~|sekünder',
     half: 'einhalb',
-    max: 'max|maximal~|höchst~|(?:nicht|kein~)…(?:länger|mehr|größer|über)|nicht überschreit~|bis(?: zu)?|unter|~limit|obergrenze|begrenzt|[<≤]',
+    max: 'max|maximal~|höchst~|(?:nicht|kein~)…(?:länger|mehr|größer|über)|nicht überschreit~|bis(?: zu)?|unter|~limit|obergrenze|begrenzt|[<≤]|nicht übersteig~|kleiner als|kürzer als|weniger als',
     min: 'mind|mindest~|minimal|wenigstens|nicht kürzer',
     between: 'zwischen',
-    total: '(?:ins)?gesamt~|zusammen',
+    total: '(?:ins)?gesamt~|zusammen|das ganze',
     each: 'je|jeweils|pro|jede[rs]?',
     including: 'inkl~|einschließlich|samt',
     length: '~länge|~dauer~|lang|laufzeit',
@@ -67,7 +67,7 @@ export const de: Vocabulary = {
     fullBody:
       'ganzkörper~|kopf bis fuß|(?:halb)?totalen?|ganze[nr]? (?:körper|figur)|(?:komplett|ganz|vollständig) (?:im bild|zu sehen)',
     slate:
-      '(?:selbst|kurz)?vorstellung(?:svideo)?|stell~ (?:dich|sie sich|euch)|(?:dich|sich|euch)…vor(?:zu)?stell~|(?:nenn|sag)~…namen|about me|vorstellen(?<!(?:mir|uns) vorstellen)|wer (?:du bist|sie sind)',
+      '(?:selbst|kurz)?vorstellung(?:svideo)?|stell~ (?:dich|sie sich|euch)|(?:dich|sich|euch)…vor(?:zu)?stell~|(?:nenn|sag)~…namen|about me|vorstellen(?<!(?:mir|uns) vorstellen)|wer (?:du bist|sie sind)|wie (?:du heißt|sie heißen)',
     profiles:
       '(?:seiten)?profile|(?:im|linkes|rechtes) profil|seitenansicht~|profil (?:links|rechts|von)|von beiden seiten(?<!hände von beiden seiten)|profilen',
     hands: 'händen?',

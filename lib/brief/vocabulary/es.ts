@@ -11,7 +11,7 @@ export const es: Vocabulary = {
     until: 'antes del?|hasta|para(?= (?:el|este|mañana|hoy|pasado))|a más tardar|como (?:muy )?tarde|máximo',
     shoot: 'rodaje|rueda|rodar~|se grab~|grabaci(?:ón|ones)|grabamos|filmación|se filma|jornada|llamado|shooting',
     otherEvent:
-      'resultados?|seleccionad~|ensayos?|vestuario|presencial~|segunda (?:fase|ronda|etapa)|estreno|publica~|emisión|lanzamiento|pago|abre|apertura|confirm~|disponib~|funciones|clases|entrevistas?|escribió|avisaremos|comunicar~|nacid~|(?:envío|entrega) del? productos?|aprobación|kit|paquete|muestras?|al aire|ganador~|responder~',
+      'resultados?|seleccionad~|ensayos?|vestuario|presencial~|segunda (?:fase|ronda|etapa)|estreno|publica~|emisión|lanzamiento|pago|abre|apertura|confirm~|disponib~|funciones|clases|entrevistas?|escribió|avisaremos|comunicar~|nacid~|(?:envío|entrega) del? productos?|aprobación|kit|paquete|muestras?|al aire|ganador~|responder~|(?:enviar|mandar|llamar|contactar)emos',
     extension:
       'ampl[ií]~|prórroga|prorrog~|ext(?:iende|endi~|ensión)|nuev[ao] (?:fecha|plazo)|aplaz~|pospon~|adelant~|se (?:pasa|mueve|movió|recorre)|cambi[aó]~',
     superseded: 'en (?:vez|lugar) del?|era|ya no|originalmente|inicialmente|no(?= el)',
@@ -72,7 +72,7 @@ export const es: Vocabulary = {
     fullBody:
       'cuerpo (?:entero|completo)|plano (?:entero|general|completo|abierto)|de (?:pies a cabeza|la cabeza a los pies)|todo (?:el|tu|su) cuerpo|figura (?:entera|completa)',
     slate:
-      'presentación|preséntate|preséntese|preséntense|presentaos|presentarte|presentarse|presentándo~|te presentes|(?:di|diga|digan|decir|diciendo|dinos|decí|digas|menciona)~ (?:tu|su|vuestro) nombre|claqueta|(?:di|decí|diga~|dec[ií]r~|diciendo|dinos|menciona~|indica~|cuéntanos)…nombre|quién eres|presentación personal|presentate|(?:empieza|comienza|inicia)~ con (?:tu|su) nombre|diga su nombre',
+      '(?<!(?:plazo|fecha|forma|límite) de )presentación(?! de (?:solicitud|candidatur|material|propuesta)~)|preséntate|preséntese|preséntense|presentaos|presentarte|presentarse|presentándo~|te presentes|(?:di|diga|digan|decir|diciendo|dinos|decí|digas|menciona)~ (?:tu|su|vuestro) nombre|claqueta|(?:di|decí|diga~|dec[ií]r~|diciendo|dinos|menciona~|indica~|cuéntanos)…nombre|quién eres|presentación personal|presentate|(?:empieza|comienza|inicia)~ con (?:tu|su) nombre|diga su nombre|cómo (?:te llamas|se llama)',
     profiles: 'perfiles|(?:de|ambos|cada) perfil|perfil (?:izquierdo|derecho)',
     hands: 'manos',
     headshot:

@@ -12,7 +12,7 @@ export const fr: Vocabulary = {
       "avant|jusqu'(?:au|à)|d'ici|au plus tard|pour(?= (?:le|ce|demain|lundi|mardi|mercredi|jeudi|vendredi|samedi|dimanche))|dernier délai",
     shoot: 'tournage|tourn(?:é|ée|era|ons)|shooting|prises de vues?',
     otherEvent:
-      'rappels?|résultats?|réponses?|répétitions?|essayages?|(?:second|deuxième|2e|2nd) tour|présentiel|diffusion|mise en ligne|publi(?:cation|é~)|sortie|paiement|ouverture|confirm~|dispo~|représentations|rentrée|entretiens?|a écrit|retenus|sélectionnés|(?:envoi|réception|livraison) d(?:u|es) produits?|validation|colis|kit|post|épreuves|gagnant~|lauréat~',
+      'rappels?|résultats?|réponses?|répétitions?|essayages?|(?:second|deuxième|2e|2nd) tour|présentiel|diffusion|mise en ligne|publi(?:cation|é~)|sortie|paiement|ouverture|confirm~|dispo~|représentations|rentrée|entretiens?|a écrit|retenus|sélectionnés|(?:envoi|réception|livraison) d(?:u|es) produits?|validation|colis|kit|post|épreuves|gagnant~|lauréat~|(?:enverr|recontacter|contacter|reviendr)ons',
     extension: 'prolong~|report~|repouss~|décal~|avancée?|nouve(?:lle date|au délai)|finalement|désormais',
     superseded: 'au lieu d[ue]|initialement|était|et non|non plus|pas(?= le)',
     sameTime: 'même heure',
@@ -69,11 +69,11 @@ export const fr: Vocabulary = {
     fullBody:
       "(?:en|plein|plain) pied|plan (?:large|d'ensemble)|de la tête aux pieds|corps entier|corps…(?:en )?entier|en entier|tout (?:le|ton|votre) corps",
     slate:
-      'présentation|présente[zr]? (?:toi|vous)|(?:te|vous|se) présent~|(?:dis|dites|donne[zr]?|indique[zr]?|disant|dire) (?:ton|votre|vos|tes) (?:pré)?noms?|être présenté~|identification|(?:dis|dites|donn~|indiqu~|annonc~|précis~|dire)…(?:pré)?nom|qui (?:tu es|vous êtes)|dit son (?:pré)?nom',
+      "présentation|présente[zr]? (?:toi|vous)|(?:te|vous|se) présent~|(?:dis|dites|donne[zr]?|indique[zr]?|disant|dire) (?:ton|votre|vos|tes) (?:pré)?noms?|être présenté~|identification|(?:dis|dites|donn~|indiqu~|annonc~|précis~|dire)…(?:pré)?nom|qui (?:tu es|vous êtes)|dit son (?:pré)?nom|comment (?:tu t'appelles|vous vous appelez)",
     profiles: 'profils(?! recherch)(?<!des profils)|(?:de|chaque) profil|profil (?:gauche|droit)',
     hands: 'mains',
     headshot:
-      '(?:photo|photographie)s?…(?:portrait|visage|récentes?|identité)|(?:un|deux|\\d) portraits?|portraits? récents?|portrait(?<=(?:cv,|cv et|cv [+]) portrait)|photos?(?= et (?:cv|votre cv))|(?<=cv et )photos?',
+      '(?:photo|photographie)s?…(?:portrait|visage|récentes?|identité)|(?:un|deux|\\d) portraits?|portraits? récents?|portrait(?<=(?:cv,|cv et|cv [+]) portrait)|photos?(?= et (?:cv|votre cv))|(?<=cv et )photos?|(?<=cv [+] )photos?',
     resume: 'cv|curriculum',
     fileName:
       '(?:re)?nomm~|nom (?:du|des|de) (?:fichier|la vidéo)s?|intitul~|nomenclature|(?:les?|la) appell?e~|appel~ (?:le|la|les|ton|ta|votre) (?:fichier|vidéo)s?',

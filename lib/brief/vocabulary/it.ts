@@ -12,7 +12,7 @@ export const it: Vocabulary = {
       'entro|fino a~|prima d~|non oltre|per(?= (?:il|domani|lunedì|martedì|mercoledì|giovedì|venerdì|sabato|domenica))',
     shoot: 'riprese|si gira|gir(?:eremo|iamo|erà)|shooting|set|pose',
     otherEvent:
-      'risultat[oi]|esit[oi]|prove|prova costum[ei]|in presenza|second[ao] (?:fase|turno)|selezionat[ei]|debutto|in onda|pubblica~|uscita|lancio|pagamento|apertura|conferm~|disponib~|lezioni|colloqui~|ha scritto|(?:invio|spedizione) (?:del )?prodott[oi]|approvazione|pacco|kit|premiazione|vincitor~|audizioni dal vivo',
+      'risultat[oi]|esit[oi]|prove|prova costum[ei]|in presenza|second[ao] (?:fase|turno)|selezionat[ei]|debutto|in onda|pubblica~|uscita|lancio|pagamento|apertura|conferm~|disponib~|lezioni|colloqui~|ha scritto|(?:invio|spedizione) (?:del )?prodott[oi]|approvazione|pacco|kit|premiazione|vincitor~|audizioni dal vivo|(?:invier|mander|contatter)emo',
     extension:
       'prorog~|posticip~|spostat[ao]|anticipat[ao]|rinviat[ao]|slitta~|estes[ao]|nuov[ao] (?:scadenza|termine|data)',
     superseded: 'invece d~|anziché|era|inizialmente|non più',
@@ -68,7 +68,7 @@ export const it: Vocabulary = {
     threeQuarter: 'piano americano|ginocchia|tre quarti',
     fullBody: 'figura intera|corpo intero|dalla testa ai piedi|campo (?:lungo|totale)|tutto il corpo|per intero',
     slate:
-      "presentazione|presentati|presentatevi|presentar(?:si|ti|vi)|presentando~|(?:ti|vi) present~|(?:di'?|dite|dicendo|dire|dicci) (?:il )?(?:tuo |vostro |proprio )?nome|chi (?:sei|siete)",
+      "presentazione(?! dell[ae] (?:domand|candidatur)~)|presentati|presentatevi|presentar(?:si|ti|vi)|presentando~|(?:ti|vi) present~|(?:di'?|dite|dicendo|dire|dicci) (?:il )?(?:tuo |vostro |proprio )?nome|chi (?:sei|siete)|si presenta|come ti chiami",
     profiles: 'profili|di profilo|profilo (?:destro|sinistro)',
     hands: 'mani',
     headshot:

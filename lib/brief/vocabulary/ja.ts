@@ -75,7 +75,7 @@ export const ja: Vocabulary = {
     inquiry: '問い?合|質問',
     endOfMonth: '末日?',
     message: 'メール|件名|本文|フォーム',
-    personalDetails: '(?:名前|氏名)[,・と](?:年齢|身長|所属)|(?:最初|冒頭|はじめ)[にで]お?名前',
+    personalDetails: '(?:名前|氏名)[,・と](?:年齢|身長|所属)|(?:最初|冒頭|はじめ)[にで]お?名前|お名前[とを]',
   },
   months: [],
   weekdays: [

@@ -11,7 +11,7 @@ export const pt: Vocabulary = {
     until: 'até|antes d[eoa]s?|p(?:a)?ra(?= (?:o dia|amanhã|hoje|segunda|terça|quarta|quinta|sexta))',
     shoot: 'gravaç(?:ão|ões)|filmage(?:m|ns)|rodagem|diárias?|gravamos|shooting',
     otherEvent:
-      'resultados?|selecionad~|ensaios?|figurino|presencia~|segunda (?:fase|etapa)|estreia|publica~|veiculação|postagem|lançamento|pagamento|abertura|confirm~|disponib~|aulas|entrevistas?|escreveu|divulga~|(?:envio|entrega|recebimento) d[oe]s? produtos?|aprovação|kit|recursos|vencedor~|prova',
+      'resultados?|selecionad~|ensaios?|figurino|presencia~|segunda (?:fase|etapa)|estreia|publica~|veiculação|postagem|lançamento|pagamento|abertura|confirm~|disponib~|aulas|entrevistas?|escreveu|divulga~|(?:envio|entrega|recebimento) d[oe]s? produtos?|aprovação|kit|recursos|vencedor~|prova|(?:enviar|entrar|avisar)emos',
     extension: 'prorrog~|estendid~|adiad~|alargad~|antecipad~|nov[oa] (?:prazo|data)|mudou|passou para|agora (?:é|vai)',
     superseded: 'em vez d[eoa]|ao invés d[eoa]|era|inicialmente|não (?:é )?mais',
     sameTime: 'mesm[oa] hor~',
