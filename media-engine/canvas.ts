@@ -1,5 +1,3 @@
-import type { VideoSample } from 'mediabunny';
-
 import { COLORS } from '@/constants/design-tokens';
 import { getPictureRect, type Rect, type Size } from '@/lib/export/crop';
 
@@ -20,8 +18,8 @@ export function releaseCanvas({ canvas }: CanvasContext): void {
   canvas.remove();
 }
 
-/** Fills the canvas with the region `cropRect` of `frame`, on a plain background where the region exceeds it. */
-export function drawPicture(context: CanvasContext, frame: VideoSample, cropRect: Rect): void {
+/** Fills the canvas with the region `cropRect` of `picture`, on a plain background where the region exceeds it. */
+export function drawPicture(context: CanvasContext, picture: HTMLCanvasElement, cropRect: Rect): void {
   const { canvas } = context;
   if (cropRect.width > 1 || cropRect.height > 1) {
     context.fillStyle = COLORS.light.scrim;
@@ -29,7 +27,6 @@ export function drawPicture(context: CanvasContext, frame: VideoSample, cropRect
   }
   const { x, y, width, height } = getPictureRect(cropRect, canvas);
   // Bilinear filtering is the fastest, and skips source pixels only below half size.
-  context.imageSmoothingQuality = width < frame.displayWidth / 2 ? 'high' : 'low';
-  // WebKit ignores the source rectangle for a video frame, so the crop is made through the destination.
-  frame.draw(context, x, y, width, height);
+  context.imageSmoothingQuality = width < picture.width / 2 ? 'high' : 'low';
+  context.drawImage(picture, x, y, width, height);
 }

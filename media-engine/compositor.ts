@@ -1,5 +1,3 @@
-import type { VideoSample } from 'mediabunny';
-
 import type { DraftContent } from '@/lib/draft/draft';
 import { getCropRect, type Size } from '@/lib/export/crop';
 import { getCaptionRect } from '@/lib/export/safe-zone';
@@ -28,8 +26,8 @@ export function createCompositor(ratio: Ratio, size: Size) {
 
   return {
     canvas: context.canvas,
-    drawFrame(frame: VideoSample, { source, draft }: OpenClip, atMs: number): void {
-      drawPicture(context, frame, getCropRect(draft.crop[ratio], source.size, ratio, atMs));
+    drawFrame(picture: HTMLCanvasElement, { source, draft }: OpenClip, atMs: number): void {
+      drawPicture(context, picture, getCropRect(draft.crop[ratio], source.size, ratio, atMs));
       const image = getCaption(draft, atMs);
       if (!image) return;
       const { x, y, width, height } = getCaptionRect(image.size, ratio, draft.captionStyle.positionY[ratio]);

@@ -57,7 +57,7 @@ export async function renderCover(source: MediaSource, cover: Cover) {
   const context = createCanvasContext(size, { alpha: false });
   try {
     const cropRect = getCropRect(cover.crop, source.size, cover.ratio, cover.atMs);
-    await withFrame(source, cover.atMs / SECOND_MS, (frame) => drawPicture(context, frame, cropRect));
+    await withFrame(source, cover.atMs / SECOND_MS, (picture) => drawPicture(context, picture, cropRect));
     drawTitles(context, cover);
     const blob = await new Promise<Blob | null>((resolve) =>
       context.canvas.toBlob(resolve, 'image/jpeg', JPEG_QUALITY),

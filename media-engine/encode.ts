@@ -41,11 +41,11 @@ export async function* encodeVideos(
   const mp4Files = await startMp4Files(tracks, audio);
   try {
     for (const segment of segments) {
-      for await (const { frame, index, timeSec } of readFrames(segment.source, segment.frameTimesSec)) {
+      for await (const { picture, index, timeSec } of readFrames(segment.source, segment.frameTimesSec)) {
         const outputSec = segment.outputStartSec + index / frameRate;
         await mp4Files.writeAudioUntil(outputSec);
         const additions = tracks.map(({ compositor, source }) => {
-          compositor.drawFrame(frame, segment, timeSec * SECOND_MS);
+          compositor.drawFrame(picture, segment, timeSec * SECOND_MS);
           return source.add(outputSec, 1 / frameRate);
         });
         await Promise.all(additions).catch(throwEncoderError);

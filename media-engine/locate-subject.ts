@@ -21,9 +21,9 @@ export async function locateSubject(
   const context = createCanvasContext(size, { alpha: false });
   const timesSec = getSampleTimesMs(startMs, endMs).map((atMs) => atMs / SECOND_MS);
   const frames: SampledFrame[] = [];
-  for await (const { frame, timeSec } of readFrames(source, timesSec)) {
+  for await (const { picture, timeSec } of readFrames(source, timesSec)) {
     throwIfCancelled(signal);
-    drawPicture(context, frame, WHOLE_PICTURE);
+    drawPicture(context, picture, WHOLE_PICTURE);
     const pixels = context.getImageData(0, 0, size.width, size.height).data;
     frames.push({ ...size, pixels, atMs: Math.round(timeSec * SECOND_MS) });
     reportProgress(frames.length / timesSec.length);

@@ -1,5 +1,4 @@
 import {
-  EncodedPacketSink,
   Input,
   IsobmffInputFormat,
   MATROSKA,
@@ -17,6 +16,9 @@ import type { Size } from '@/lib/export/crop';
 import { UserError } from '@/lib/user-error';
 
 import { isAacTrack } from './audio/decode-audio';
+
+/** Muxers count the delay of B-frames and the last frame's length differently, so a declared duration is inexact. */
+const MAX_MISSING_FRAME_COUNT = 8;
 
 /** An open, complete video file that this device can decode. */
 export interface MediaSource {
@@ -39,15 +41,12 @@ async function createUndecodableError(track: InputTrack): Promise<UserError> {
   return new UserError('media.error.undecodable', { codec: String(codec).toUpperCase() });
 }
 
-/** Returns whether the file holds the data of the last packets that its index lists. */
-async function hasFinalPackets(track: InputTrack): Promise<boolean> {
-  const sink = new EncodedPacketSink(track);
-  if (!(await sink.getPacket(Infinity, { metadataOnly: true }))) return true;
-  let packet = await sink.getPacket(Infinity);
-  // B-frames are stored after the packet that is shown last.
-  while (packet && (await sink.getNextPacket(packet, { metadataOnly: true })))
-    packet = await sink.getNextPacket(packet);
-  return packet !== null;
+/** Returns whether the frames in the file end well before the duration that its header declares. */
+async function isTruncated(input: Input, videoTrack: InputVideoTrack, frameRate: number): Promise<boolean> {
+  // MP4 declares a duration for each track, and Matroska one for the whole file.
+  const media = (await input.getFormat()) instanceof IsobmffInputFormat ? videoTrack : input;
+  const missingSec = ((await media.getDurationFromMetadata()) ?? 0) - (await media.computeDuration());
+  return missingSec > MAX_MISSING_FRAME_COUNT / Math.min(frameRate, MAX_FRAME_RATE);
 }
 
 /** Returns the first audio track that can be decoded: an iPhone adds a spatial track that only Apple's players read. */
@@ -72,16 +71,15 @@ async function readSource(input: Input): Promise<MediaSource> {
   if (!(await videoTrack.canDecode())) throw await createUndecodableError(videoTrack);
   const audioTrack = await findAudioTrack(input);
   const endSec = await videoTrack.computeDuration();
-  const isComplete =
-    endSec > 0 && (await hasFinalPackets(videoTrack)) && (!audioTrack || (await hasFinalPackets(audioTrack)));
-  if (!isComplete) throw createDamagedError();
+  const frameRate = (await videoTrack.computeFrameRateMetrics()).underlyingFrameRate ?? MAX_FRAME_RATE;
+  if (endSec <= 0 || (await isTruncated(input, videoTrack, frameRate))) throw createDamagedError();
   return {
     videoTrack,
     audioTrack,
     size: { width: await videoTrack.getDisplayWidth(), height: await videoTrack.getDisplayHeight() },
     startSec: await videoTrack.getFirstTimestamp(),
     endSec,
-    frameRate: (await videoTrack.computeFrameRateMetrics()).underlyingFrameRate ?? MAX_FRAME_RATE,
+    frameRate,
     close: () => input.dispose(),
   };
 }

@@ -6,6 +6,7 @@ const RIGHT_TO_LEFT_PATTERN = /^\P{L}*[\p{sc=Arabic}\p{sc=Hebrew}\p{sc=Syriac}\p
 /** Scripts that are written without spaces between words. */
 const UNSPACED_PATTERN =
   /[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]/u;
+const HIRAGANA_PATTERN = /^\p{sc=Hiragana}/u;
 const OPENING_PUNCTUATION_PATTERN = /[\p{Ps}\p{Pi}]$/u;
 /** Closing punctuation, and the marks that French sets after a space. */
 const LEADING_PUNCTUATION_PATTERN = /^[\p{Pe}\p{Pf}.,!?:;…。、，．！？：；・ー]/u;
@@ -21,6 +22,8 @@ export const countGraphemes = (text: string) => splitText(text, 'grapheme').leng
 function canBreakBetween(before: string, after: string): boolean {
   if (after === ' ' || LEADING_PUNCTUATION_PATTERN.test(after)) return false;
   if (OPENING_PUNCTUATION_PATTERN.test(before.trimEnd())) return false;
+  // Japanese endings and particles stay with their word.
+  if (HIRAGANA_PATTERN.test(after) && /\p{L}$/u.test(before)) return false;
   return before.endsWith(' ') || UNSPACED_PATTERN.test(before.slice(-1) + after.charAt(0));
 }
 
