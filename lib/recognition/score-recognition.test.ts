@@ -50,3 +50,11 @@ test('tolerates more misread words on a page with a reported language', () => {
 
   expect([isAccepted('en'), isAccepted('und')]).toEqual([true, false]);
 });
+
+test.each([
+  ['korean', 'Bengali', '정여(너되] 6어186<띄이 이이) 띄18(이이 디욱\n15109 의181(에일 (지혁 01[열이 8@ 90잉원1(9|'],
+  ['japanese', 'Arabic', '3 abe) 5 出 s。ごに\n15 3 al Ju ラテ\nりな 92 ひとっアカ) ea'],
+  ['devanagari', 'Gujarati', 'चारेरात भाटे 5लाडारो, कोछसे छे\nशुरुवार सुधीभां विडिखो, भोऊलो,\nशूटिंग समदावाध्मां थे'],
+])('rejects the noise of Tesseract’s %s model for %s text', (writingSystem, _script, text) => {
+  expect(scoreRecognition(toRecognizedLines(text), writingSystem)).toBe(0);
+});

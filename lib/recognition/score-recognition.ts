@@ -6,17 +6,37 @@ import type { RecognizedLine, WritingSystem } from './types';
 import { countMatches, LATIN_LETTER_PATTERN, NON_LATIN_PROFILES, type NonLatinSystem } from './writing-systems';
 
 const MIN_CHARACTER_COUNT = 8;
-const MIN_FREQUENT_SHARE = 0.08;
+const MIN_FREQUENT_COUNT = 2;
 const MIN_NON_LATIN_SHARE = 0.15;
 const MIN_PLAUSIBLE_SHARE = { withLanguage: 0.7, withoutLanguage: 0.85 };
 const MAX_WORD_LENGTH = 24;
+const MIN_MEAN_WORD_LENGTH = 3;
+const MAX_STRAY_SYMBOL_SHARE = 0.03;
+const MIN_PHRASE_LENGTH = 5;
+const MIN_PHRASE_SHARE = 0.6;
 
 const joinLines = (lines: RecognizedLine[]) => lines.map((line) => line.text).join('\n');
 const getLanguage = (line: RecognizedLine) => line.recognizedLanguages[0]?.languageCode.split('-')[0] ?? 'und';
 
 /** Matches an address, a link, a file name, or a number with a unit, none of which has the shape of a word. */
-const NON_WORD_PATTERN = /@\w+|:\/\/|^www\.|\w_\w|^\W*(\d[\d.,:/x-]*[a-z]{0,3}|mp4|h\.?26\d)\W*$/i;
+const NON_WORD_PATTERN = /^@\w+|@[\w-]+\.\w|:\/\/|^www\.|\w_\w|^\W*(\d[\d.,:/x-]*[a-z]{0,3}|mp4|h\.?26\d)\W*$/i;
 const WORD_SEPARATOR_PATTERN = /[-–—/'’.,:;!?¿¡()"“”«»]+/;
+
+const BRACKETED_PATTERN = /\([^()[\]]*\)|\[[^()[\]]*\]|<[^<>\n]*>/g;
+/** Matches a list marker such as "1)", an email's quotation marks and the @ of an address or a handle. */
+const MARKUP_PATTERN = /^[>\s]+|^\w{1,2}\)|@[\w-]+\.\w|(^|\s)@\w/gm;
+
+/** A model reads the curves and stems of unknown letters as brackets that never pair up. */
+const countStraySymbols = (text: string) =>
+  countMatches(text.replace(BRACKETED_PATTERN, '').replace(MARKUP_PATTERN, ''), /[()[\]{}<>\\@]/g);
+
+/** Counts the characters that stand in phrases. In noise they stand alone or in pairs, between Latin letters. */
+function countPhraseCharacters(text: string, characterPattern: RegExp): number {
+  return text
+    .split(/[A-Za-z]+|\d{5,}|\n/)
+    .map((phrase) => countMatches(phrase, characterPattern))
+    .reduce((total, length) => total + (length >= MIN_PHRASE_LENGTH ? length : 0), 0);
+}
 
 function isPlausibleWord(word: string): boolean {
   const letters = word.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
@@ -35,29 +55,38 @@ function hasDominantLanguage(lines: RecognizedLine[]): boolean {
 }
 
 function scoreLatin(lines: RecognizedLine[]): number {
-  const words = joinLines(lines)
+  const text = joinLines(lines);
+  const words = text
     .split(/\s+/)
     .filter((token) => !NON_WORD_PATTERN.test(token))
     .flatMap((token) => token.split(WORD_SEPARATOR_PATTERN))
     .filter((word) => countMatches(word, LATIN_LETTER_PATTERN) > 0);
   const plausibleLength = words.filter(isPlausibleWord).join('').length;
   const minShare = MIN_PLAUSIBLE_SHARE[hasDominantLanguage(lines) ? 'withLanguage' : 'withoutLanguage'];
-  const isLanguage = plausibleLength >= MIN_CHARACTER_COUNT && plausibleLength >= minShare * words.join('').length;
+  const isLanguage =
+    plausibleLength >= MIN_CHARACTER_COUNT &&
+    plausibleLength >= minShare * words.join('').length &&
+    plausibleLength >= MIN_MEAN_WORD_LENGTH * words.length &&
+    countStraySymbols(text) <= MAX_STRAY_SYMBOL_SHARE * plausibleLength;
   return isLanguage ? plausibleLength : 0;
 }
 
 function scoreNonLatin(lines: RecognizedLine[], writingSystem: NonLatinSystem): number {
-  const { characterPattern, frequentPattern, languageCodes } = NON_LATIN_PROFILES[writingSystem];
+  const { characterPattern, frequentPattern, minFrequentShare, languageCodes } = NON_LATIN_PROFILES[writingSystem];
   const text = joinLines(lines);
   const characterCount = countMatches(text, characterPattern);
   const frequentCount = countMatches(text, frequentPattern);
   const isLanguage =
     characterCount >= MIN_CHARACTER_COUNT &&
     characterCount >= MIN_NON_LATIN_SHARE * countMatches(text, LATIN_LETTER_PATTERN) &&
-    frequentCount >= MIN_FREQUENT_SHARE * characterCount;
+    frequentCount >= Math.max(MIN_FREQUENT_COUNT, minFrequentShare * characterCount) &&
+    countPhraseCharacters(text, characterPattern) >= MIN_PHRASE_SHARE * characterCount &&
+    countStraySymbols(text) <= MAX_STRAY_SYMBOL_SHARE * characterCount;
   if (!isLanguage) return 0;
   const linesInLanguage = lines.filter((line) => languageCodes.includes(getLanguage(line)));
-  return characterCount + frequentCount + countMatches(joinLines(linesInLanguage), characterPattern);
+  // Counting Devanagari's vowel signs would let its noise outscore a page of denser characters.
+  const countLetters = (value: string) => countMatches(value.replace(/\p{M}/gu, ''), characterPattern);
+  return countLetters(text) + frequentCount + countLetters(joinLines(linesInLanguage));
 }
 
 /** Returns 0 if `lines` are noise, and otherwise a score that grows with the amount of text in `writingSystem`. */

@@ -7,6 +7,8 @@ interface WritingSystemProfile {
   languageCodes: string[];
   /** Matches sequences that are frequent in real text and rare in a model's output for another script. */
   frequentPattern: RegExp;
+  /** The fewest matches of `frequentPattern` per character that real text has. */
+  minFrequentShare: number;
 }
 
 export const NON_LATIN_PROFILES: Record<NonLatinSystem, WritingSystemProfile> = {
@@ -15,21 +17,27 @@ export const NON_LATIN_PROFILES: Record<NonLatinSystem, WritingSystemProfile> = 
     languageCodes: ['zh'],
     frequentPattern:
       /[的是不了在有我你他她这這个個们們来來到时時为為和要就会會可以说說请請年月日前后後分角色演员員试試镜鏡视視频頻截止发發吗嗎么麼没沒]/g,
+    minFrequentShare: 0.08,
   },
   japanese: {
     characterPattern: /[\u3041-\u30ff\u4e00-\u9fff]/g,
     languageCodes: ['ja'],
     frequentPattern: /[のはをにがでとたてますださいなかるれ]|[\u30a1-\u30ff]{3,}/g,
+    minFrequentShare: 0.08,
   },
   korean: {
     characterPattern: /[\uac00-\ud7a3]/g,
     languageCodes: ['ko'],
     frequentPattern: /[이다는에을를의가은하고지한로서기일사요니어해주세상영]/g,
+    minFrequentShare: 0.08,
   },
   devanagari: {
     characterPattern: /[\u0900-\u0963]/g,
     languageCodes: ['hi', 'mr', 'ne', 'sa'],
-    frequentPattern: /है|के|की|का|में|से|को|और|ने|ना|ता|या|कर|तक|आहे|ला|मा/g,
+    // Whole words of Hindi, Marathi and Nepali, since noise is full of their frequent syllables.
+    frequentPattern:
+      /(?:^|\s)(?:है|हैं|हूँ|था|थी|के|की|का|में|से|को|और|ने|पर|तक|लिए|नहीं|क्या|क्यों|मैं|मुझे|तुम|आप|यह|वह|हो|भी|तो|करें|कृपया|भूमिका|तिथि|मिनट|आहे|आणि|साठी|नाही|करा|छ|छन्|लागि)(?![\u0900-\u0963])/g,
+    minFrequentShare: 0.015,
   },
 };
 
