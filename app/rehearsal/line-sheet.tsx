@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Button, Chip, ChipRow, Sheet, TextField } from '@/components/ui';
 import type { ScriptLine } from '@/db/schema';
 import type { NewScriptLine } from '@/db/script-lines';
-import { requestConfirmation } from '@/hooks/use-confirmation';
+import { confirmDiscard } from '@/hooks/use-discard-guard';
 import { useI18n } from '@/hooks/use-i18n';
 import { MAX_SPEAKER_LENGTH, matchSpeaker } from '@/lib/rehearsal/roles';
 import { formatSpeech, parseSpeech } from '@/lib/script/speech';
@@ -34,14 +34,7 @@ export function LineSheet({ line, speakers, onSave, onClose }: LineSheetProps) {
   }
 
   async function confirmClose() {
-    const confirmation = {
-      title: t('common.discardChanges.title'),
-      message: t('common.discardChanges.message'),
-      confirmLabel: t('common.action.discard'),
-      cancelLabel: t('common.action.keepEditing'),
-      isDestructive: true,
-    };
-    if (!hasTypedText || (await requestConfirmation(confirmation))) onClose();
+    if (!hasTypedText || (await confirmDiscard(t))) onClose();
   }
 
   return (

@@ -2,7 +2,7 @@
 import { groupBy } from '@/lib/collections';
 
 import { getSpeakerKey, type Cue } from './cue-formats';
-import type { ClassifiedLine } from './line-kinds';
+import { getLabel, type ClassifiedLine } from './line-kinds';
 import {
   containsHeaderLabel,
   endsSentence,
@@ -49,7 +49,9 @@ function describeCue(lines: ClassifiedLine[], cue: Cue, nextCue?: Cue): Candidat
   }
   const excerpt = texts.join(' ').slice(0, MAX_EXCERPT_LENGTH);
   const isSentence = texts.some((text) => endsSentence(text) || UNPUNCTUATED_SENTENCE_END.test(text.slice(-1)));
-  const isPlausible = isSentence && !isInstruction(excerpt) && !containsHeaderLabel(cue.speaker);
+  const headsHeaderLines =
+    cue.format === 'block' && getLabel(texts[0] ?? '') !== undefined && !endsSentence(texts[0] ?? '');
+  const isPlausible = isSentence && !headsHeaderLines && !isInstruction(excerpt) && !containsHeaderLabel(cue.speaker);
   const { followsBlank = false, indent = 0 } = lines[cue.lineIndex] ?? {};
   return { ...cue, excerpt, isPlausible, followsBlank, indent };
 }
@@ -92,6 +94,7 @@ function resemblesShortScene(candidates: Candidate[], run: Run): boolean {
   const hasSeveralCues = candidates.length > 1;
   const hasSpeech = candidates.some((cue) => resemblesSpeech(cue.excerpt));
   if (run.isAnnounced) return hasSeveralCues || hasSpeech;
+  if (hasSeveralCues && candidates.every((cue) => cue.format === 'bracket' && cue.isPlausible)) return true;
   const [first, second] = candidates;
   const isQuestionAndAnswer =
     first?.followsBlank && /[?？؟]$/.test(first.excerpt) && second?.lineIndex === first.lineIndex + 1;

@@ -34,7 +34,8 @@ export function containsHeaderLabel(name: string): boolean {
 export function isInstruction(text: string): boolean {
   const lowerCaseText = text.toLowerCase();
   return (
-    /\S@\S|https?:|\d ?[mg][bo]\b/.test(lowerCaseText) || INSTRUCTION_STEMS.some((stem) => lowerCaseText.includes(stem))
+    /\S@\S|https?:|\d ?(?:[mg][bo]\b|[мг]б)/.test(lowerCaseText) ||
+    INSTRUCTION_STEMS.some((stem) => lowerCaseText.includes(stem))
   );
 }
 
