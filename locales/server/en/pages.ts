@@ -10,7 +10,7 @@ export const pages = {
   },
   pin: {
     title: 'Enter the PIN',
-    hint: 'The performer sent you a six-digit PIN separately from this link.',
+    hint: 'The performer sent you its six digits separately from this link.',
     label: 'PIN',
     submit: 'Open room',
     incomplete: 'Enter all six digits.',

@@ -79,7 +79,7 @@ video {
 
 .versions {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(16rem, 100%), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(15rem, 100%), 1fr));
   padding: 4px;
 }
 
