@@ -87,7 +87,7 @@ export function PasteSidesScreen({ route, navigation }: ScreenProps<'PasteSides'
             : undefined
         }
         autoCorrect={false}
-        className="h-56"
+        className="h-72"
         onChangeText={setText}
       />
       {text === '' && (
