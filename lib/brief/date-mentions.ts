@@ -57,7 +57,11 @@ function findNamedDates(sentence: Sentence): DateMention[] {
       }),
     );
   const monthFirstDates = sentence
-    .matchSource('monthFirstDate', () => `${month()}\\.? ?(?:the )?${getDaySource(lexicon)}(?! ?[ap]\\.?m)${year()}`)
+    .matchSource(
+      'monthFirstDate',
+      () =>
+        `${month()}\\.? ?(?:the )?(?:\\d\\d?(?:st|nd|rd|th)?-(?=\\d\\d?(?![\\d:])))?${getDaySource(lexicon)}(?! ?[ap]\\.?m)${year()}`,
+    )
     .filter((match) => !dayFirstDates.some((date) => date.start < match.start && date.end > match.start))
     .map(({ groups, ...range }) =>
       createMention(range, {

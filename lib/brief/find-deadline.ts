@@ -22,6 +22,7 @@ interface Candidate extends ResolvedDate {
 /** "Tomorrow" counts from a message's own date if that is at most this long before the import. */
 const MAX_MESSAGE_AGE_DAYS = 30;
 const MAX_TIME_GAP = 45;
+const MIN_OVERDUE_SCORE = 4;
 const OVERDUE_PENALTY = 1.5;
 const QUOTED_PENALTY = 3;
 
@@ -40,10 +41,12 @@ function scoreContext(candidate: Candidate, previousSentence: Sentence | undefin
   const isAnnounced = previousSentence?.has('deadline') === true && !previousSentence.has('negation');
   const isExtended =
     previousSentence?.has('extension') === true && !previousSentence.has('negation') && !previousSentence.has('shoot');
-  // Of the dates that no term explains, the one with a clock time is the deadline.
   const isTimed = candidate.date > referenceDate && findTime(candidate)?.sentence === candidate.sentence;
   if (candidate.score >= MIN_DEADLINE_SCORE) return (isExtended ? 4 : 0) + (isTimed ? 0.5 : 0);
-  return isTimed || isAnnounced ? MIN_DEADLINE_SCORE : 0;
+  // Of the dates that no term explains, one with a time and a label or zone is the deadline.
+  const { sentence } = candidate;
+  const isScheduled = isTimed && (sentence.getLabel() !== null || findZoneMentions(sentence).length > 0);
+  return isScheduled || isAnnounced ? MIN_DEADLINE_SCORE : 0;
 }
 
 function listCandidates(
@@ -130,13 +133,18 @@ export function findDeadline(
     inferDateOrder(mentions.flat(), language, locale),
     referenceDate,
   );
-  const candidates = allCandidates.filter(({ score }) => score >= MIN_DEADLINE_SCORE);
+  const candidates = allCandidates.filter(
+    ({ score, date }) => score >= (date < referenceDate ? MIN_OVERDUE_SCORE : MIN_DEADLINE_SCORE),
+  );
   const getRank = ({ score, date, isQuoted }: Candidate) =>
     score - (date < referenceDate ? OVERDUE_PENALTY : 0) - (isQuoted ? QUOTED_PENALTY : 0);
   // Without a vocabulary nothing tells the dates apart, and the deadline precedes the callback and the shoot.
   const best =
     findBest(candidates, getRank) ??
-    findBest(language ? [] : allCandidates.filter(({ date }) => date > referenceDate), ({ date }) => -Date.parse(date));
+    findBest(
+      language ? [] : allCandidates.filter(({ date, score }) => date > referenceDate && score >= 0),
+      ({ date }) => -Date.parse(date),
+    );
   if (!best) return null;
 
   const rival = candidates.find((other) => other.date !== best.date && getRank(best) - getRank(other) < 1);

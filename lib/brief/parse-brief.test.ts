@@ -52,6 +52,22 @@ describe('deadline', () => {
     expect(parse('We shoot on April 4. Callbacks are March 20 at 2pm.').deadline).toBeNull();
   });
 
+  test('ignores an appointment', () => {
+    expect(parse('Please come to the studio on March 12 at 3pm.').deadline).toBeNull();
+  });
+
+  test('ignores the earliest day of sending', () => {
+    expect(parse("Don't send anything before March 5. Deadline March 9.").deadline?.value.date).toBe('2027-03-09');
+  });
+
+  test('proposes the last day of a period', () => {
+    expect(parse('Submissions: March 2-9').deadline?.value.date).toBe('2027-03-09');
+  });
+
+  test('reads 12am as the start of its day', () => {
+    expect(parse('Due March 12 at 12am').deadline?.value.time).toBe('00:00');
+  });
+
   test('names the time zone as written', () => {
     expect(parse('Due March 20 at 5pm Pacific Time').deadline).toMatchObject({
       value: { utcOffsetMinutes: -420 },

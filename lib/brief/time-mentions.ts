@@ -63,7 +63,7 @@ function createClockTime(sentence: Sentence, match: Match): TimeMention | null {
   const hour = toDayHour(writtenHour, isAfternoon ? 'pm' : period?.concept);
   const minute = half ? 30 : Number(minuteText ?? 0);
   if (!Number.isInteger(hour) || hour > 24 || minute > 59) return null;
-  return { ...joinRanges(match, period ?? match), time: formatTime(hour === 0 && minute === 0 ? 24 : hour, minute) };
+  return { ...joinRanges(match, period ?? match), time: formatTime(hour, minute) };
 }
 
 /** Returns the clock times outside `dates`, in text order. Midnight is 23:59 of its day. */
