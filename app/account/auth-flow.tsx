@@ -23,7 +23,10 @@ export function AuthFlow({ initialStep = 'signIn' }: { initialStep?: AuthStep })
   const flow = useAuthFlow(initialStep);
   const { step, error } = flow;
   const { icon, submitKey } = STEP_APPEARANCES[step];
-  const modes = (['signIn', 'signUp'] as const).map((value) => ({ value, label: t(`account.${value}`) }));
+  const modes = (['signIn', 'signUp'] as const).map((value) => ({
+    value,
+    label: t(STEP_APPEARANCES[value].submitKey),
+  }));
 
   return (
     <Screen

@@ -9,6 +9,7 @@ import { useI18n } from '@/hooks/use-i18n';
 import { useNow } from '@/hooks/use-now';
 import { useServices } from '@/hooks/use-services';
 import { sumSizes } from '@/lib/rooms/upload-check';
+import { isRefusal } from '@/services/cloud/api-errors';
 
 import { AccessCard } from './access-card';
 import { ClosedRoomCard } from './closed-room-card';
@@ -44,7 +45,8 @@ export function RoomScreen({ route }: ScreenProps<'Room'>) {
   const roomQuery = useApiQuery('getRoom', { params: { roomId: route.params.roomId } });
   const quota = useApiQuery('getQuota', {}).data;
   const [sheetName, setSheetName] = useState<RoomSheetName | null>(null);
-  const room = roomQuery.data;
+  // The cached room outlives its deletion from another screen or phone.
+  const room = isRefusal(roomQuery.error, 'not_found') ? undefined : roomQuery.data;
 
   if (!room) {
     return (

@@ -41,10 +41,13 @@ export function useUploadStarter(): (roomId: string, source: UploadableExport) =
     });
     updateUpload(id, { videoId: video.id });
     updateProject(database, source.projectId, { sharedAt: new Date() });
+    await refreshLocalQueries();
     if (!source.thumbnailPath) return;
     const file = { uri: files.getUri(source.thumbnailPath), mimeType: 'image/jpeg' };
-    // The video plays without a poster, so a failure here must not invite a second upload.
-    await callApi('uploadPoster', { params: { roomId, videoId: video.id }, file, signal }).catch(console.warn);
+    await callApi('uploadPoster', { params: { roomId, videoId: video.id }, file, signal }).catch((error) => {
+      // The video plays without a poster, so a failure here must not invite a second upload.
+      if (error instanceof CancelledError) throw error;
+    });
   }
 
   return async (roomId, source) => {
@@ -55,7 +58,7 @@ export function useUploadStarter(): (roomId: string, source: UploadableExport) =
     try {
       await assertUploadFits(upload);
       await sendVideo(upload);
-      await Promise.all([refreshApiQueries(), refreshLocalQueries()]);
+      await refreshApiQueries();
       removeUpload(upload.id);
       showToast({ message: t('rooms.upload.finished', { label: source.label }) });
     } catch (error) {
