@@ -78,7 +78,7 @@ export function Sheet({ title, onClose, isDismissible = true, children }: SheetP
             style={{ paddingBottom: Math.max(keyboardHeight, insets.bottom) + SCREEN_MARGIN }}
           >
             <View className="flex-row items-center justify-between gap-3">
-              <Text role="heading" variant="title" numberOfLines={3} className="shrink">
+              <Text role="heading" variant="title" numberOfLines={3} className="min-w-0 shrink">
                 {title}
               </Text>
               <IconButton icon="close" label={t('common.action.close')} className="-me-2" onPress={onClose} />

@@ -28,8 +28,10 @@ export async function pressControl(name, role = 'button') {
   await act(async () => fireEvent.press(control));
 }
 
+/** Types into the text field `label`. A sheet whose title is the same has that label too. */
 export async function typeText(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  const field = (await screen.findAllByLabelText(label)).find((element) => element.type === 'TextInput');
+  fireEvent.changeText(field, text);
 }
 
 /** Presses the button `name` in the confirm dialog, which renders after every other control. */

@@ -1,7 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 
 import { answerConfirmation } from '@/hooks/use-confirmation';
 import { useSettings } from '@/hooks/use-settings';
@@ -29,6 +30,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 configure({ asyncUtilTimeout: 10_000 });
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 beforeEach(async () => {
   hideToast();
