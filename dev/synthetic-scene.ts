@@ -1,4 +1,4 @@
-import type { SmallFrame } from '@/lib/subject/frame';
+import { getSampleSize, type SmallFrame } from '@/lib/subject/frame';
 
 type Color = [number, number, number];
 
@@ -13,6 +13,8 @@ export interface Scene {
   hasClutter?: boolean;
   /** Moves the whole picture, in pixels, as a handheld camera does. */
   shiftX?: number;
+  /** The frame's width. The scene is the same at any size. */
+  longSide?: number;
 }
 
 const [WIDTH, HEIGHT] = [96, 54];
@@ -38,13 +40,15 @@ export function drawScene(scene: Scene = {}): SmallFrame {
     return scene.hasClutter ? getClutterColor(x, y) : wall.map((channel) => channel - x * 0.2);
   }
 
-  const pixels = new Uint8ClampedArray(WIDTH * HEIGHT * 4).fill(255);
-  for (let index = 0; index < WIDTH * HEIGHT; index++) {
-    const color = getColor((index % WIDTH) - shiftX, Math.floor(index / WIDTH));
+  const { width, height } = getSampleSize({ width: WIDTH, height: HEIGHT }, scene.longSide);
+  const scale = WIDTH / width;
+  const pixels = new Uint8ClampedArray(width * height * 4).fill(255);
+  for (let index = 0; index < width * height; index++) {
+    const color = getColor(((index % width) - shiftX) * scale, Math.floor(index / width) * scale);
     pixels.set(
       color.map((channel) => channel * brightness),
       index * 4,
     );
   }
-  return { width: WIDTH, height: HEIGHT, pixels };
+  return { width, height, pixels };
 }

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import { ErrorState, Text } from '@/components/ui';
+import { ErrorState, Notice, Text } from '@/components/ui';
 import { listTakes } from '@/db/takes';
 import { useI18n } from '@/hooks/use-i18n';
 import { useLocalQuery } from '@/hooks/use-local-data';
@@ -38,6 +38,7 @@ function SavingIndicator() {
 /** Holds what lasts from one take to the next, and shows the stage that the current take has reached. */
 export function RecorderSession({ params }: { params: RecorderRoutes['Recorder'] }) {
   const { projectId } = params;
+  const { t } = useI18n();
   const navigation = useNavigation();
   const cameraRef = useRef<Camera>(null);
   const shot = useShot(params);
@@ -76,6 +77,7 @@ export function RecorderSession({ params }: { params: RecorderRoutes['Recorder']
     return (
       <MessageScreen>
         <ErrorState error={state.error} onRetry={state.retry} />
+        <Notice message={t('recorder.recovery.failedMessage')} />
       </MessageScreen>
     );
   }

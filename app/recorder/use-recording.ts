@@ -36,7 +36,7 @@ interface RecordingOptions {
 
 /** One take from the tap to the end of its file. */
 interface Attempt {
-  controller: AbortController;
+  countdown: AbortController;
   isStoppedByUser: boolean;
 }
 
@@ -58,11 +58,10 @@ export function useRecording({ projectId, cameraRef, reader, details }: Recordin
     }
   }
 
-  async function record(limits: RecordingLimits, signal: AbortSignal): Promise<PendingRecording> {
+  async function record(limits: RecordingLimits): Promise<PendingRecording> {
     const camera = cameraRef.current;
     if (!camera) throw new Error('The camera preview is not mounted');
     const recordingUri = camera.record(limits);
-    signal.addEventListener('abort', () => camera.stopRecording());
     setState({ phase: 'recording', startedAtMs: Date.now() });
     reader.start();
     const uri = await recordingUri;
@@ -77,16 +76,16 @@ export function useRecording({ projectId, cameraRef, reader, details }: Recordin
 
   async function start(): Promise<void> {
     if (attemptRef.current) return;
-    const attempt = { controller: new AbortController(), isStoppedByUser: false };
+    const attempt = { countdown: new AbortController(), isStoppedByUser: false };
     attemptRef.current = attempt;
     try {
       const limits = computeRecordingLimits(await files.getFreeBytes());
       await audioOutput.activate();
-      await runCountdown(countdownSec, attempt.controller.signal, (secondsLeft) => {
+      await runCountdown(countdownSec, attempt.countdown.signal, (secondsLeft) => {
         setState({ phase: 'countdown', secondsLeft });
         capture.playCountdownTone(secondsLeft === 1 ? 'final' : 'tick');
       });
-      const recording = await record(limits, attempt.controller.signal);
+      const recording = await record(limits);
       await save(recording, !attempt.isStoppedByUser);
     } catch (error) {
       reader.stop();
@@ -96,17 +95,19 @@ export function useRecording({ projectId, cameraRef, reader, details }: Recordin
     attemptRef.current = null;
   }
 
-  function stop(): void {
+  /** Each call reaches the camera, which ignores a stop that arrives before its recording has begun. */
+  function stop({ isByUser }: { isByUser: boolean }): void {
     if (!attemptRef.current) return;
-    attemptRef.current.isStoppedByUser = true;
-    attemptRef.current.controller.abort();
+    if (isByUser) attemptRef.current.isStoppedByUser = true;
+    attemptRef.current.countdown.abort();
+    cameraRef.current?.stopRecording();
   }
 
   // Stopping as soon as a call or another app takes over lets the camera finish a valid file.
   useAppStateChange((status) => {
-    if (status !== 'active') attemptRef.current?.controller.abort();
+    if (status !== 'active') stop({ isByUser: false });
   });
-  useEffect(() => () => attemptRef.current?.controller.abort(), []);
+  useEffect(() => () => attemptRef.current?.countdown.abort(), []);
 
-  return { state, start, stop, reset: () => setState({ phase: 'idle' }) };
+  return { state, start, stop: () => stop({ isByUser: true }), reset: () => setState({ phase: 'idle' }) };
 }

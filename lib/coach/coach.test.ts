@@ -1,5 +1,6 @@
 import { measureLevels } from '@/lib/audio/levels';
 import { computeGuide } from '@/lib/recorder/guide';
+import { COACH_LONG_SIDE } from '@/lib/subject/frame';
 import { drawScene, type Scene } from '@/dev/synthetic-scene';
 
 import { createFrameAnalyzer } from './frame-analyzer';
@@ -11,7 +12,7 @@ import { selectTip } from './tip';
 const GUIDE = computeGuide('mediumCloseUp', '16:9', 'landscape');
 
 function getPictureTip(scene: Scene) {
-  const analysis = createFrameAnalyzer()(drawScene(scene));
+  const analysis = createFrameAnalyzer()(drawScene({ ...scene, longSide: COACH_LONG_SIDE }));
   return selectTip({ light: getLightStatus(analysis), framing: getFramingStatus(analysis, GUIDE), sound: null });
 }
 

@@ -10,14 +10,16 @@ export interface SampledFrame extends SmallFrame {
   atMs: number;
 }
 
-const SAMPLE_LONG_SIDE = 96;
+const TRACKING_LONG_SIDE = 96;
+/** The coach runs on the app's own thread, without a JIT, so its frames have fewer than half the pixels. */
+export const COACH_LONG_SIDE = 64;
 const MIN_SAMPLE_INTERVAL_MS = 250;
 /** Bounds the time and the memory (10 MB at 16:9) of tracking a take of any length. */
 const MAX_SAMPLE_COUNT = 480;
 
 /** Returns the size to which a picture of `width` by `height` is reduced for analysis. */
-export function getSampleSize({ width, height }: { width: number; height: number }) {
-  const scale = SAMPLE_LONG_SIDE / Math.max(width, height);
+export function getSampleSize({ width, height }: { width: number; height: number }, longSide = TRACKING_LONG_SIDE) {
+  const scale = longSide / Math.max(width, height);
   return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
 }
 

@@ -5,7 +5,7 @@ import { decode as decodeJpeg } from 'jpeg-js';
 import { useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getSampleSize, type SmallFrame } from '@/lib/subject/frame';
+import { COACH_LONG_SIDE, getSampleSize, type SmallFrame } from '@/lib/subject/frame';
 
 import type { CameraPreviewProps } from './types';
 
@@ -19,9 +19,9 @@ const MAX_FILE_SIZE_BYTES = 2 ** 31 - 1;
 async function reducePicture(picture: PictureRef): Promise<SmallFrame> {
   const context = ImageManipulator.manipulate(picture);
   try {
-    const size = getSampleSize(picture);
+    const size = getSampleSize(picture, COACH_LONG_SIDE);
     // Android resizes bilinearly, which aliases in one large step.
-    for (const scale of [4, 2, 1]) context.resize({ width: size.width * scale, height: size.height * scale });
+    for (const scale of [8, 4, 2, 1]) context.resize({ width: size.width * scale, height: size.height * scale });
     const image = await context.renderAsync();
     const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.95 }).finally(() => image.release());
     const file = new File(uri);

@@ -4,7 +4,7 @@ import type { RecordingLimits } from '@/lib/recorder/recording-limits';
 import type { SmallFrame } from '@/lib/subject/frame';
 
 export interface Camera {
-  /** Returns the current picture, upright, not mirrored, at `getSampleSize`. It needs the mode `picture`. */
+  /** Returns the current picture, upright, not mirrored, reduced to COACH_LONG_SIDE. It needs the mode `picture`. */
   sampleFrame(): Promise<SmallFrame>;
   /**
    * Resolves to the video's URI after `stopRecording`, at one of `limits`, or when the system takes the camera.

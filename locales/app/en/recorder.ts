@@ -10,7 +10,7 @@ export const recorder = {
   seconds: '{{seconds}} s',
   cameraUnavailable: 'The camera couldn’t start. Close other apps that use it and try again.',
   light: { good: 'Light OK', dark: 'Low light', backlit: 'Backlit' },
-  framing: { good: 'Framed', unknown: 'Not in view', adjust: 'Reframe' },
+  framing: { good: 'Framed', unknown: 'Framing unclear', adjust: 'Reframe' },
   sound: { good: 'Sound OK', clipped: 'Too loud', quiet: 'Too quiet', noisy: 'Noisy' },
   indicative: 'The coach’s guidance is indicative.',
   tip: {
@@ -81,6 +81,7 @@ export const recorder = {
   recovery: {
     recovered: 'An unsaved recording is back as {{label}}.',
     failedTitle: 'A recording isn’t saved yet',
+    failedMessage: 'The recording stays on your phone. If you leave now, Sidelight tries again at its next start.',
     later: 'Try later',
   },
 };

@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { createBlobUri } from '@/dev/preview/stand-ins/core/browser-blobs';
 import type { RecordingLimits } from '@/lib/recorder/recording-limits';
-import { getSampleSize, type SmallFrame } from '@/lib/subject/frame';
+import { COACH_LONG_SIDE, getSampleSize, type SmallFrame } from '@/lib/subject/frame';
 import type { CameraPreviewProps } from '@/services/capture/types';
 import { SECOND_MS } from '@/shared/units';
 
@@ -22,7 +22,7 @@ function openStream(facing: CameraPreviewProps['facing'], isLandscape: boolean):
 const closeStream = (stream: MediaStream) => stream.getTracks().forEach((track) => track.stop());
 
 function sampleVideo(video: HTMLVideoElement): SmallFrame {
-  const { width, height } = getSampleSize({ width: video.videoWidth, height: video.videoHeight });
+  const { width, height } = getSampleSize({ width: video.videoWidth, height: video.videoHeight }, COACH_LONG_SIDE);
   const context = new OffscreenCanvas(width, height).getContext('2d');
   if (!context) throw new Error('OffscreenCanvas has no 2d context');
   context.imageSmoothingQuality = 'high';
