@@ -6,6 +6,9 @@ import type { Ratio } from '@/shared/ratio';
 
 import type { MediaEngine, ProgressOptions } from './types';
 
+/** Tracking extends past the trim, so that its keyframes stay valid when the trim is adjusted. */
+const TRIM_MARGIN_MS = 30_000;
+
 /**
  * Returns the clip's draft with keyframes in each `track` crop of `ratios` that has none yet and leaves part of the
  * picture out. The video is read once for all of them, and not at all if there is none.
@@ -22,8 +25,9 @@ export async function trackSubject(
   });
   if (untrackedRatios.length === 0) return draft;
 
-  // The whole take is tracked, so that the keyframes stay valid when the trim changes.
-  const samples = await engine.locateSubject({ uri: source.uri, startMs: 0, endMs: source.durationMs }, options);
+  const startMs = Math.max(0, draft.trimInMs - TRIM_MARGIN_MS);
+  const endMs = Math.min(source.durationMs, draft.trimOutMs + TRIM_MARGIN_MS);
+  const samples = await engine.locateSubject({ uri: source.uri, startMs, endMs }, options);
   const crop = { ...draft.crop };
   for (const ratio of untrackedRatios) {
     crop[ratio] = { ...crop[ratio], keyframes: computeCropKeyframes(samples, getCropSize(crop[ratio], source, ratio)) };
