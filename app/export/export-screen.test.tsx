@@ -99,6 +99,18 @@ test('joins a second take in front of the first', async () => {
   expect(await screen.findByText('Slate 1 + Take 1 · 1:53')).toBeOnTheScreen();
 });
 
+test('adding a file leaves the first file its take', async () => {
+  await insertTake({ label: 'Take 2', preferred: true });
+  await openExport();
+
+  await pressControl('Add a file');
+  await typeText('What is in this file?', 'Song');
+  await pressControl('Add');
+  await pressControl('Done');
+
+  expect(await screen.findByRole('button', { name: 'Song, Take 1 · 1:48' })).toBeOnTheScreen();
+});
+
 test('a nudge moves the trim by one frame', async () => {
   await openExport({ sheet: 'trim' });
 

@@ -128,3 +128,26 @@ test('checks and history with problems', async ({ page }) => {
   await openRoute(page, 'Export', { projectId: 'long-field' });
   await captureScreen(page, 'export-no-takes');
 });
+
+test('two required files under a tight limit on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openApp(page, { hasSampleData: true });
+  await page.evaluate(() => {
+    const { services, schema } = window.sidelight;
+    services.database.update(schema.requirements).set({ maxFileMB: 0.2, subtitlesRequired: true }).run();
+  });
+  await openRoute(page, 'Export', { projectId: 'night-ferry' });
+  await captureScreen(page, 'export-small');
+
+  await getButton(page, 'Add a file').click();
+  await page.getByRole('textbox').fill('Second scene');
+  await getButton(page, 'Add').click();
+  await expect(page.getByRole('switch', { name: 'Include in this export' })).toBeVisible();
+  await captureScreen(page, 'export-second-file');
+  await getButton(page, 'Done').click();
+  await captureScreen(page, 'export-does-not-fit');
+
+  await captureSheet(page, /^Trim,/, 'export-trim-small');
+  await openRoute(page, 'RequirementCheck', { projectId: 'night-ferry' });
+  await captureScreen(page, 'check-two-files');
+});

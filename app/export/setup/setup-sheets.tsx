@@ -1,6 +1,6 @@
 import type { ExportSheetName } from '@/app/export/routes';
 import { TextInputSheet } from '@/components/ui';
-import { appendRequiredFile, getOrCreateRequiredFileId } from '@/db/required-files';
+import { appendRequiredFile, getOrCreateRequiredFileId, setRequiredFileClips } from '@/db/required-files';
 import { useI18n } from '@/hooks/use-i18n';
 import { useLocalMutation } from '@/hooks/use-local-data';
 import { MAX_TITLE_LENGTH } from '@/shared/input-limits';
@@ -38,7 +38,11 @@ export function SetupSheet({ form, sheet, onChange, onStart }: SetupSheetProps) 
 
   const addFile = useLocalMutation(
     ({ database }, label: string) => {
-      getOrCreateRequiredFileId(database, projectId, null);
+      // The default takes depend on the number of files, so the present ones are fixed first.
+      for (const { id, clips } of files) {
+        const draftIds = clips.map((clip) => clip.id);
+        setRequiredFileClips(database, getOrCreateRequiredFileId(database, projectId, id), draftIds);
+      }
       const kind = label.toLowerCase() === t('common.takeKind.slate').toLowerCase() ? 'slate' : 'scene';
       return appendRequiredFile(database, projectId, { kind, label });
     },
