@@ -4,6 +4,7 @@ import { useEffect, useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Card, Icon, mergeClassNames, Notice, Text, Touchable } from '@/components/ui';
+import { SCREEN_MARGIN } from '@/constants/design-tokens';
 import { useI18n } from '@/hooks/use-i18n';
 import { clamp } from '@/lib/math';
 import type { Note, VideoNotes } from '@/shared/api/notes';
@@ -56,7 +57,8 @@ export function NotePlayer({ video, notes, selection, onSelectNote, onRetry }: N
 
   const durationMs = video.durationSec * SECOND_MS;
   const getOffset = (atMs: number) => `${100 * clamp(atMs / durationMs, 0, 1)}%` as const;
-  const height = Math.min(window.width / ASPECT_RATIOS[video.ratio], window.height * MAX_WINDOW_HEIGHT_FRACTION);
+  const width = window.width - 2 * SCREEN_MARGIN;
+  const height = Math.min(width / ASPECT_RATIOS[video.ratio], window.height * MAX_WINDOW_HEIGHT_FRACTION);
   return (
     <Card className="gap-0 overflow-hidden p-0">
       <View className="bg-scrim">
