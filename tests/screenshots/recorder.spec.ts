@@ -2,7 +2,7 @@ import { captureScreen } from '@/tests/support/capture-screen';
 import { createPerformerCameraFixture } from '@/tests/support/fake-camera';
 import { expect, getButton, openApp, openRoute, test } from '@/tests/support/preview';
 
-const reframeToPortrait = (picture) => picture.resize(720, 1000).extend({ top: 230, bottom: 50, extendWith: 'copy' });
+const reframeToPortrait = (picture) => picture.resize(720, 820).extend({ top: 270, bottom: 190, extendWith: 'copy' });
 
 test.use({ launchOptions: [createPerformerCameraFixture(reframeToPortrait), { scope: 'worker' }] });
 
