@@ -6,26 +6,52 @@ import type { RpcCall } from '@/lib/media/rpc';
 
 /** Holds the read-ahead and the distance between the audio and video readers, so each byte crosses the bridge once. */
 const SOURCE_CACHE_BYTES = 32 * 2 ** 20;
+/** A message passes through several threads and processes. With a few on their way, these all work at once. */
+const MAX_PENDING_CHUNK_COUNT = 4;
+
+/** Keeps `promise` from counting as an unhandled rejection before it is awaited. */
+function deferRejection<Value>(promise: Promise<Value>): Promise<Value> {
+  promise.catch(() => {});
+  return promise;
+}
 
 /** Returns access, in chunks of at most MAX_CHUNK_BYTES, to the files that the app opened. */
 export function createHostFiles(callHost: RpcCall<HostMethods>) {
   function readRange(fileId: number, start: number, end: number): ReadableStream<Uint8Array> {
+    const pendingChunks: Promise<string>[] = [];
     let offset = start;
     return new ReadableStream({
       async pull(controller) {
-        const length = Math.min(MAX_CHUNK_BYTES, end - offset);
-        controller.enqueue(fromBase64(await callHost('readFile', { fileId, offset, length })));
-        offset += length;
-        if (offset === end) controller.close();
+        for (; offset < end && pendingChunks.length < MAX_PENDING_CHUNK_COUNT; offset += MAX_CHUNK_BYTES) {
+          const length = Math.min(MAX_CHUNK_BYTES, end - offset);
+          pendingChunks.push(deferRejection(callHost('readFile', { fileId, offset, length })));
+        }
+        const chunk = await pendingChunks.shift();
+        if (chunk === undefined) controller.close();
+        else controller.enqueue(fromBase64(chunk));
       },
     });
   }
 
-  async function write(fileId: number, bytes: Uint8Array, position = 0): Promise<void> {
-    for (let start = 0; start < bytes.length; start += MAX_CHUNK_BYTES) {
-      const data = toBase64(bytes.subarray(start, start + MAX_CHUNK_BYTES));
-      await callHost('writeFile', { fileId, offset: position + start, data });
+  const writeChunk = (fileId: number, offset: number, bytes: Uint8Array) =>
+    callHost('writeFile', { fileId, offset, data: toBase64(bytes) });
+
+  async function write(fileId: number, bytes: Uint8Array): Promise<void> {
+    for (let offset = 0; offset < bytes.length; offset += MAX_CHUNK_BYTES) {
+      await writeChunk(fileId, offset, bytes.subarray(offset, offset + MAX_CHUNK_BYTES));
     }
+  }
+
+  function createTarget(fileId: number): StreamTarget {
+    const pendingWrites: Promise<void>[] = [];
+    const stream = new WritableStream<StreamTargetChunk>({
+      async write({ data, position }) {
+        pendingWrites.push(deferRejection(writeChunk(fileId, position, data)));
+        if (pendingWrites.length >= MAX_PENDING_CHUNK_COUNT) await pendingWrites.shift();
+      },
+      close: async () => void (await Promise.all(pendingWrites)),
+    });
+    return new StreamTarget(stream, { chunked: true, chunkSize: MAX_CHUNK_BYTES });
   }
 
   return {
@@ -42,11 +68,7 @@ export function createHostFiles(callHost: RpcCall<HostMethods>) {
         // A read-ahead fails once its call has ended. If the data is needed, the next read reports the failure.
         handleUnhandledError: () => {},
       }),
-    createTarget: (fileId: number) =>
-      new StreamTarget(
-        new WritableStream<StreamTargetChunk>({ write: ({ data, position }) => write(fileId, data, position) }),
-        { chunked: true, chunkSize: MAX_CHUNK_BYTES },
-      ),
+    createTarget,
   };
 }
 

@@ -7,9 +7,6 @@ import type { CaptionImage, CaptionRequest, CoverRequest, MediaInfo, SourceRange
 /** The most file data in one message: 1 MB as base64. */
 export const MAX_CHUNK_BYTES = 750_000;
 
-/** WebCodecs needs a secure context, so the engine's page gets this address. Nothing is requested from it. */
-export const ENGINE_PAGE_URL = 'https://localhost/';
-
 /** The engine sees no path or URI: it reads and writes only the files that the app opened for a call. */
 export interface InputFile {
   fileId: number;

@@ -58,8 +58,11 @@ export function createFileBridge(files: FileStore, base64: Base64Codec) {
       addOutput(writer) {
         const output = { fileId: nextFileId++, sizeBytes: 0 };
         fileIds.push(output.fileId);
+        let lastWrite = Promise.resolve();
         writers.set(output.fileId, async (offset, bytes) => {
-          await writer.write(offset, bytes).catch((error: unknown) => {
+          // Writes run in order, since a later one may replace the bytes of an earlier one.
+          lastWrite = lastWrite.then(() => writer.write(offset, bytes));
+          await lastWrite.catch((error: unknown) => {
             writeError ??= error;
             throw error;
           });

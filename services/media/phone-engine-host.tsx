@@ -4,9 +4,11 @@ import { WebView } from 'react-native-webview';
 import { create } from 'zustand';
 
 import { createId } from '@/lib/id';
-import { ENGINE_PAGE_URL } from '@/lib/media/protocol';
 
 import type { EnginePageListener, OpenEnginePage } from './engine-connection';
+
+/** WebCodecs needs a secure context, so the engine's page gets this address. Nothing is requested from it. */
+const ENGINE_PAGE_URL = 'https://localhost/';
 
 interface PageState extends EnginePageListener {
   id: string;
