@@ -20,7 +20,7 @@ export function Thumbnail({ path, fallbackIcon = 'film-outline', className, styl
     >
       {path ? (
         <Image
-          alt=""
+          accessibilityLabel=""
           source={files.getUri(path)}
           recyclingKey={path}
           contentFit="cover"

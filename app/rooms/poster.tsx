@@ -12,7 +12,7 @@ export function Poster({ video, className = ROW_THUMBNAIL_CLASS_NAME }: { video?
     <Thumbnail path={null} className={className}>
       {video?.posterUrl && (
         <Image
-          alt=""
+          accessibilityLabel=""
           source={video.posterUrl}
           // Nothing of an account stays on disk after sign-out.
           cachePolicy="memory"

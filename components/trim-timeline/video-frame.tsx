@@ -20,5 +20,12 @@ export function VideoFrame({ uri, atMs, placeholderUri }: VideoFrameProps) {
     staleTime: Infinity,
     placeholderData: keepPreviousData,
   });
-  return <Image alt="" source={frameUri ?? placeholderUri} contentFit="cover" style={StyleSheet.absoluteFill} />;
+  return (
+    <Image
+      accessibilityLabel=""
+      source={frameUri ?? placeholderUri}
+      contentFit="cover"
+      style={StyleSheet.absoluteFill}
+    />
+  );
 }

@@ -52,7 +52,13 @@ export function Button(props: ButtonProps) {
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isLoading && <Icon name={icon} color={color} size={isSmall ? 18 : 20} />}
-      <Text variant={isSmall ? 'body' : 'headline'} weight="semibold" color={color} className="shrink text-center">
+      <Text
+        variant={isSmall ? 'body' : 'headline'}
+        weight="semibold"
+        color={color}
+        maxFontSizeMultiplier={isSmall ? 1.4 : 2}
+        className="shrink text-center"
+      >
         {label}
       </Text>
     </Touchable>

@@ -47,7 +47,7 @@ export function TextField({ label, isLabelHidden, hint, error, icon, trailing, c
           maxFontSizeMultiplier={2}
           textAlignVertical={props.multiline ? 'top' : 'center'}
           className={mergeClassNames(
-            'min-h-[50px] min-w-0 flex-1 py-3 text-text outline-none',
+            'min-h-[50px] min-w-0 flex-1 py-3 text-text outline-none placeholder:text-textMuted',
             props.multiline && 'min-h-24',
             className,
           )}

@@ -1,3 +1,4 @@
+import { suggestIdeas } from '@/server/dna/service';
 import { RefusalError } from '@/services/cloud/api-errors';
 import type { HttpRequest, HttpResponse, HttpTransport, JsonRequest, MultipartRequest } from '@/services/cloud/types';
 import type { FileStore } from '@/services/core/file-store';
@@ -11,7 +12,11 @@ import type { FakeHandlers, FakeState } from './types';
 
 export const FAKE_SERVER_URL = 'https://sidelight.test';
 
-const HANDLERS: FakeHandlers = { ...accountHandlers, ...roomHandlers };
+const HANDLERS: FakeHandlers = {
+  ...accountHandlers,
+  ...roomHandlers,
+  suggestIdeas: ({ body }) => suggestIdeas(body, 'en'),
+};
 
 function matchEndpoint(method: string, url: string) {
   for (const [name, endpoint] of Object.entries<Endpoint>(ENDPOINTS)) {

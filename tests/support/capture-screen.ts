@@ -1,9 +1,41 @@
 import path from 'node:path';
 
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+
+import { FONT_SIZES } from '@/constants/design-tokens';
+
+import { listSeriousViolations } from './accessibility';
 
 const outputDirectory = process.env.SCREENSHOT_DIRECTORY ?? 'test-results/screenshots';
 const STABLE_FRAME_COUNT = 8;
+
+const VARIANTS = {
+  dark: { colorScheme: 'dark' },
+  light: {},
+  narrow: { width: 320, height: 640 },
+  'large-text': { hasLargeText: true },
+  german: { language: 'de', width: 320, height: 640 },
+  japanese: { language: 'ja', width: 430, height: 932, colorScheme: 'dark' },
+  arabic: { language: 'ar' },
+};
+const variantNames = (process.env.SCREENSHOT_VARIANTS ?? 'dark,light').split(',');
+
+/** A browser has no system text size, so this doubles each text variant up to its own limit. */
+const LARGE_TEXT_CSS = Object.entries(FONT_SIZES)
+  .map(([name, [size, lineHeight]]) => {
+    const scale = 'var(--max-font-scale, 2)';
+    return `.text-${name} { font-size: calc(${size}px * ${scale}); line-height: calc(${lineHeight}px * ${scale}); }`;
+  })
+  .join('');
+
+/** Copies each text's maxFontSizeMultiplier, which react-native-web drops, from React's tree to a CSS variable. */
+function markFontScaleLimits() {
+  for (const element of document.querySelectorAll<HTMLElement>('[dir=auto]')) {
+    let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
+    while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
+    if (fiber) element.style.setProperty('--max-font-scale', fiber.memoizedProps.maxFontSizeMultiplier);
+  }
+}
 
 /** Resolves once the images have loaded and every sheet has held its position for several frames. */
 async function waitForStableLayout(page: Page) {
@@ -20,12 +52,31 @@ async function waitForStableLayout(page: Page) {
   }, STABLE_FRAME_COUNT);
 }
 
-/** Writes `name`-light.png and `name`-dark.png. */
+async function applyVariant(page: Page, variant) {
+  const { colorScheme = 'light', language = null, width, height, hasLargeText = false } = variant;
+  await page.emulateMedia({ colorScheme });
+  await page.setViewportSize({ width, height });
+  await page.evaluate(
+    async ({ settings, css }) => {
+      if (!window.sidelight) return;
+      document.getElementById('text-size')?.remove();
+      document.head.append(Object.assign(document.createElement('style'), { id: 'text-size', textContent: css }));
+      await window.sidelight.updateSettings(settings);
+    },
+    { settings: { theme: colorScheme, language }, css: hasLargeText ? LARGE_TEXT_CSS : '' },
+  );
+  if (hasLargeText) await page.evaluate(markFontScaleLimits);
+  await waitForStableLayout(page);
+}
+
+/** Writes `name`-VARIANT.png for each selected variant, and leaves the page light, in English and at its own size. */
 export async function captureScreen(page: Page, name: string) {
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await page.evaluate((theme) => window.sidelight?.updateSettings({ theme }), colorScheme);
-    await waitForStableLayout(page);
-    await page.screenshot({ path: path.join(outputDirectory, `${name}-${colorScheme}.png`), animations: 'disabled' });
+  const viewport = page.viewportSize();
+  for (const variantName of variantNames) {
+    await applyVariant(page, { ...viewport, ...VARIANTS[variantName] });
+    await page.screenshot({ path: path.join(outputDirectory, `${name}-${variantName}.png`), animations: 'disabled' });
+    if (process.env.SCREENSHOT_AXE)
+      expect.soft(await listSeriousViolations(page), `${name}-${variantName}`).toEqual([]);
   }
+  if (variantNames.at(-1) !== 'light') await applyVariant(page, viewport);
 }

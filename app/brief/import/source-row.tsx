@@ -24,7 +24,12 @@ export function SourceRow({ source, index, onMoveUp, onRemove }: SourceRowProps)
       </Text>
       <View className="h-[72px] w-14 items-center justify-center overflow-hidden rounded-lg border border-border bg-surfaceMuted">
         {source.type === 'image' ? (
-          <Image source={source.file.uri} alt="" contentPosition="top left" style={{ width: '100%', height: '100%' }} />
+          <Image
+            source={source.file.uri}
+            accessibilityLabel=""
+            contentPosition="top left"
+            style={{ width: '100%', height: '100%' }}
+          />
         ) : (
           <Icon name={source.type === 'pdf' ? 'document-text-outline' : 'clipboard-outline'} size={24} />
         )}

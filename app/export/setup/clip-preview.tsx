@@ -33,7 +33,7 @@ function Caption({ clip: { content }, ratio, atMs, width }: ClipPreviewProps) {
   const rect = getCaptionRect(image, ratio, positionY[ratio]);
   const height = width / ASPECT_RATIOS[ratio];
   const box = { start: rect.x * width, top: rect.y * height, width: rect.width * width, height: rect.height * height };
-  return <Image alt="" source={image.uri} contentFit="fill" style={{ position: 'absolute', ...box }} />;
+  return <Image accessibilityLabel="" source={image.uri} contentFit="fill" style={{ position: 'absolute', ...box }} />;
 }
 
 /** One frame of `clip` as the export of `ratio` will show it. */
