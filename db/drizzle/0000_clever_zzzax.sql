@@ -102,6 +102,47 @@ CREATE TABLE `required_files` (
 );
 --> statement-breakpoint
 CREATE INDEX `required_files_project` ON `required_files` (`project_id`);--> statement-breakpoint
+CREATE TABLE `attachments` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`checklist_item_id` text NOT NULL,
+	`presentation_id` text,
+	`kind` text NOT NULL,
+	`path` text NOT NULL,
+	`size_bytes` integer NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`checklist_item_id`) REFERENCES `checklist_items`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`presentation_id`) REFERENCES `presentations`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `attachments_project` ON `attachments` (`project_id`);--> statement-breakpoint
+CREATE TABLE `presentation_photos` (
+	`id` text PRIMARY KEY NOT NULL,
+	`presentation_id` text NOT NULL,
+	`order` integer NOT NULL,
+	`path` text NOT NULL,
+	`width` integer NOT NULL,
+	`height` integer NOT NULL,
+	`focal_x` real DEFAULT 0.5 NOT NULL,
+	`focal_y` real DEFAULT 0.4 NOT NULL,
+	FOREIGN KEY (`presentation_id`) REFERENCES `presentations`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `presentation_photos_presentation` ON `presentation_photos` (`presentation_id`);--> statement-breakpoint
+CREATE TABLE `presentations` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`template` text NOT NULL,
+	`fields` text NOT NULL,
+	`palette` text NOT NULL,
+	`paper` text NOT NULL,
+	`units` text NOT NULL,
+	`updated_at` integer NOT NULL,
+	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `presentations_project` ON `presentations` (`project_id`);--> statement-breakpoint
 CREATE TABLE `projects` (
 	`id` text PRIMARY KEY NOT NULL,
 	`title` text NOT NULL,
