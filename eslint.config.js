@@ -30,6 +30,7 @@ function restrictImports(directory, extraPatterns = []) {
   const patterns = [
     { regex: `^@/(?!(${allowed})(/|$))`, message: `${layer}/ may import only ${allowed}.` },
     { regex: '^\\.\\./', message: 'Import other directories through the @/ alias.' },
+    { regex: '^date-fns$', message: "Import 'date-fns/<function>', because Metro bundles all that an index exports." },
     ...extraPatterns,
   ];
   return {

@@ -1,4 +1,5 @@
-import { intlFormat, isSameYear } from 'date-fns';
+import { intlFormat } from 'date-fns/intlFormat';
+import { isSameYear } from 'date-fns/isSameYear';
 
 import { MEGABYTE, SECOND_MS } from './units';
 

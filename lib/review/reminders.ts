@@ -1,4 +1,7 @@
-import { setHours, startOfDay, subDays, subHours } from 'date-fns';
+import { setHours } from 'date-fns/setHours';
+import { startOfDay } from 'date-fns/startOfDay';
+import { subDays } from 'date-fns/subDays';
+import { subHours } from 'date-fns/subHours';
 
 import { getDeadlineInstant } from '@/lib/requirements/deadline';
 import type { Deadline } from '@/lib/requirements/requirements';
