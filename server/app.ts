@@ -13,7 +13,10 @@ import { createErrorHandler } from './http/error-handler';
 import { createRequestLogger, setSecurityHeaders } from './http/middleware';
 import { RefusalError } from './http/refusal-error';
 import { createSignedMediaRouter } from './media/signed-urls';
+import { createModerationRouter } from './moderation/routes';
 import { createNoteRouter } from './notes/routes';
+import { createPublicProfileRouter } from './profiles/public-routes';
+import { createProfileRouter } from './profiles/routes';
 import { createRecipientRouter } from './recipients/routes';
 import { createRoomRouter } from './rooms/routes';
 import { createVideoRouter } from './videos/routes';
@@ -24,9 +27,12 @@ const ROUTER_FACTORIES = [
   createRoomRouter,
   createVideoRouter,
   createNoteRouter,
+  createProfileRouter,
   createDnaRouter,
   createSignedMediaRouter,
   createRecipientRouter,
+  createPublicProfileRouter,
+  createModerationRouter,
 ];
 
 /** Returns the Express application. `assetDirectory` holds the output of `buildPageAssets`. */

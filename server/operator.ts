@@ -6,6 +6,8 @@ import { emailSchema } from '@/shared/api/auth';
 import { grantVip } from './accounts/subscription';
 import { parseConfig } from './config';
 import { closeContext, createContext, type ServerContext } from './context';
+import { disableModerator, saveModerator } from './moderation/moderators';
+import { generateToken } from './security/secrets';
 
 interface Command {
   usage: string;
@@ -21,6 +23,23 @@ const COMMANDS: Record<string, Command> = {
         .tuple([emailSchema, z.coerce.number().int().min(0).max(3650)])
         .parse(commandArguments);
       return `Granted VIP to ${email} until ${(await grantVip(context, email, dayCount)).toISOString()}`;
+    },
+  },
+  'create-moderator': {
+    usage: 'create-moderator EMAIL      Creates a moderator, or replaces the password of one, and prints it',
+    async run({ database }, commandArguments) {
+      const [email] = z.tuple([emailSchema]).parse(commandArguments);
+      const password = generateToken(18);
+      await saveModerator(database, email, password);
+      return `The password of the moderator ${email} is ${password}`;
+    },
+  },
+  'disable-moderator': {
+    usage: 'disable-moderator EMAIL     Ends the access of a moderator, whose decisions stay recorded',
+    async run({ database }, commandArguments) {
+      const [email] = z.tuple([emailSchema]).parse(commandArguments);
+      await disableModerator(database, email);
+      return `Disabled the moderator ${email}`;
     },
   },
 };

@@ -1,11 +1,13 @@
 import { findUserByEmail } from '@/server/accounts/repository';
 import type { ServerContext } from '@/server/context';
+import { findModerator } from '@/server/moderation/moderator-repository';
+import { saveModerator } from '@/server/moderation/moderators';
 
 import { createDatabaseIfMissing, DEV_DATABASE_URL } from './dev-database';
 import { DEV_ENVIRONMENT } from './dev-environment';
 import { SEED_PIN, seedAccount } from './seed';
 import { startDevServer } from './start-dev-server';
-import { TEST_LOGINS, TEST_PASSWORD } from './test-logins';
+import { TEST_LOGINS, TEST_MODERATOR_EMAIL, TEST_PASSWORD } from './test-logins';
 
 const API_PORT = 3000;
 const SMTP_PORT = 1025;
@@ -21,6 +23,8 @@ async function seedTestLogins({ database, config }: ServerContext) {
     if (await findUserByEmail(database, login.email)) continue;
     await seedAccount(database, config.MEDIA_DIRECTORY, { ...login, password: TEST_PASSWORD });
   }
+  if (await findModerator(database, TEST_MODERATOR_EMAIL)) return;
+  await saveModerator(database, TEST_MODERATOR_EMAIL, TEST_PASSWORD);
 }
 
 async function main() {
@@ -61,6 +65,7 @@ async function main() {
   console.log(`API         ${apiUrl}\nMail inbox  http://localhost:${INBOX_PORT}`);
   console.log(`Test logins (password ${TEST_PASSWORD}, room PIN ${SEED_PIN})`);
   for (const { email, description } of TEST_LOGINS) console.log(`  ${email.padEnd(28)}${description}`);
+  console.log(`  ${TEST_MODERATOR_EMAIL.padEnd(28)}Review Queue at ${apiUrl}/moderation`);
 }
 
 main().catch((error: unknown) => {

@@ -2,6 +2,8 @@ import { MEGABYTE } from '@/shared/units';
 
 export const TEST_PASSWORD = 'rehearse42';
 
+export const TEST_MODERATOR_EMAIL = 'moderator@sidelight.test';
+
 export const TEST_LOGINS = [
   { email: 'unverified@sidelight.test', description: 'unverified', isVerified: false, isVip: false, declared18: false },
   { email: 'free@sidelight.test', description: 'no VIP', isVip: false, declared18: false },

@@ -28,6 +28,11 @@ export async function updateUser(database: Database, userId: string, changes: Pa
   return getOnlyRow(await database.update(users).set(changes).where(eq(users.id, userId)).returning());
 }
 
+/** Every table that holds an account's data cascades from this row. */
+export async function deleteUser(database: Database, userId: string) {
+  await database.delete(users).where(eq(users.id, userId));
+}
+
 type Purchase = Pick<UserRow, 'subscriptionPlan' | 'subscriptionState' | 'subscriptionExpiresAt'> & {
   purchaseIssuedAt: Date;
 };

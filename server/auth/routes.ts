@@ -1,3 +1,4 @@
+import { deleteAccount } from '@/server/accounts/delete-account';
 import type { ServerContext } from '@/server/context';
 import { createApiRouter } from '@/server/http/api-router';
 import { getBearerToken, getLanguage } from '@/server/http/request';
@@ -8,6 +9,7 @@ import { logIn, requestRecovery, resetPassword, signUp, verifyEmail } from './se
 import { endSession } from './sessions';
 
 const AUTH_LIMIT = { name: 'auth', maxRequestCount: 60, windowMs: 15 * MINUTE_MS };
+const DELETION_LIMIT = { name: 'deletion', maxRequestCount: 10, windowMs: 15 * MINUTE_MS };
 
 export function createAuthRouter(context: ServerContext) {
   return createApiRouter(context, authEndpoints, {
@@ -20,5 +22,9 @@ export function createAuthRouter(context: ServerContext) {
     },
     resetPassword: { rateLimit: AUTH_LIMIT, handle: ({ body }) => resetPassword(context, body) },
     logOut: { handle: ({ request }) => endSession(context, getBearerToken(request)) },
+    deleteAccount: {
+      rateLimit: DELETION_LIMIT,
+      handle: ({ user, body }) => deleteAccount(context, user, body.password),
+    },
   });
 }

@@ -17,13 +17,18 @@ interface ImageOptions {
   maxSidePixels: number;
 }
 
-async function encodeJpeg(sourcePath: string, maxSidePixels: number): Promise<Buffer> {
+export interface StoredImage extends StoredFile {
+  width: number;
+  height: number;
+}
+
+async function encodeJpeg(sourcePath: string, maxSidePixels: number) {
   try {
     return await sharp(sourcePath, { limitInputPixels: PHOTO_LIMITS.maxPixelCount })
       .autoOrient()
       .resize(maxSidePixels, maxSidePixels, { fit: 'inside', withoutEnlargement: true })
       .jpeg({ quality: 82, progressive: true })
-      .toBuffer();
+      .toBuffer({ resolveWithObject: true });
   } catch {
     throw new RefusalError({ code: 'invalid_image' });
   }
@@ -34,14 +39,15 @@ export async function receiveImage(
   mediaStore: MediaStore,
   receiveUpload: ReceiveUpload,
   { maxSizeBytes, maxSidePixels }: ImageOptions,
-): Promise<StoredFile> {
+): Promise<StoredImage> {
   const { file } = await receiveUpload({
     extension: 'upload',
     maxSizeBytes,
     sizeRefusal: { code: 'request_too_large' },
   });
   try {
-    return await mediaStore.write(await encodeJpeg(mediaStore.getPath(file.key), maxSidePixels), 'jpg');
+    const { data, info } = await encodeJpeg(mediaStore.getPath(file.key), maxSidePixels);
+    return { ...(await mediaStore.write(data, 'jpg')), width: info.width, height: info.height };
   } finally {
     await mediaStore.remove([file.key]);
   }

@@ -1,10 +1,14 @@
 import busboy from 'busboy';
 import type { Request } from 'express';
 
+import { authenticateSession } from '@/server/auth/sessions';
+import type { ServerContext } from '@/server/context';
 import { RefusalError } from '@/server/http/refusal-error';
+import { getBearerToken } from '@/server/http/request';
 import type { Refusal } from '@/shared/api/refusals';
+import { SECOND_MS } from '@/shared/units';
 
-import type { MediaExtension, MediaStore, StoredFile } from './media-store';
+import type { MediaExtension, StoredFile } from './media-store';
 
 export interface UploadOptions {
   extension: MediaExtension;
@@ -24,9 +28,11 @@ export type ReceiveUpload = (options: UploadOptions) => Promise<Upload>;
 const FIELD_LIMITS = { files: 1, fields: 8, fieldSize: 4096 };
 /** The allowance for boundaries, part headers and text fields. */
 const MAX_OVERHEAD_BYTES = 100_000;
+const SESSION_CHECK_INTERVAL_MS = 2 * SECOND_MS;
 
 /** Uses busboy directly, because multer reads a refused request to its end. */
-export function createUploadReceiver(mediaStore: MediaStore, request: Request, fileField: string): ReceiveUpload {
+export function createUploadReceiver(context: ServerContext, request: Request, fileField: string): ReceiveUpload {
+  const { mediaStore } = context;
   const invalidRequestError = new RefusalError({ code: 'invalid_request', fields: [fileField] });
 
   function createParser(maxSizeBytes: number) {
@@ -42,8 +48,12 @@ export function createUploadReceiver(mediaStore: MediaStore, request: Request, f
     const parser = createParser(maxSizeBytes);
     const fields = new Map<string, string>();
     let pendingFile: Promise<StoredFile> | undefined;
+    let sessionTimer: NodeJS.Timeout | undefined;
 
     const parsing = new Promise<void>((resolve, reject) => {
+      // Any process can delete the account meanwhile, and a stalled upload would then keep its partial file.
+      const checkSession = () => authenticateSession(context, getBearerToken(request)).catch(reject);
+      sessionTimer = setInterval(checkSession, SESSION_CHECK_INTERVAL_MS);
       let receivedBytes = 0;
       request.on('data', (chunk: Buffer) => {
         receivedBytes += chunk.length;
@@ -74,6 +84,8 @@ export function createUploadReceiver(mediaStore: MediaStore, request: Request, f
       const file = await pendingFile?.catch(() => null);
       if (file) await mediaStore.remove([file.key]);
       throw error;
+    } finally {
+      clearInterval(sessionTimer);
     }
   };
 }

@@ -19,6 +19,8 @@ export interface RateLimiter {
   /** Counts one request of `subject` (an address, email or ID) and throws `rate_limited` past the limit. */
   consume(limit: RateLimit, subject: string): Promise<void>;
   reset(limit: RateLimit, subject: string): Promise<void>;
+  /** Deletes the counters of `subjects` under every limit. */
+  deleteCounters(subjects: string[]): Promise<void>;
 }
 
 /** Counts in PostgreSQL, so that a limit holds across processes. Subjects are stored as keyed hashes. */
@@ -47,6 +49,12 @@ export function createRateLimiter(pool: Pool, signer: Signer): RateLimiter {
     },
     async reset(limit, subject) {
       await createCounter(limit).delete(getKey(subject));
+    },
+    async deleteCounters(subjects) {
+      // The library stores a counter under the key `keyPrefix:key`.
+      await pool.query(`DELETE FROM ${getTableName(rateLimits)} WHERE split_part(key, ':', 2) = ANY($1)`, [
+        subjects.map(getKey),
+      ]);
     },
   };
 }

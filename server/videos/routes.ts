@@ -11,19 +11,19 @@ import { uploadVideo } from './upload-video';
 const UPLOAD_LIMIT = { name: 'upload', maxRequestCount: 120, windowMs: HOUR_MS };
 
 export function createVideoRouter(context: ServerContext) {
-  const { database, mediaStore } = context;
+  const { database } = context;
   return createApiRouter(context, videoEndpoints, {
     uploadVideo: {
       rateLimit: UPLOAD_LIMIT,
       handle({ user, params, request }) {
-        const receiveUpload = createUploadReceiver(mediaStore, request, videoEndpoints.uploadVideo.fileField);
+        const receiveUpload = createUploadReceiver(context, request, videoEndpoints.uploadVideo.fileField);
         return uploadVideo(context, user, params.roomId, receiveUpload);
       },
     },
     uploadPoster: {
       rateLimit: UPLOAD_LIMIT,
       handle({ user, params, request }) {
-        const receiveUpload = createUploadReceiver(mediaStore, request, videoEndpoints.uploadPoster.fileField);
+        const receiveUpload = createUploadReceiver(context, request, videoEndpoints.uploadPoster.fileField);
         return uploadPoster(context, user, params, receiveUpload);
       },
     },

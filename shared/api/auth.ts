@@ -55,4 +55,12 @@ export const authEndpoints = {
     response: sessionSchema,
   },
   logOut: { method: 'POST', path: '/auth/logout', access: 'account', response: emptyResponseSchema },
+  /** Removes every record and file of the account. It requires no hosting condition. */
+  deleteAccount: {
+    method: 'DELETE',
+    path: '/account',
+    access: 'account',
+    body: z.object({ password: passwordSchema }),
+    response: emptyResponseSchema,
+  },
 } as const satisfies Record<string, Endpoint>;

@@ -2,6 +2,7 @@ import { accountEndpoints } from './account';
 import { authEndpoints } from './auth';
 import { dnaEndpoints } from './dna';
 import { noteEndpoints } from './notes';
+import { profileEndpoints } from './profile';
 import { roomEndpoints } from './rooms';
 import { videoEndpoints } from './videos';
 
@@ -11,6 +12,7 @@ export const ENDPOINTS = {
   ...roomEndpoints,
   ...videoEndpoints,
   ...noteEndpoints,
+  ...profileEndpoints,
   ...dnaEndpoints,
 };
 

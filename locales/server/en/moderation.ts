@@ -1,1 +1,26 @@
-export const moderation = {};
+export const moderation = {
+  title: 'Review Queue',
+  signInHint: 'For Sidelight’s moderators.',
+  email: 'Email',
+  password: 'Password',
+  wrongCredentials: 'Wrong email or password.',
+  signIn: 'Sign in',
+  signOut: 'Sign out',
+  section: { profiles: 'Profiles', reports: 'Reports', decisions: 'Decisions' },
+  empty: 'Nothing here right now',
+  page: 'Page {{number}} of {{total}}',
+  target: { profile: 'Hosted profile', room: 'Private room' },
+  field: { photoIds: 'Photos', name: 'Name', bio: 'Bio', skills: 'Skills' },
+  added: 'New',
+  removed: 'Removed',
+  changed: 'Changed',
+  hidden: 'Hidden',
+  reportCount: { one: '{{count}} report', other: '{{count}} reports' },
+  reason: 'Reason (a profile’s author sees it)',
+  action: { approve: 'Approve', reject: 'Reject', dismiss: 'Dismiss and restore', takeDown: 'Take down' },
+  decision: { approve: 'Approved', reject: 'Rejected', dismiss: 'Dismissed', takeDown: 'Taken down' },
+  outcome: {
+    recorded: 'Decision recorded',
+    outdated: 'This item has changed or was already decided. Check it again.',
+  },
+};

@@ -1,0 +1,96 @@
+import type { Response } from 'express';
+
+import type { ServerTranslate } from '@/locales/server';
+import { Brand } from '@/server/pages/icon';
+import { MessagePage } from '@/server/pages/message-page';
+import { Page, sendPage } from '@/server/pages/page';
+import { ReportDialog } from '@/server/reports/report-dialog';
+import type { ProfileContent } from '@/shared/api/profile';
+
+import { PhotoLink, PhotoViewer } from './photo-viewer';
+import type { PhotoRow } from './photo-repository';
+
+interface PublicProfile {
+  path: string;
+  content: ProfileContent;
+  photos: PhotoRow[];
+}
+
+function Introduction({ t, content: { name, bio, skills } }: { t: ServerTranslate; content: ProfileContent }) {
+  return (
+    <div className="introduction">
+      <h1>
+        <bdi>{name}</bdi>
+      </h1>
+      {bio && (
+        <p className="bio" dir="auto">
+          {bio}
+        </p>
+      )}
+      {skills.length > 0 && (
+        <ul className="skills" aria-label={t('profilePage.skills')}>
+          {skills.map((skill) => (
+            <li key={skill} dir="auto">
+              {skill}
+            </li>
+          ))}
+        </ul>
+      )}
+    </div>
+  );
+}
+
+function Portfolio({ t, path, content, photos }: PublicProfile & { t: ServerTranslate }) {
+  const [coverLink, ...galleryLinks] = photos.map((photo, index) => (
+    <PhotoLink
+      key={photo.id}
+      photo={photo}
+      url={`${path}/photos/${photo.id}`}
+      label={t('profilePage.photo', { number: index + 1, total: photos.length })}
+      isCover={index === 0}
+    />
+  ));
+  return (
+    <main>
+      <div className="hero featured">
+        {coverLink}
+        <Introduction t={t} content={content} />
+      </div>
+      {galleryLinks.length > 0 && (
+        <section className="portfolio">
+          <h2>{t('profilePage.photos')}</h2>
+          <div className="gallery">{galleryLinks}</div>
+        </section>
+      )}
+      <PhotoViewer t={t} />
+    </main>
+  );
+}
+
+export function sendProfilePage(response: Response, profile: PublicProfile) {
+  sendPage(response, (locale) => (
+    <Page
+      locale={locale}
+      title={profile.content.name}
+      styleSheets={['profile', 'viewer']}
+      scripts={['viewer', 'report']}
+    >
+      <Portfolio t={locale.t} {...profile} />
+      <footer className="row">
+        <Brand />
+        <ReportDialog t={locale.t} action={`${profile.path}/reports`} />
+      </footer>
+    </Page>
+  ));
+}
+
+export function sendUnavailablePage(response: Response) {
+  sendPage(response.status(404), (locale) => (
+    <MessagePage
+      locale={locale}
+      icon="ban"
+      title={locale.t('profilePage.unavailable')}
+      hint={locale.t('profilePage.unavailableHint')}
+    />
+  ));
+}
