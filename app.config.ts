@@ -8,6 +8,8 @@ import { LANGUAGES } from './locales/languages';
 import { version } from './package.json';
 import { withBackupExclusion } from './plugins/with-backup-exclusion';
 import { withBriefImport } from './plugins/with-brief-import';
+import { withoutPushEntitlement } from './plugins/without-push-entitlement';
+import { withSharedTextFiles } from './plugins/with-shared-text-files';
 
 const APP_IDENTIFIER = 'app.sidelight.mobile';
 
@@ -28,7 +30,10 @@ const config: ExpoConfig = {
     package: APP_IDENTIFIER,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: COLORS.light.featured },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+    ],
   },
   plugins: [
     [
@@ -54,4 +59,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withBriefImport(withBackupExclusion(config));
+export default withSharedTextFiles(withBriefImport(withBackupExclusion(withoutPushEntitlement(config))));
