@@ -72,9 +72,13 @@ export function saveDraft(database: Database, draftId: string, content: DraftCon
     .run();
 }
 
-/** Marks the draft as corrupt and returns its last good autosave, if it has one. */
-export function markDraftCorrupt(database: Database, draftId: string): DraftContent | null {
-  const [row] = database.update(drafts).set({ corrupt: true }).where(eq(drafts.id, draftId)).returning().all();
+export function markDraftCorrupt(database: Database, draftId: string): void {
+  database.update(drafts).set({ corrupt: true }).where(eq(drafts.id, draftId)).run();
+}
+
+/** Returns the draft's last good autosave, if it has one. */
+export function findLastGoodContent(database: Database, draftId: string): DraftContent | null {
+  const row = database.select().from(drafts).where(eq(drafts.id, draftId)).get();
   return parseContent(row?.previousContentJson ?? null);
 }
 

@@ -3,6 +3,7 @@ import type { CaptionStyle } from '@/lib/draft/draft';
 import { countGraphemes, getTextDirection, wrapCaption } from '@/lib/export/caption-layout';
 import { FULL_SIZES, SAFE_ZONES } from '@/lib/export/safe-zone';
 import type { CaptionImage, CaptionRequest } from '@/lib/media/media-types';
+import { getReadingLimits } from '@/lib/subtitles/cue-limits';
 
 import { createCanvasContext, releaseCanvas, type CanvasContext } from './canvas';
 
@@ -11,7 +12,6 @@ export const FONT_FAMILY = '-apple-system, Roboto, "Noto Sans", sans-serif';
 /** Pixels at full output size. */
 const FONT_SIZE = 52;
 const MIN_FONT_SIZE = 20;
-const MAX_LINE_LENGTH = 42;
 /** More text than this cannot fit in a safe zone at MIN_FONT_SIZE. */
 const MAX_TEXT_LENGTH = 1000;
 // Multiples of the font size.
@@ -32,13 +32,14 @@ const PRESET_COLORS: Record<CaptionStyle['preset'], { text: string; box?: string
 const getFont = (fontSize: number) => `600 ${fontSize}px ${FONT_FAMILY}`;
 
 /** Wraps the text to the safe zone's width. Only text that would exceed its height gets a smaller font. */
-function layOutCaption(context: CanvasContext, { text, ratio, style }: CaptionRequest) {
+function layOutCaption(context: CanvasContext, { text, lang, ratio, style }: CaptionRequest) {
+  const { charactersPerLine } = getReadingLimits(lang);
   const maxWidth = Math.floor(SAFE_ZONES[ratio].width * FULL_SIZES[ratio].width);
   const maxHeight = Math.floor(SAFE_ZONES[ratio].height * FULL_SIZES[ratio].height);
   for (let fontSize = FONT_SIZE * style.scale; ; fontSize *= 0.8) {
     context.font = getFont(fontSize);
     const measureWidth = (line: string) => Math.ceil(context.measureText(line).width + 2 * PADDING_X * fontSize);
-    const fitsLine = (line: string) => measureWidth(line) <= maxWidth && countGraphemes(line) <= MAX_LINE_LENGTH;
+    const fitsLine = (line: string) => measureWidth(line) <= maxWidth && countGraphemes(line) <= charactersPerLine;
     const lines = wrapCaption(text.slice(0, MAX_TEXT_LENGTH), fitsLine);
     const height = Math.ceil((lines.length * LINE_HEIGHT + 2 * PADDING_Y) * fontSize);
     if (height > maxHeight && fontSize > MIN_FONT_SIZE) continue;

@@ -8,9 +8,15 @@ import { clamp } from '@/lib/math';
 import type { AdjustableTime } from './adjustable-time';
 import { useTrimEdges, type TrimProps } from './trim-timeline';
 
+interface FrameStepperProps extends AdjustableTime {
+  frameDurationMs: number;
+  /** The buttons' labels, for a step that is not a video frame. */
+  stepLabels?: { earlier: string; later: string };
+}
+
 /** Shows a time between buttons that move it by one frame. */
-export function FrameStepper(props: AdjustableTime & { frameDurationMs: number }) {
-  const { label, valueMs, minMs, maxMs, frameDurationMs, onChange } = props;
+export function FrameStepper(props: FrameStepperProps) {
+  const { label, valueMs, minMs, maxMs, frameDurationMs, stepLabels, onChange } = props;
   const { t } = useI18n();
   const stepFrames = (frameCount: number) =>
     onChange(clamp(snapToFrame(valueMs + frameCount * frameDurationMs, frameDurationMs), minMs, maxMs));
@@ -18,7 +24,7 @@ export function FrameStepper(props: AdjustableTime & { frameDurationMs: number }
     <View className="grow flex-row items-center rounded-card bg-surfaceMuted" style={{ direction: 'ltr' }}>
       <IconButton
         icon="remove"
-        label={t('exporting.trim.frameEarlier', { label })}
+        label={stepLabels?.earlier ?? t('exporting.trim.frameEarlier', { label })}
         disabled={valueMs <= minMs}
         onPress={() => stepFrames(-1)}
       />
@@ -32,7 +38,7 @@ export function FrameStepper(props: AdjustableTime & { frameDurationMs: number }
       </View>
       <IconButton
         icon="add"
-        label={t('exporting.trim.frameLater', { label })}
+        label={stepLabels?.later ?? t('exporting.trim.frameLater', { label })}
         disabled={valueMs >= maxMs}
         onPress={() => stepFrames(1)}
       />

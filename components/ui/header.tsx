@@ -9,12 +9,14 @@ import { Text } from './text';
 
 interface HeaderProps {
   title: string;
+  /** A short state after the title, such as whether a draft is saved. */
+  status?: string;
   /** `close` suits a task that slides up; `back` suits a screen that is pushed. */
   leading?: 'back' | 'close';
   trailing?: ReactNode;
 }
 
-export function Header({ title, leading = 'back', trailing }: HeaderProps) {
+export function Header({ title, status, leading = 'back', trailing }: HeaderProps) {
   const { t } = useI18n();
   const navigation = useNavigation();
   // The leading side copies the trailing side's width, which centres the title, and gives that width up first.
@@ -36,6 +38,7 @@ export function Header({ title, leading = 'back', trailing }: HeaderProps) {
         className="shrink grow text-center"
       >
         {title}
+        {status && <Text variant="secondary" color="textMuted" maxFontSizeMultiplier={1.4}>{` · ${status}`}</Text>}
       </Text>
       <View
         className="min-w-11 max-w-[50%] flex-row items-center justify-end"
@@ -48,7 +51,7 @@ export function Header({ title, leading = 'back', trailing }: HeaderProps) {
 }
 
 /** The header of a root tab. */
-export function LargeHeader({ title, trailing }: Omit<HeaderProps, 'leading'>) {
+export function LargeHeader({ title, trailing }: Pick<HeaderProps, 'title' | 'trailing'>) {
   return (
     <View className="min-h-14 flex-row items-center justify-between gap-2 px-4 pb-1">
       <Text

@@ -1,6 +1,7 @@
-import type { CoreServices } from '@/services/core/types';
+import { createPhoneTranscriber } from './phone-transcriber';
+import { createPhoneTranslator } from './phone-translator';
 import type { LanguageServices } from './types';
 
-export function createPhoneLanguageServices(core: CoreServices): LanguageServices {
-  return {};
+export function createPhoneLanguageServices(): LanguageServices {
+  return { transcriber: createPhoneTranscriber(), translator: createPhoneTranslator() };
 }

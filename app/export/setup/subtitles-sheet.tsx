@@ -1,3 +1,4 @@
+import { pickSubtitleCues } from '@/app/editor';
 import { useRootNavigation } from '@/app/navigation/stack';
 import { Thumbnail } from '@/components/thumbnail';
 import { Button, ListRow, Notice, RowGroup, Sheet, SwitchRow, Text } from '@/components/ui';
@@ -8,23 +9,8 @@ import { useLocalMutation } from '@/hooks/use-local-data';
 import { getActiveCues } from '@/lib/draft/draft';
 import type { Clip } from '@/lib/export-job/clips';
 import { applySubtitleTrack } from '@/lib/export-job/draft-edits';
-import { assertSubtitleFileSize, parseSubtitleFile } from '@/lib/subtitles/subtitle-file';
-import type { Services } from '@/services/services';
 
 import type { FormSheetProps } from './use-export-form';
-
-/** Returns the cues of the file that the user picks, or null if they pick none. */
-async function pickSubtitleCues({ pickers, files }: Services, lang: string) {
-  // Neither system has a dependable MIME type for SRT.
-  const [file] = await pickers.pickDocuments({ mimeTypes: ['*/*'] });
-  if (!file) return null;
-  try {
-    assertSubtitleFileSize(file.sizeBytes);
-    return parseSubtitleFile(await files.readBytes(file.uri), lang);
-  } finally {
-    pickers.discard(file);
-  }
-}
 
 export function SubtitlesSheet({ form: { clips, options, previewClip, changeOptions }, onClose }: FormSheetProps) {
   const { t, language, formatError } = useI18n();

@@ -1,6 +1,17 @@
-import type { CoreServices } from '@/services/core/types';
+import { LANGUAGES } from '@/locales/languages';
 import type { LanguageServices } from '@/services/language/types';
 
-export function createBrowserLanguageServices(core: CoreServices): LanguageServices {
-  return {};
+const rejectWithoutModels = () => Promise.reject(new Error('The browser preview has no language models'));
+
+/** Behaves like a phone on which no model is installed and every download fails. */
+export function createBrowserLanguageServices(): LanguageServices {
+  return {
+    transcriber: {
+      canDownload: true,
+      listModels: async () => LANGUAGES.map((lang) => ({ lang, isInstalled: false })),
+      requestDownload: rejectWithoutModels,
+      transcribe: rejectWithoutModels,
+    },
+    translator: { isSupported: true, prepare: rejectWithoutModels, translate: rejectWithoutModels },
+  };
 }

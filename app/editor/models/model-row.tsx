@@ -1,0 +1,28 @@
+import { ActivityIndicator } from 'react-native';
+
+import { Icon, ListRow } from '@/components/ui';
+import { useI18n } from '@/hooks/use-i18n';
+import { useTheme } from '@/hooks/use-theme';
+import type { ModelState } from '@/lib/language/models';
+import { LANGUAGE_NAMES, type Language } from '@/locales/languages';
+
+function StateIcon({ state }: { state: ModelState }) {
+  const { colors } = useTheme();
+  if (state === 'downloading') return <ActivityIndicator aria-hidden color={colors.accentText} />;
+  if (state === 'ready') return <Icon name="checkmark-circle" size={22} color="success" />;
+  if (state === 'failed') return <Icon name="alert-circle" size={22} color="danger" />;
+  if (state === 'absent') return <Icon name="arrow-down-circle-outline" size={22} color="accentText" />;
+  return <Icon name="remove-circle-outline" size={22} color="textMuted" />;
+}
+
+export function ModelRow({ lang, state, onPress }: { lang: Language; state: ModelState; onPress?(): void }) {
+  const { t } = useI18n();
+  return (
+    <ListRow
+      title={LANGUAGE_NAMES[lang]}
+      subtitle={t(`editor.models.state.${state}`)}
+      trailing={<StateIcon state={state} />}
+      onPress={onPress}
+    />
+  );
+}

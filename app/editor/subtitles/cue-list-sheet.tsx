@@ -1,0 +1,51 @@
+import { FlashList } from '@shopify/flash-list';
+import { useWindowDimensions, View } from 'react-native';
+
+import { CARD_CLASS_NAME, Icon, ListRow, mergeClassNames, Sheet } from '@/components/ui';
+import { useI18n } from '@/hooks/use-i18n';
+import type { SubtitleCue } from '@/lib/draft/draft';
+import { formatPreciseTimecode } from '@/lib/export-job/frame-time';
+import { getCueWarning } from '@/lib/subtitles/cue-limits';
+
+import type { SubtitleTrack } from './use-subtitle-track';
+
+const MAX_WINDOW_HEIGHT_FRACTION = 0.6;
+const ROW_HEIGHT = 64;
+
+function CueRow({ cue, onPress }: { cue: SubtitleCue; onPress(): void }) {
+  const { t } = useI18n();
+  const warning = getCueWarning(cue);
+  const times = `${formatPreciseTimecode(cue.startMs)} – ${formatPreciseTimecode(cue.endMs)}`;
+  return (
+    <ListRow
+      title={cue.text}
+      subtitle={warning ? `${times} · ${t(`editor.cue.warning.${warning}`)}` : times}
+      trailing={warning && <Icon name="warning" size={18} color="warning" />}
+      onPress={onPress}
+    />
+  );
+}
+
+interface CueListSheetProps {
+  track: SubtitleTrack;
+  onSelect(index: number): void;
+  onClose(): void;
+}
+
+export function CueListSheet({ track, onSelect, onClose }: CueListSheetProps) {
+  const { t } = useI18n();
+  const window = useWindowDimensions();
+  const { cues } = track;
+  const height = Math.min(window.height * MAX_WINDOW_HEIGHT_FRACTION, cues.length * ROW_HEIGHT * window.fontScale);
+  return (
+    <Sheet title={t('exporting.subtitles.count', { count: cues.length })} onClose={onClose}>
+      <View className={mergeClassNames(CARD_CLASS_NAME, 'overflow-hidden')} style={{ height }}>
+        <FlashList
+          nestedScrollEnabled
+          data={cues}
+          renderItem={({ item, index }) => <CueRow cue={item} onPress={() => onSelect(index)} />}
+        />
+      </View>
+    </Sheet>
+  );
+}

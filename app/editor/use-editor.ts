@@ -1,0 +1,36 @@
+import { useState } from 'react';
+
+import { useFrameDuration, useTrimPlayer } from '@/components/trim-timeline';
+import type { Take } from '@/db/schema';
+import { useServices } from '@/hooks/use-services';
+import type { DraftContent } from '@/lib/draft/draft';
+import type { TrimRange } from '@/lib/export-job/draft-edits';
+import { toVideoSource } from '@/lib/export/plan-source';
+import { findNearestRatio } from '@/shared/ratio';
+
+import { useDraftSession } from './use-draft-session';
+
+export interface EditorInput {
+  draftId: string;
+  take: Take;
+  initialContent: DraftContent;
+}
+
+/** Returns what every tool works on: the draft, the player and the ratio that is previewed. */
+export function useEditor({ draftId, take, initialContent }: EditorInput) {
+  const source = toVideoSource(take, useServices().files.getUri(take.filePath));
+  const draft = useDraftSession(draftId, initialContent);
+  const playback = useTrimPlayer(source.uri, draft.content);
+  const [ratio, setRatio] = useState(findNearestRatio(take));
+  const { applyEdit } = draft.session;
+  const trimProps = {
+    range: draft.content,
+    durationMs: source.durationMs,
+    frameDurationMs: useFrameDuration(source.uri),
+    onSeek: playback.seekTo,
+    onRangeChange: (range: TrimRange) => applyEdit((content) => ({ ...content, ...range })),
+  };
+  return { ...draft, ...playback, draftId, take, source, ratio, setRatio, applyEdit, trimProps };
+}
+
+export type Editor = ReturnType<typeof useEditor>;
