@@ -7,7 +7,7 @@ import { withAccount } from './with-account';
 
 export { AccountBackgroundTasks } from './account-background-tasks';
 export { AccountRows, HostedProfileRow } from './account-rows';
-export { useAgeDeclaration } from './age-declaration-sheet';
+export { AgeDeclarationSheet, useAgeDeclaration } from './age-declaration-sheet';
 export { HostingChecklist, useHostingBlockers } from './hosting-checklist';
 export { withAccount, type AccountProps } from './with-account';
 

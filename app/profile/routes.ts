@@ -1,4 +1,5 @@
 export type ProfileRoutes = {
   HostedProfile: undefined;
   DeleteAccount: undefined;
+  AccountDeleted: undefined;
 };

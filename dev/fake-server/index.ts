@@ -7,6 +7,7 @@ import type { Endpoint } from '@/shared/api/endpoint';
 import { REFUSAL_STATUSES, refusalResponseSchema } from '@/shared/api/refusals';
 
 import { accountHandlers } from './account-handlers';
+import { profileHandlers } from './profile-handlers';
 import { roomHandlers } from './room-handlers';
 import type { FakeHandlers, FakeState } from './types';
 
@@ -15,6 +16,7 @@ export const FAKE_SERVER_URL = 'https://sidelight.test';
 const HANDLERS: FakeHandlers = {
   ...accountHandlers,
   ...roomHandlers,
+  ...profileHandlers,
   suggestIdeas: ({ body }) => suggestIdeas(body, 'en'),
 };
 

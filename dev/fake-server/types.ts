@@ -3,6 +3,7 @@ import type { EndpointName, Endpoints } from '@/shared/api';
 import type { Account } from '@/shared/api/account';
 import type { EndpointParams, EndpointParsedBody, EndpointResponse } from '@/shared/api/endpoint';
 import type { Note } from '@/shared/api/notes';
+import type { Profile } from '@/shared/api/profile';
 import type { Room } from '@/shared/api/rooms';
 
 export interface FakeUser {
@@ -13,6 +14,7 @@ export interface FakeUser {
   /** Newest first. */
   rooms: Room[];
   notesByVideoId: Map<string, Note[]>;
+  profile?: Profile;
 }
 
 export interface FakeState {

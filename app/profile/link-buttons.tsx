@@ -1,0 +1,34 @@
+import { setStringAsync } from 'expo-clipboard';
+
+import { Button, IconButton } from '@/components/ui';
+import { useErrorReporter } from '@/hooks/use-error-reporter';
+import { useI18n } from '@/hooks/use-i18n';
+import { useServices } from '@/hooks/use-services';
+import { showToast } from '@/hooks/use-toast';
+
+export function CopyLinkButton({ link }: { link: string }) {
+  const { t } = useI18n();
+  const reportError = useErrorReporter();
+  const copyLink = () => setStringAsync(link).then(() => showToast({ message: t('rooms.link.copied') }), reportError);
+  return <Button icon="link-outline" label={t('rooms.link.copy')} onPress={copyLink} />;
+}
+
+export function HeaderLinkButtons({ link }: { link: string }) {
+  const { t } = useI18n();
+  const { system } = useServices();
+  const reportError = useErrorReporter();
+  return (
+    <>
+      <IconButton
+        icon="eye-outline"
+        label={t('rooms.link.open')}
+        onPress={() => system.openUrl(link).catch(reportError)}
+      />
+      <IconButton
+        icon="share-outline"
+        label={t('rooms.link.share')}
+        onPress={() => system.shareText(link).catch(reportError)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { useApiCall, useApiRefresh } from '@/hooks/use-api';
+import { useCancellableWork, type WorkControls } from '@/hooks/use-cancellable-work';
+import { useI18n } from '@/hooks/use-i18n';
+import { showToast } from '@/hooks/use-toast';
+import { getDraftText, type ProfileDraft } from '@/lib/profile/draft';
+import type { Services } from '@/services/services';
+
+import { deleteDraft } from './draft-store';
+
+/** Uploads the draft's new photos and submits it. Any failure leaves the draft as it was. */
+export function useProfileSubmission(userId: string, onSubmitted: () => void) {
+  const { t } = useI18n();
+  const callApi = useApiCall();
+  const refreshQueries = useApiRefresh();
+
+  async function uploadPhotos({ files }: Services, { photos }: ProfileDraft, { signal, onProgress }: WorkControls) {
+    const photoIds: string[] = [];
+    for (const [index, { id, path }] of photos.entries()) {
+      if (path === null) {
+        photoIds.push(id);
+        continue;
+      }
+      const photo = await callApi('uploadProfilePhoto', {
+        file: { uri: files.getUri(path), mimeType: 'image/jpeg' },
+        signal,
+        onProgress: (fraction) => onProgress((index + fraction) / photos.length),
+      });
+      photoIds.push(photo.id);
+    }
+    return photoIds;
+  }
+
+  async function submitDraft(services: Services, draft: ProfileDraft, controls: WorkControls) {
+    const { signal } = controls;
+    try {
+      // The store's age range can differ from the one that it gave at the declaration.
+      await callApi('updateAccount', { body: { ageSignal: await services.requestAgeSignal() }, signal });
+      const photoIds = await uploadPhotos(services, draft, controls);
+      const profile = await callApi('submitProfile', { body: { ...getDraftText(draft), photoIds }, signal });
+      await deleteDraft(services.files, userId);
+      return profile;
+    } finally {
+      await refreshQueries();
+    }
+  }
+
+  return useCancellableWork(submitDraft, ({ review }) => {
+    if (review === 'pending') showToast({ message: t('profile.submitted') });
+    onSubmitted();
+  });
+}
