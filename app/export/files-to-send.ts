@@ -5,7 +5,10 @@ import { SUBTITLE_MIME_TYPES } from '@/lib/subtitles/subtitle-file';
 import type { OutgoingFile } from '@/services/sharing/types';
 
 /** Returns every file that goes out when `exportedFiles` are shared or saved to a directory, each under its own name. */
-export function listFilesToSend(exportedFiles: readonly ExportedFile[]): OutgoingFile[] {
+export function listFilesToSend(
+  exportedFiles: readonly ExportedFile[],
+  attachments: readonly OutgoingFile[],
+): OutgoingFile[] {
   const outgoingFiles: OutgoingFile[] = [];
 
   function addFile(file: OutgoingFile): string {
@@ -20,6 +23,7 @@ export function listFilesToSend(exportedFiles: readonly ExportedFile[]): Outgoin
     const { subtitlePath } = exportedFile;
     if (subtitlePath) addFile({ path: subtitlePath, name: `${baseName}.srt`, mimeType: SUBTITLE_MIME_TYPES.srt });
   }
+  for (const attachment of attachments) addFile(attachment);
   return outgoingFiles;
 }
 

@@ -1,4 +1,5 @@
 import { useRootNavigation } from '@/app/navigation/stack';
+import { prepareAttachments } from '@/app/presentation';
 import { getProjectCheck } from '@/db/project-check';
 import { updateProject } from '@/db/projects';
 import type { ExportedFile } from '@/db/schema';
@@ -19,13 +20,19 @@ const listIds = (exportedFiles: ExportedFile[]) => exportedFiles.map((file) => f
 
 /** Returns what the user can do with finished exports. */
 export function useExportActions() {
-  const { t } = useI18n();
+  const i18n = useI18n();
+  const { t } = i18n;
   const services = useServices();
   const navigation = useRootNavigation();
   const saveOptions = { onSuccess: () => showToast({ message: t('exporting.history.saved'), tone: 'success' }) };
 
+  async function prepareFiles(exportedFiles: ExportedFile[]) {
+    const projectIds = new Set(exportedFiles.filter(isVideo).map((file) => file.projectId));
+    return listFilesToSend(exportedFiles, await prepareAttachments(services, projectIds, i18n));
+  }
+
   const share = useLocalMutation(async ({ database, sharing }, exportedFiles: ExportedFile[]) => {
-    await sharing.shareFiles(listFilesToSend(exportedFiles));
+    await sharing.shareFiles(await prepareFiles(exportedFiles));
     for (const projectId of new Set(exportedFiles.map((file) => file.projectId))) {
       updateProject(database, projectId, { sharedAt: new Date() });
     }
@@ -35,7 +42,7 @@ export function useExportActions() {
     saveOptions,
   );
   const saveToDirectory = useLocalMutation(
-    ({ sharing }, exportedFiles: ExportedFile[]) => sharing.saveToDirectory(listFilesToSend(exportedFiles)),
+    async ({ sharing }, exportedFiles: ExportedFile[]) => sharing.saveToDirectory(await prepareFiles(exportedFiles)),
     saveOptions,
   );
   const remove = useLocalMutation(deleteExports);

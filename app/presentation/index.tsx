@@ -1,10 +1,22 @@
-export const presentationScreens = <></>;
-export function PresentationTab(_: { projectId: string }) {
-  return null;
-}
-export function ChecklistAttachmentButton(_: { item: import('@/db/schema').ChecklistItem }) {
-  return null;
-}
-export function ApplyPaletteButton(_: { projectId: string; palette: import('@/shared/palette').Palette }) {
-  return null;
-}
+import { Stack, TASK_SCREEN_OPTIONS } from '@/app/navigation/stack';
+
+import { BuilderScreen } from './builder/builder-screen';
+import { PdfPreviewScreen } from './builder/pdf-preview-screen';
+import { PerformerDetailsScreen, PresentationDetailsScreen } from './form/details-screens';
+import { PhotosScreen } from './photos/photos-screen';
+
+export { ApplyPaletteButton } from './apply-palette-button';
+export { ChecklistAttachmentButton } from './attachments/attachment-button';
+export { ProjectAttachments } from './attachments/attachment-list';
+export { prepareAttachments } from './attachments/attachment-storage';
+export { PresentationTab } from './presentation-tab';
+
+export const presentationScreens = (
+  <>
+    <Stack.Screen name="PresentationBuilder" component={BuilderScreen} />
+    <Stack.Screen name="PresentationDetails" component={PresentationDetailsScreen} />
+    <Stack.Screen name="PresentationPhotos" component={PhotosScreen} />
+    <Stack.Screen name="PdfPreview" component={PdfPreviewScreen} options={TASK_SCREEN_OPTIONS} />
+    <Stack.Screen name="PerformerDetails" component={PerformerDetailsScreen} />
+  </>
+);

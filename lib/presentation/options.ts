@@ -1,4 +1,5 @@
-import type { PaletteName } from '@/constants/presentation-palettes';
+import { PALETTE_NAMES, PRESENTATION_PALETTES, type PaletteName } from '@/constants/presentation-palettes';
+import type { Palette } from '@/shared/palette';
 
 export const TEMPLATES = ['portfolio', 'card', 'mediakit', 'pet', 'cv'] as const;
 export type Template = (typeof TEMPLATES)[number];
@@ -43,4 +44,12 @@ export function getRegionalDefaults(regionCode: string): { paper: Paper; units: 
     paper: LETTER_REGIONS.includes(regionCode) ? 'letter' : 'a4',
     units: IMPERIAL_REGIONS.includes(regionCode) ? 'imperial' : 'metric',
   };
+}
+
+/** Returns undefined for a palette from Casting DNA. */
+export function findPaletteName({ paper, tint, accent, ink }: Palette): PaletteName | undefined {
+  return PALETTE_NAMES.find((name) => {
+    const other = PRESENTATION_PALETTES[name];
+    return other.paper === paper && other.tint === tint && other.accent === accent && other.ink === ink;
+  });
 }

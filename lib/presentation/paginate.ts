@@ -48,10 +48,13 @@ interface PageLayout {
   marginPt: number;
   /** The space between `header` and the columns. */
   headerGapPt?: number;
+  /** Centres the columns vertically when they fit one page. */
+  isSinglePageCentered?: boolean;
 }
 
 /** Flows each column over as many pages as it needs, and returns the content of each page. */
-export function layoutPages(size: PageSize, { header, columns, marginPt, headerGapPt = marginPt }: PageLayout): Html[] {
+export function layoutPages(size: PageSize, layout: PageLayout): Html[] {
+  const { header, columns, marginPt, headerGapPt = marginPt, isSinglePageCentered } = layout;
   const headerBlocks = header?.(size.widthPt) ?? [];
   const getTopPt = (pageIndex: number) => (pageIndex === 0 && headerBlocks.length > 0 ? headerGapPt : marginPt);
   const getCapacityPt = (pageIndex: number) =>
@@ -67,10 +70,12 @@ export function layoutPages(size: PageSize, { header, columns, marginPt, headerG
   });
 
   const pageCount = Math.max(headerBlocks.length > 0 ? 1 : 0, ...flows.map(({ pages }) => pages.length));
+  const contentHeightPt = Math.max(0, ...flows.map(({ pages }) => sumHeightsPt(pages[0] ?? [])));
+  const offsetPt = isSinglePageCentered && pageCount === 1 ? (getCapacityPt(0) - contentHeightPt) / 2 : 0;
   return Array.from({ length: pageCount }, (_, pageIndex) => {
     const cells = flows.map(
       ({ css, pages }) =>
-        markup`<div style="padding-top:${getTopPt(pageIndex)}pt;${css}">${joinBlocks(pages[pageIndex] ?? [])}</div>`,
+        markup`<div style="padding-top:${getTopPt(pageIndex) + offsetPt}pt;${css}">${joinBlocks(pages[pageIndex] ?? [])}</div>`,
     );
     return markup`${pageIndex === 0 ? joinBlocks(headerBlocks) : ''}<div class="columns">${cells}</div>`;
   });

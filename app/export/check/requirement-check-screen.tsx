@@ -8,6 +8,7 @@ import { ProgressRing } from '@/app/export/progress-ring';
 import { RatioThumbnail } from '@/app/export/ratio-thumbnail';
 import { useExportActions } from '@/app/export/use-export-actions';
 import type { ScreenProps } from '@/app/navigation/routes';
+import { ProjectAttachments } from '@/app/presentation';
 import { Button, Card, Header, IconButton, ListRow, RowGroup, Screen, Text } from '@/components/ui';
 import { getProjectCheck } from '@/db/project-check';
 import { useI18n } from '@/hooks/use-i18n';
@@ -114,6 +115,7 @@ export function RequirementCheckScreen({ route, navigation }: ScreenProps<'Requi
           ))}
         </RowGroup>
       )}
+      <ProjectAttachments projectId={projectId} />
       {!!requirements.submitTo && <SubmitRow address={requirements.submitTo} />}
       <EmailHint exportedFiles={exports} />
       {openFile && (

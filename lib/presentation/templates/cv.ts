@@ -25,7 +25,7 @@ import {
 } from './context';
 
 const SIDEBAR_STYLE = { sizePt: 8.5, lineHeightPt: 13 };
-const CREDIT_STYLE = { sizePt: 9, lineHeightPt: 13 };
+const CREDIT_STYLE = { sizePt: 9.5, lineHeightPt: 14 };
 
 function createRuledSection(title: string, body: Element): Element {
   const heading = createText(title, { sizePt: 13, lineHeightPt: 18, isSerif: true });

@@ -62,7 +62,8 @@ function createBanner({ fields, photos, size, t }: TemplateContext): Element {
   const heightPt = sumHeightsPt(
     createPanel(MIN_BANNER_HEIGHT_PT)((size.widthPt * BANNER_WEIGHTS[0]) / sum(BANNER_WEIGHTS)),
   );
-  return createRow([createPanel(heightPt), createPhoto(photos[0], heightPt)], { weights: BANNER_WEIGHTS });
+  const row = createRow([createPanel(heightPt), createPhoto(photos[0], heightPt)], { weights: BANNER_WEIGHTS });
+  return createBox(row, { paddingPt: [0, 0], css: 'background:var(--accent)' });
 }
 
 function createFigures(context: TemplateContext): Element {
@@ -111,7 +112,7 @@ export function layoutMediaKit(context: TemplateContext): Html[] {
     createTitledSection(t('presentation.field.ageGroups'), createColumnChart(listChartEntries(context, 'ageGroups'))),
     createTitledSection(t('presentation.field.countries'), createBarChart(listChartEntries(context, 'countries'))),
   ];
-  const stripHeightPt = photos.length > 3 ? 92 : 150;
+  const stripHeightPt = photos.length > 3 ? 122 : 200;
   return layoutPages(size, {
     header: createStack([
       createBanner(context),

@@ -82,6 +82,7 @@ function layoutContactPages(context: TemplateContext): Html[] {
   );
   return layoutPages(size, {
     marginPt: 72,
+    isSinglePageCentered: true,
     columns: [
       { content: createStack([title, story], 26), weight: 62, paddingPt: [MARGIN_PT, 36] },
       { content: facts, weight: 38, paddingPt: [26, 32], isTinted: true },

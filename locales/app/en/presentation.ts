@@ -43,6 +43,7 @@ export const presentation = {
     emptyMessage: 'The first photo leads the page. Location data is removed from every photo.',
     main: 'Main photo',
     numbered: 'Photo {{number}}',
+    removeMessage: 'The original stays in your gallery.',
     unused: 'Not used in this template',
     focalPoint: 'Set focal point',
     focalHint: 'Tap what must stay in view when the photo is cropped.',
