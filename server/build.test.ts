@@ -3,6 +3,7 @@ import { rm } from 'node:fs/promises';
 import { promisify } from 'node:util';
 
 import { startTestServer, type TestServer } from '@/tests/support/server';
+import { createModerator, createQueueClient } from '@/tests/support/server/profile';
 import { findFreePort } from '@/tests/support/server/server-process';
 import { waitUntil } from '@/tests/support/server/wait-until';
 
@@ -11,6 +12,9 @@ const OUTPUT_DIRECTORY = `dist/server-test-${process.pid}`;
 
 const runNode = (nodeArguments: string[], env: object) =>
   promisify(execFile)(process.execPath, nodeArguments, { env: env as NodeJS.ProcessEnv });
+
+const runOperator = (...commandArguments: string[]) =>
+  runNode([`${OUTPUT_DIRECTORY}/operator.js`, ...commandArguments], { ...server.environment, PUBLIC_BASE_URL: url });
 
 let server: TestServer;
 let productionProcess: ChildProcess;
@@ -66,10 +70,27 @@ test('an invalid configuration stops the start and names the variable', async ()
 test('the operator command grants VIP', async () => {
   const account = await server.createAccount({ isVip: false });
 
-  await runNode([`${OUTPUT_DIRECTORY}/operator.js`, 'grant-vip', account.email, '30'], {
-    ...server.environment,
-    PUBLIC_BASE_URL: url,
-  });
+  await runOperator('grant-vip', account.email, '30');
 
   expect((await server.call('getAccount', { account })).body.subscription.state).toBe('active');
+});
+
+test('the built server has no default moderator', async () => {
+  expect((await createQueueClient(url).signIn('moderator@sidelight.test')).status).toBe(403);
+});
+
+test('the operator command creates a moderator and prints the password', async () => {
+  const { stdout } = await runOperator('create-moderator', 'sam@sidelight.test');
+
+  const response = await createQueueClient(url).signIn('sam@sidelight.test', stdout.trim().split(' ').at(-1));
+
+  expect(response.location).toBe('/moderation');
+});
+
+test('the operator command that disables a moderator ends their session', async () => {
+  const moderator = await createModerator(server);
+
+  await runOperator('disable-moderator', moderator.email);
+
+  expect((await moderator.request('/moderation')).location).toBe('/moderation/sign-in');
 });

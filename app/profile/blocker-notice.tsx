@@ -2,12 +2,12 @@ import { useState } from 'react';
 
 import { AgeDeclarationSheet } from '@/app/account';
 import { useRootNavigation } from '@/app/navigation/stack';
-import { Notice } from '@/components/ui';
+import { Notice, type Tone } from '@/components/ui';
 import { useI18n } from '@/hooks/use-i18n';
 import type { HostingBlocker } from '@/shared/hosting';
 
-/** Says why Submit is blocked, and leads to what lifts the block. */
-export function BlockerNotice({ blocker }: { blocker: HostingBlocker }) {
+/** Names a hosting condition that the account fails, and leads to the screen or sheet that meets it. */
+export function BlockerNotice({ blocker, tone }: { blocker: HostingBlocker; tone: Tone }) {
   const { t } = useI18n();
   const navigation = useRootNavigation();
   const [isDeclaring, setIsDeclaring] = useState(false);
@@ -20,7 +20,7 @@ export function BlockerNotice({ blocker }: { blocker: HostingBlocker }) {
   return (
     <>
       <Notice
-        tone="danger"
+        tone={tone}
         icon="lock-closed-outline"
         message={t(`account.refusal.${blocker}`)}
         action={actions[blocker]}

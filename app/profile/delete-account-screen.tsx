@@ -12,7 +12,7 @@ import { PASSWORD_LIMITS } from '@/shared/cloud-limits';
 import { SubscriptionReminder } from './subscription-reminder';
 import { useAccountDeletion } from './use-account-deletion';
 
-function DeletionSummary() {
+function DeletionSummary({ email }: { email: string }) {
   const { t } = useI18n();
   const deletedMark = <Icon name="close-circle" size={24} color="danger" />;
   const retainedMark = <Icon name="checkmark-circle" size={24} color="success" />;
@@ -25,6 +25,7 @@ function DeletionSummary() {
         <Text color="textMuted">{t('profile.deletion.message')}</Text>
       </View>
       <RowGroup>
+        <ListRow leading={deletedMark} title={t('account.title')} subtitle={email} />
         <ListRow leading={deletedMark} title={t('profile.deletion.profile')} />
         <ListRow leading={deletedMark} title={t('profile.deletion.rooms')} />
         <ListRow leading={retainedMark} title={t('profile.deletion.localProjects')} />
@@ -77,10 +78,9 @@ export function DeleteAccountScreen({ account }: AccountProps) {
   );
   return (
     <Screen header={<Header title={t('account.deleteAccount')} />} footer={footer}>
-      <DeletionSummary />
+      <DeletionSummary email={account.email} />
       <PasswordField
         label={t('account.password')}
-        hint={account.email}
         value={password}
         maxLength={PASSWORD_LIMITS.maxLength}
         editable={!deletion.isPending}

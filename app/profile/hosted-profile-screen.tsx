@@ -1,16 +1,14 @@
 import type { AccountProps } from '@/app/account';
 import { ApiQueryPlaceholder } from '@/components/api-query-state';
-import { Header, Notice, Screen } from '@/components/ui';
-import { useApiQuery, useApiRefresh } from '@/hooks/use-api';
+import { Header, Screen } from '@/components/ui';
+import { useApiQuery } from '@/hooks/use-api';
 import { useI18n } from '@/hooks/use-i18n';
 
 import { useDraftStore } from './draft-store';
 import { ProfileEditor } from './profile-editor';
-import { StatusCard } from './status-card';
 
 export function HostedProfileScreen({ account: { userId } }: AccountProps) {
-  const { t, formatError } = useI18n();
-  const refreshQueries = useApiRefresh();
+  const { t } = useI18n();
   const query = useApiQuery('getProfile', {});
   const hasDraft = useDraftStore((state) => state.draftsByUserId[userId] !== undefined);
 
@@ -23,11 +21,5 @@ export function HostedProfileScreen({ account: { userId } }: AccountProps) {
     );
   }
 
-  const retryAction = { label: t('common.action.retry'), onPress: refreshQueries };
-  return (
-    <ProfileEditor userId={userId} profile={query.data?.profile ?? null}>
-      {query.error && <Notice tone="warning" message={formatError(query.error)} action={retryAction} />}
-      {query.data && <StatusCard profile={query.data.profile} />}
-    </ProfileEditor>
-  );
+  return <ProfileEditor userId={userId} query={query} />;
 }

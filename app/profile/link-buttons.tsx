@@ -1,16 +1,16 @@
 import { setStringAsync } from 'expo-clipboard';
 
-import { Button, IconButton } from '@/components/ui';
+import { Button, IconButton, type ButtonProps } from '@/components/ui';
 import { useErrorReporter } from '@/hooks/use-error-reporter';
 import { useI18n } from '@/hooks/use-i18n';
 import { useServices } from '@/hooks/use-services';
 import { showToast } from '@/hooks/use-toast';
 
-export function CopyLinkButton({ link }: { link: string }) {
+export function CopyLinkButton({ link, variant }: { link: string } & Pick<ButtonProps, 'variant'>) {
   const { t } = useI18n();
   const reportError = useErrorReporter();
   const copyLink = () => setStringAsync(link).then(() => showToast({ message: t('rooms.link.copied') }), reportError);
-  return <Button icon="link-outline" label={t('rooms.link.copy')} onPress={copyLink} />;
+  return <Button variant={variant} icon="link-outline" label={t('rooms.link.copy')} onPress={copyLink} />;
 }
 
 export function HeaderLinkButtons({ link }: { link: string }) {

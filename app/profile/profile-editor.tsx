@@ -1,30 +1,33 @@
-import { useRef, useState, type ReactNode } from 'react';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { useHostingBlockers } from '@/app/account';
 import { Button, Header, Notice, Screen, SegmentedControl } from '@/components/ui';
 import { WorkProgress } from '@/components/work-progress';
+import { useApiRefresh } from '@/hooks/use-api';
 import { confirmDiscard } from '@/hooks/use-discard-guard';
 import { useI18n } from '@/hooks/use-i18n';
 import { listInvalidFields } from '@/lib/profile/draft';
 import type { Profile } from '@/shared/api/profile';
 
 import { BlockerNotice } from './blocker-notice';
-import { HeaderLinkButtons } from './link-buttons';
+import { CopyLinkButton, HeaderLinkButtons } from './link-buttons';
 import { ProfileForm } from './profile-form';
 import { ProfilePreview } from './profile-preview';
+import { StatusCard } from './status-card';
 import { useProfileDraft } from './use-profile-draft';
 import { useProfileSubmission } from './use-profile-submission';
 
 interface ProfileEditorProps {
   userId: string;
-  profile: Profile | null;
-  /** Shown above the form. */
-  children: ReactNode;
+  query: UseQueryResult<{ profile: Profile | null }>;
 }
 
-export function ProfileEditor({ userId, profile, children }: ProfileEditorProps) {
+export function ProfileEditor({ userId, query }: ProfileEditorProps) {
+  const profile = query.data?.profile ?? null;
+  const refreshQueries = useApiRefresh();
   const { t, formatError } = useI18n();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const editor = useProfileDraft(userId, profile);
@@ -68,7 +71,7 @@ export function ProfileEditor({ userId, profile, children }: ProfileEditorProps)
 
   const submitControls = (
     <>
-      {hasTriedSubmit && blocker && <BlockerNotice blocker={blocker} />}
+      {hasTriedSubmit && blocker && <BlockerNotice blocker={blocker} tone="danger" />}
       {submission.error && !blocker && <Notice tone="danger" message={formatError(submission.error)} />}
       <Button
         icon="paper-plane-outline"
@@ -84,7 +87,19 @@ export function ProfileEditor({ userId, profile, children }: ProfileEditorProps)
   ];
   return (
     <Screen header={header} scrollRef={scrollRef} footer={canSubmit && submitControls}>
-      {children}
+      {query.error && !submission.error && (
+        <Notice
+          tone="warning"
+          message={formatError(query.error)}
+          action={{ label: t('common.action.retry'), onPress: refreshQueries }}
+        />
+      )}
+      {query.data && (
+        <StatusCard profile={profile}>
+          {publicLink && <CopyLinkButton link={publicLink} variant={canSubmit ? 'secondary' : 'primary'} />}
+          {profile?.closedReason === 'hosting_lapsed' && blocker && <BlockerNotice blocker={blocker} tone="warning" />}
+        </StatusCard>
+      )}
       <SegmentedControl
         label={t('account.hostedProfile')}
         options={modes}

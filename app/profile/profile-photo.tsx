@@ -1,4 +1,4 @@
-import { Image } from 'expo-image';
+import { Image, type ImageProps } from 'expo-image';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Icon, mergeClassNames } from '@/components/ui';
@@ -6,10 +6,12 @@ import { Icon, mergeClassNames } from '@/components/ui';
 /** The same crop as on the public page. */
 const CONTENT_POSITION = { top: '25%', left: '50%' } as const;
 
-type ProfilePhotoProps = Pick<ViewProps, 'className' | 'children'> & { uri: string | undefined };
+interface ProfilePhotoProps extends Pick<ViewProps, 'className' | 'children'>, Pick<ImageProps, 'onLoad'> {
+  uri: string | undefined;
+}
 
 /** A local or hosted photo at 4:5. An icon shows while the image is unavailable. */
-export function ProfilePhoto({ uri, className, children }: ProfilePhotoProps) {
+export function ProfilePhoto({ uri, className, onLoad, children }: ProfilePhotoProps) {
   return (
     <View
       className={mergeClassNames(
@@ -22,6 +24,7 @@ export function ProfilePhoto({ uri, className, children }: ProfilePhotoProps) {
       <Image
         alt=""
         source={uri}
+        onLoad={onLoad}
         cachePolicy="memory"
         contentPosition={CONTENT_POSITION}
         style={StyleSheet.absoluteFill}

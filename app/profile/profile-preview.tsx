@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Badge, Text, ThemeScope } from '@/components/ui';
@@ -6,6 +7,20 @@ import { getDraftText } from '@/lib/profile/draft';
 
 import { ProfilePhoto } from './profile-photo';
 import type { DraftEditor } from './use-profile-draft';
+
+/** A landscape photo takes a whole row. */
+function GalleryPhoto({ uri }: { uri: string | undefined }) {
+  const [isLandscape, setIsLandscape] = useState(false);
+  return (
+    <View className={isLandscape ? 'w-full p-1' : 'w-1/2 p-1'}>
+      <ProfilePhoto
+        uri={uri}
+        className={isLandscape ? 'aspect-[8/5] rounded-xl' : 'rounded-xl'}
+        onLoad={({ source }) => setIsLandscape(source.width > source.height)}
+      />
+    </View>
+  );
+}
 
 /** The draft, laid out as the public page is on a phone. */
 export function ProfilePreview({ editor: { draft, getPhotoUri } }: { editor: DraftEditor }) {
@@ -41,9 +56,7 @@ export function ProfilePreview({ editor: { draft, getPhotoUri } }: { editor: Dra
       </ThemeScope>
       <View className="-m-1 flex-row flex-wrap">
         {galleryPhotos.map((photo) => (
-          <View key={photo.id} className="w-1/2 p-1">
-            <ProfilePhoto uri={getPhotoUri(photo)} className="rounded-xl" />
-          </View>
+          <GalleryPhoto key={photo.id} uri={getPhotoUri(photo)} />
         ))}
       </View>
     </>

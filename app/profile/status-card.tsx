@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card, Icon, Notice, RowGroup, SwitchRow, Text, type IconName, type Tone } from '@/components/ui';
@@ -5,8 +6,6 @@ import { TONES } from '@/components/ui/tones';
 import { useApiMutation } from '@/hooks/use-api';
 import { useI18n } from '@/hooks/use-i18n';
 import type { Profile } from '@/shared/api/profile';
-
-import { CopyLinkButton } from './link-buttons';
 
 const APPEARANCES = {
   draft: { icon: 'create-outline', tone: 'accent' },
@@ -65,7 +64,7 @@ function HideSwitch({ isHidden }: { isHidden: boolean }) {
 }
 
 /** Says who can see the profile and where its review stands. `profile` is null before the first submission. */
-export function StatusCard({ profile }: { profile: Profile | null }) {
+export function StatusCard({ profile, children }: { profile: Profile | null; children: ReactNode }) {
   const { t } = useI18n();
   const status = getStatus(profile);
   const { icon, tone } = APPEARANCES[status];
@@ -86,7 +85,7 @@ export function StatusCard({ profile }: { profile: Profile | null }) {
           </View>
         </View>
         {profile && <ReviewNotice profile={profile} />}
-        {profile?.closedReason === null && <CopyLinkButton link={profile.link} />}
+        {children}
       </Card>
       {profile && <HideSwitch isHidden={profile.hidden} />}
     </>

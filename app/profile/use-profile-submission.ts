@@ -1,7 +1,8 @@
+import { AccessibilityInfo } from 'react-native';
+
 import { useApiCall, useApiRefresh } from '@/hooks/use-api';
 import { useCancellableWork, type WorkControls } from '@/hooks/use-cancellable-work';
 import { useI18n } from '@/hooks/use-i18n';
-import { showToast } from '@/hooks/use-toast';
 import { getDraftText, type ProfileDraft } from '@/lib/profile/draft';
 import type { Services } from '@/services/services';
 
@@ -36,16 +37,16 @@ export function useProfileSubmission(userId: string, onSubmitted: () => void) {
       // The store's age range can differ from the one that it gave at the declaration.
       await callApi('updateAccount', { body: { ageSignal: await services.requestAgeSignal() }, signal });
       const photoIds = await uploadPhotos(services, draft, controls);
-      const profile = await callApi('submitProfile', { body: { ...getDraftText(draft), photoIds }, signal });
-      await deleteDraft(services.files, userId);
-      return profile;
+      await callApi('submitProfile', { body: { ...getDraftText(draft), photoIds }, signal });
     } finally {
       await refreshQueries();
     }
+    // After the refresh, so that the screen does not show the previous version in between.
+    await deleteDraft(services.files, userId);
   }
 
-  return useCancellableWork(submitDraft, ({ review }) => {
-    if (review === 'pending') showToast({ message: t('profile.submitted') });
+  return useCancellableWork(submitDraft, () => {
+    AccessibilityInfo.announceForAccessibility(t('profile.submitted'));
     onSubmitted();
   });
 }

@@ -22,7 +22,7 @@ export const profile = {
   submitted: 'Sent for review',
   unsent: 'Your changes are saved on this phone. Submit them for review to publish them.',
   hide: 'Hide profile',
-  hideHint: 'The link stops working until you unhide it',
+  hideHint: 'Turns the link off',
   status: {
     draft: { title: 'Draft', message: 'A page of your own, reachable only by its link. A moderator reviews it first.' },
     pending: { title: 'In review', message: 'A moderator checks it before anyone can see it.' },

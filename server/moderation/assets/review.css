@@ -54,7 +54,7 @@
 }
 
 .videos {
-  grid-template-columns: repeat(auto-fit, minmax(min(18rem, 100%), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(14rem, 100%), 1fr));
 }
 
 /* Nothing is cropped, because the public can open the whole photo. */

@@ -46,6 +46,7 @@
   gap: 4px;
   color: var(--textMuted);
   font: var(--font-secondary) var(--sans);
+  text-align: start;
 
   input,
   textarea {

@@ -14,6 +14,10 @@ footer {
 
 footer {
   padding-bottom: 24px;
+
+  > .button {
+    margin-inline-end: -16px;
+  }
 }
 
 .photo {
@@ -109,7 +113,7 @@ footer {
 
   .photo {
     flex: 4 1 calc(var(--row-height) * 0.68);
-    max-width: calc(var(--row-height) * 1.1);
+    max-width: calc(var(--row-height) * 0.84);
     height: var(--row-height);
     border-radius: 12px;
   }

@@ -49,8 +49,8 @@ export async function startTestServer() {
   const processes: ServerProcess[] = [];
 
   /** Starts one more process on the same database and media directory. */
-  async function startProcess(options?: ProcessOptions) {
-    const serverProcess = await startServerProcess(environment, options);
+  async function startProcess(options?: ProcessOptions, overrides: Record<string, string> = {}) {
+    const serverProcess = await startServerProcess({ ...environment, ...overrides }, options);
     processes.push(serverProcess);
     return serverProcess;
   }
