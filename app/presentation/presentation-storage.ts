@@ -11,7 +11,7 @@ import {
 import type { Presentation, PresentationPhoto } from '@/db/schema';
 import { createId } from '@/lib/id';
 import { EMPTY_FIELDS } from '@/lib/presentation/fields';
-import { omitEmptyFields } from '@/lib/presentation/forms';
+import { omitEmptyFields, pickPerformerFields } from '@/lib/presentation/forms';
 import {
   DEFAULT_PALETTE_NAMES,
   getRegionalDefaults,
@@ -46,7 +46,7 @@ export function createPresentation(
     paper,
     units,
     palette: palette ?? PRESENTATION_PALETTES[DEFAULT_PALETTE_NAMES[template]],
-    fields: { ...(latest?.fields ?? EMPTY_FIELDS), ...omitEmptyFields(getPerformerDetails()) },
+    fields: { ...(latest?.fields ?? EMPTY_FIELDS), ...omitEmptyFields(pickPerformerFields(getPerformerDetails())) },
   });
 }
 

@@ -1,3 +1,6 @@
+import { useRef } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+
 import { useRootNavigation } from '@/app/navigation/stack';
 import { ProjectHeader } from '@/components/project-header';
 import { IconButton, ListRow, RowGroup, Screen, Section } from '@/components/ui';
@@ -5,6 +8,7 @@ import type { PresentationWithPhotos } from '@/db/presentations';
 import { requestConfirmation } from '@/hooks/use-confirmation';
 import { useI18n } from '@/hooks/use-i18n';
 import { useLocalMutation } from '@/hooks/use-local-data';
+import type { Template } from '@/lib/presentation/options';
 
 import { PresentationRow } from './presentation-row';
 import { removePresentation } from './presentation-storage';
@@ -17,6 +21,13 @@ export function PresentationTab({ projectId }: { projectId: string }) {
   const presentations = usePresentations(projectId);
   const createPresentation = usePresentationCreator(projectId);
   const removal = useLocalMutation(removePresentation);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+
+  function selectTemplate(template: Template) {
+    createPresentation(template);
+    // The new presentation is listed at the top, where the user expects it on return.
+    scrollRef.current?.scrollTo({ y: 0 });
+  }
 
   async function confirmDeletion(presentation: PresentationWithPhotos) {
     const isConfirmed = await requestConfirmation({
@@ -29,7 +40,7 @@ export function PresentationTab({ projectId }: { projectId: string }) {
   }
 
   return (
-    <Screen header={<ProjectHeader projectId={projectId} />}>
+    <Screen scrollRef={scrollRef} header={<ProjectHeader projectId={projectId} />}>
       {presentations.length > 0 && (
         <Section title={t('presentation.yours')}>
           <RowGroup>
@@ -60,7 +71,7 @@ export function PresentationTab({ projectId }: { projectId: string }) {
         />
       </RowGroup>
       <Section title={t('presentation.gallery')}>
-        <TemplateGallery onSelect={createPresentation} />
+        <TemplateGallery onSelect={selectTemplate} />
       </Section>
     </Screen>
   );

@@ -24,6 +24,8 @@ function Builder({ presentation }: { presentation: PresentationWithPhotos }) {
   const pdf = usePdf(presentation);
   const [isStyling, setIsStyling] = useState(false);
   const { id: presentationId, template, photos } = presentation;
+  // The template that the screen opens with comes first, so its chip is in view.
+  const [templates] = useState(() => [template, ...TEMPLATES.filter((other) => other !== template)]);
   const update = useLocalMutation(({ database }, changes: PresentationChanges) =>
     updatePresentation(database, presentationId, changes),
   );
@@ -68,7 +70,7 @@ function Builder({ presentation }: { presentation: PresentationWithPhotos }) {
       }
     >
       <ChipRow>
-        {TEMPLATES.map((option) => (
+        {templates.map((option) => (
           <Chip
             key={option}
             role="radio"

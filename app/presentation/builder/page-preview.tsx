@@ -14,7 +14,7 @@ const PAGE_INSET = 14;
 
 /** The first page of the PDF, as large as the screen allows. A tap opens all pages. */
 export function PagePreview({ presentation, pdf }: { presentation: Presentation; pdf: ReturnType<typeof usePdf> }) {
-  const { t } = useI18n();
+  const { t, formatNumber } = useI18n();
   const { files, PdfViewer } = useServices();
   const navigation = useRootNavigation();
   const [area, setArea] = useState({ width: 0, height: 0 });
@@ -55,9 +55,9 @@ export function PagePreview({ presentation, pdf }: { presentation: Presentation;
         </View>
         {data && (
           <Badge
-            icon="expand-outline"
-            label={t('presentation.pageCount', { count: data.pageCount })}
-            className="absolute end-2 top-2 border border-border bg-surface"
+            icon="documents-outline"
+            label={formatNumber(data.pageCount)}
+            className="absolute bottom-2 end-1.5 gap-1 bg-surface px-2"
           />
         )}
       </View>

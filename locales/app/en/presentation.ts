@@ -15,7 +15,6 @@ export const presentation = {
   autosave:
     'Saved as you type. Empty fields are left out. Your name, measurements and contact are shared by all your presentations.',
   preview: 'Preview',
-  pageCount: { one: '{{count}} page', other: '{{count}} pages' },
   savePdf: 'Save PDF',
   saved: 'PDF saved',
   deleteTitle: 'Delete this presentation?',
