@@ -1,12 +1,12 @@
 import { BOUNDARY, type Lexicon } from './lexicon';
-import { findNearest, getGap, joinRanges, keepLongest, type Sentence } from './sentence';
+import { findNearest, getGap, joinRanges, keepLongest, type Match, type Sentence } from './sentence';
 import type { TextRange } from './types';
 
 export type DateParts =
   | { kind: 'named'; year: number | null; month: number; day: number }
   | { kind: 'numeric'; year: number | null; first: number; second: number; isDotted: boolean }
   | { kind: 'dayOfMonth'; day: number }
-  | { kind: 'endOfMonth'; month: number }
+  | { kind: 'endOfMonth'; month: number | null }
   | { kind: 'relative'; dayCount: number }
   | { kind: 'weekday'; week: 'upcoming' | 'following' | 'ambiguous' };
 
@@ -71,7 +71,14 @@ function findNamedDates(sentence: Sentence): DateMention[] {
         year: parseYear(groups[13]),
       }),
     );
-  const suffixedDates = sentence
+  return [...dayFirstDates, ...monthFirstDates];
+}
+
+/** Finds dates such as "5月14日". */
+function findSuffixedDates(sentence: Sentence): DateMention[] {
+  if (!sentence.has('monthSuffix')) return [];
+  const { lexicon } = sentence;
+  return sentence
     .matchSource('suffixedDate', () => {
       const number = `((?<!\\d)\\d\\d?|${lexicon.getNumberWordSource()}{1,3})`;
       return `(?:(${YEAR}) ?${lexicon.getSource('yearSuffix')} ?)?${number} ?${lexicon.getSource('monthSuffix')} ?${number} ?${lexicon.getSource('daySuffix')}?`;
@@ -84,19 +91,47 @@ function findNamedDates(sentence: Sentence): DateMention[] {
         day: lexicon.parseNumber(dayText),
       }),
     );
-  return [...dayFirstDates, ...monthFirstDates, ...suffixedDates];
+}
+
+function matchMonths(sentence: Sentence): Match[] {
+  const { lexicon } = sentence;
+  return sentence.matchSource(
+    'month',
+    () => `${captureEach(lexicon.monthSources)}|(\\d\\d?) ?${lexicon.getSource('monthSuffix')}`,
+  );
+}
+
+const getMatchedMonth = ({ groups }: Match) => Number(groups[12] ?? groups.findIndex(Boolean) + 1);
+
+/** Finds dates such as "the third of March". */
+function findSpelledDates(sentence: Sentence): DateMention[] {
+  const { lexicon } = sentence;
+  if (lexicon.spelledDaySources.length === 0) return [];
+  // Without "of", English "the second may be shorter" would be a date.
+  const connector = () => `(?: ${lexicon.getSource('dateConnector')})${lexicon.language === 'en' ? '' : '?'}`;
+  return matchMonths(sentence).flatMap((month) => {
+    if (/\d/.test(sentence.text.slice(Math.max(0, month.start - 6), month.start))) return [];
+    const day = sentence
+      .matchSource(
+        'spelledDay',
+        () => `${captureEach(lexicon.spelledDaySources)}${connector()}(?= (?:${lexicon.monthSources.join('|')}))`,
+      )
+      .find(({ end }) => end === month.start - 1);
+    if (!day) return [];
+    const parts = { year: null, month: getMatchedMonth(month), day: day.groups.findIndex(Boolean) + 1 };
+    return createMention(joinRanges(day, month), { kind: 'named', ...parts });
+  });
 }
 
 function findMonthEnds(sentence: Sentence): DateMention[] {
   if (!sentence.has('endOfMonth')) return [];
-  const { lexicon } = sentence;
-  return sentence
-    .matchSource('month', () => `${captureEach(lexicon.monthSources)}|(\\d\\d?) ?${lexicon.getSource('monthSuffix')}`)
-    .flatMap((match) => {
-      const term = sentence.findNear('endOfMonth', match, 1);
-      const month = Number(match.groups[12] ?? match.groups.findIndex(Boolean) + 1);
-      return term ? createMention(joinRanges(match, term), { kind: 'endOfMonth', month }) : [];
-    });
+  return [
+    ...sentence.find('thisMonth').map((range) => ({ range, month: null })),
+    ...matchMonths(sentence).map((range) => ({ range, month: getMatchedMonth(range) })),
+  ].flatMap(({ range, month }) => {
+    const term = sentence.findNear('endOfMonth', range, 1);
+    return term ? createMention(joinRanges(range, term), { kind: 'endOfMonth', month }) : [];
+  });
 }
 
 function isQuantity(sentence: Sentence, range: TextRange): boolean {
@@ -150,27 +185,38 @@ function findNumericDates(sentence: Sentence): DateMention[] {
   return [...yearFirstDates, ...fullDates, ...shortDates];
 }
 
-function findRelativeDates(sentence: Sentence): DateMention[] {
+/** Matches a `concept` whose pattern holds a number, and passes that number to `createParts`. */
+function findCountedDates(
+  sentence: Sentence,
+  concept: 'inDays' | 'inHours' | 'inWeeks' | 'dayOfMonth',
+  createParts: (count: number) => DateParts,
+): DateMention[] {
   const { lexicon } = sentence;
-  const findCounted = (concept: 'inDays' | 'inHours' | 'dayOfMonth', createParts: (count: number) => DateParts) =>
-    sentence
-      .matchSource(`counted ${concept}`, () =>
-        lexicon
-          .getSource(concept)
-          .replace(
-            /#/g,
-            concept === 'dayOfMonth' ? '(?<![\\d:./])(\\d\\d?)(?![\\d:/]|\\.\\d)' : `(${lexicon.numberSource})`,
-          ),
-      )
-      .map((match) => createMention(match, createParts(lexicon.parseNumber(match.groups.find(Boolean) ?? '0'))));
+  // Number words are slow to compile, so the words around the number have to match first.
+  const createOutline = () =>
+    lexicon
+      .getSource(concept)
+      .replace(/(?<=[:|])#/g, '')
+      .replace(/#/g, '.{1,32}?');
+  if (sentence.matchSource(`outline ${concept}`, createOutline).length === 0) return [];
+  const number =
+    concept === 'dayOfMonth' ? '(?<![\\d:./])(\\d\\d?)(?![\\d:/]|\\.\\d)' : `(${lexicon.smallNumberSource})`;
+  return sentence
+    .matchSource(`counted ${concept}`, () => lexicon.getSource(concept).replace(/#/g, number))
+    .map((match) => createMention(match, createParts(lexicon.parseNumber(match.groups.find(Boolean) ?? '0'))));
+}
+
+function findRelativeDates(sentence: Sentence): DateMention[] {
+  const createRelativeParts = (dayCount: number): DateParts => ({ kind: 'relative', dayCount: Math.floor(dayCount) });
   const dayCounts = { today: 0, tomorrow: 1, dayAfterTomorrow: 2 };
   return [
     ...sentence
       .findAny(['today', 'tomorrow', 'dayAfterTomorrow'])
       .map((term) => createMention(term, { kind: 'relative', dayCount: dayCounts[term.concept] })),
-    ...findCounted('inDays', (dayCount) => ({ kind: 'relative', dayCount })),
-    ...findCounted('inHours', (hourCount) => ({ kind: 'relative', dayCount: Math.floor(hourCount / 24) })),
-    ...findCounted('dayOfMonth', (day) => ({ kind: 'dayOfMonth', day })),
+    ...findCountedDates(sentence, 'inDays', createRelativeParts),
+    ...findCountedDates(sentence, 'inHours', (hourCount) => createRelativeParts(hourCount / 24)),
+    ...findCountedDates(sentence, 'inWeeks', (weekCount) => createRelativeParts(weekCount * 7)),
+    ...findCountedDates(sentence, 'dayOfMonth', (day) => ({ kind: 'dayOfMonth', day })),
   ];
 }
 
@@ -206,6 +252,8 @@ function mergeRestatedDates(dates: DateMention[]): DateMention[] {
 export function findDateMentions(sentence: Sentence): DateMention[] {
   const explicitDates = keepLongest([
     ...findNamedDates(sentence),
+    ...findSuffixedDates(sentence),
+    ...findSpelledDates(sentence),
     ...findNumericDates(sentence),
     ...findMonthEnds(sentence),
   ]);

@@ -1,5 +1,5 @@
 import type { Lexicon } from './lexicon';
-import { getGap, joinRanges, keepLongest, type Sentence } from './sentence';
+import { contains, getGap, joinRanges, keepLongest, type Sentence } from './sentence';
 import type { TextRange } from './types';
 
 export interface DurationMention extends TextRange {
@@ -10,14 +10,14 @@ export interface DurationMention extends TextRange {
   isExplicit: boolean;
 }
 
-const CLOCK_DURATION = /(?<![\d:])(\d\d?)?:([0-5]\d)(?![\d:]| ?[ap]\.?m\b)/g;
+const CLOCK_DURATION = /(?<![\d:])(\d\d?)?:([0-5]\d|(?<!\d:)[6-9]\d)(?![\d:]| ?[ap]\.?m\b)/g;
 const PRIME_DURATION = /(?<![\d'"])(\d\d?)['′](?:([0-5]\d)(?:"|''|′′)?)?(?![\da-z])|(?<![\d'"])(\d{2,3})(?:''|′′)/g;
 
 function createDurationSource(lexicon: Lexicon): string {
   const number = `(${lexicon.numberSource})`;
   const half = `( ?${lexicon.getSource('half')})?`;
   const second = lexicon.getSource('second');
-  const extraSeconds = `(?:\\.? ?(?:${lexicon.getSource('and')} ?)?${number} ?${second}| ?([0-5]\\d)(?![\\d/:]|[.,]\\d| ?[mg][bo]))?`;
+  const extraSeconds = `(?:\\.? ?(?:${lexicon.getSource('and')} ?)?(${lexicon.smallNumberSource}) ?${second}| ?([0-5]\\d)(?![\\d/:]|[.,]\\d| ?[mg][bo]))?`;
   return `${number}${half}[ -]?(?:(${lexicon.getSource('minute')})${half}${extraSeconds}|${second})`;
 }
 
@@ -49,7 +49,7 @@ function findLowerNumber(sentence: Sentence, mention: DurationMention) {
     .matchSource(
       'rangeStart',
       () =>
-        `(${lexicon.numberSource})[ -]?(?:[-~]|${lexicon.getSource('rangeConnector')}|${lexicon.getSource('and')}|${lexicon.getSource('or')})`,
+        `(${lexicon.smallNumberSource})[ -]?(?:[-~]|${lexicon.getSource('rangeConnector')}|${lexicon.getSource('and')}|${lexicon.getSource('or')})`,
     )
     .find(({ end }) => end <= mention.start && mention.start - end <= 1);
 }
@@ -86,17 +86,19 @@ function mergeRanges(sentence: Sentence, mentions: DurationMention[]): DurationM
 
 /** "At least 20 seconds, at most 45": the last number has the unit of `previous`. */
 function findElidedDuration(sentence: Sentence, previous: DurationMention | undefined): DurationMention[] {
-  const [match] = sentence.matchRegExp(/(?<= )(\d{1,3})\.?$/g);
-  if (
-    !previous ||
-    !match ||
-    match.start < previous.end ||
-    getGap(previous, match) > 28 ||
-    !sentence.findNear('max', match, 6)
-  )
+  const { lexicon } = sentence;
+  const rest = { start: previous?.end ?? 0, end: sentence.text.length };
+  if (!previous || !sentence.has('max', rest)) return [];
+  const [match] = sentence.matchSource(
+    'finalNumber',
+    () => `(?<= )(${lexicon.smallNumberSource})( ${lexicon.getSource('half')})?\\.?$`,
+  );
+  if (!match || !contains(rest, match) || getGap(previous, match) > 28 || !sentence.findNear('max', match, 6))
     return [];
-  if (!sentence.getText({ start: previous.end, end: match.start }).includes(',')) return [];
-  const seconds = Number(match.groups[0]) * (sentence.has('minute', previous) ? 60 : 1);
+  const between = { start: previous.end, end: match.start };
+  if (!sentence.getText(between).includes(',') && !sentence.has('negation', between)) return [];
+  const count = lexicon.parseNumber(match.groups[0] ?? '0') + (match.groups[1] ? 0.5 : 0);
+  const seconds = count * (sentence.has('minute', previous) ? 60 : 1);
   return [{ start: match.start, end: match.end, seconds, lowerSeconds: null, isExplicit: true }];
 }
 

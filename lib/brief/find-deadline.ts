@@ -112,6 +112,14 @@ function findTime({
   return isContinuation ? { sentence: nextSentence, time: nextTime } : null;
 }
 
+/** Finds the time of "we need it by 4pm that day". */
+function findSameDayTime(sentences: Sentence[]): { sentence: Sentence; time: TimeMention } | undefined {
+  return sentences
+    .filter((sentence) => sentence.has('sameDay') && (sentence.has('submit') || sentence.has('deadline')))
+    .filter((sentence) => !sentence.has('otherEvent') && !sentence.has('shoot'))
+    .flatMap((sentence) => findTimeMentions(sentence, []).map((time) => ({ sentence, time })))[0];
+}
+
 function findZone(sentences: Sentence[], sentence: Sentence, range: TextRange) {
   const zones = findZoneMentions(sentence).filter((zone) => getGap(zone, range) <= MAX_TIME_GAP);
   const zone = findNearest(zones, range);
@@ -153,7 +161,7 @@ export function findDeadline(
   const restatements = keepsTime
     ? allCandidates.filter(({ score }) => score >= -1)
     : candidates.filter(({ date }) => date === best.date);
-  const timed = [best, ...restatements.slice(0, 20)].map(findTime).find(Boolean);
+  const timed = [best, ...restatements.slice(0, 20)].map(findTime).find(Boolean) ?? findSameDayTime(sentences);
   const zoned = findZone(sentences, timed?.sentence ?? best.sentence, timed?.time ?? best.mention);
   const range = timed?.sentence === best.sentence ? joinRanges(best.mention, timed.time) : best.mention;
   const deadline = {

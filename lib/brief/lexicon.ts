@@ -9,6 +9,9 @@ const LETTER = '[a-zа-я\\u0621-\\u064a\\u0900-\\u0963]';
 /** Any position that is not between two letters. */
 export const BOUNDARY = `(?!(?<=${LETTER})${LETTER})`;
 const NO_MATCH = '(?!)';
+const DIGITS = String.raw`(?<![\d.]|\d[,:/])\d{1,5}(?:[.,]\d{1,3})?|(?<=[a-z]\.)\d{1,5}`;
+/** The "(2)" of "two (2) minutes". */
+const RESTATED_DIGITS = String.raw`(?: \(\d+\))?`;
 
 const LATIN_LANGUAGES: BriefLanguage[] = ['es', 'fr', 'de', 'it', 'pt'];
 /** English terms that other Latin-script languages borrow. The rest has false friends, such as Italian "due". */
@@ -44,8 +47,11 @@ export class Lexicon {
   readonly numberValues = new Map<string, number>();
   /** The source of a number in digits or words. */
   readonly numberSource: string;
+  /** Like `numberSource`, with at most three words. It compiles several times faster. */
+  readonly smallNumberSource: string;
   readonly monthSources: string[];
   readonly weekdaySources: string[];
+  readonly spelledDaySources: string[];
   readonly zoneSources: [ZoneId, string][];
   readonly fixedDurationSources: [seconds: number, source: string][];
   private readonly vocabulary: Vocabulary;
@@ -60,9 +66,13 @@ export class Lexicon {
     for (const [value, spellings] of Object.entries(this.vocabulary.numbers)) {
       for (const spelling of foldPattern(spellings).split('|')) this.numberValues.set(spelling, Number(value));
     }
-    this.numberSource = `(?:(?<![\\d.]|\\d[,:/])\\d{1,5}(?:[.,]\\d{1,3})?|(?<=[a-z]\\.)\\d{1,5}|(?:${this.getSpelledNumberSource()})(?: \\(\\d+\\))?)`;
+    const word = this.getNumberWordSource();
+    const shortCompound = `${word}(?:[ -]?(?:${this.getSource('and')} ?)?${word}){0,2}`;
+    this.numberSource = `(?:${DIGITS}|(?:${this.getSpelledNumberSource()})${RESTATED_DIGITS})`;
+    this.smallNumberSource = `(?:${DIGITS}|${shortCompound}${RESTATED_DIGITS})`;
     this.monthSources = en.months.map((_, index) => this.mergePatterns(({ months }) => months[index]));
     this.weekdaySources = en.weekdays.map((_, index) => this.mergePatterns(({ weekdays }) => weekdays[index]));
+    this.spelledDaySources = this.vocabulary.spelledDays?.split(',').map(expandPattern) ?? [];
     this.zoneSources = [...new Set([this.vocabulary, en])].flatMap(({ zones }) =>
       Object.entries(zones).map(([id, pattern]): [ZoneId, string] => [id as ZoneId, expandPattern(pattern)]),
     );

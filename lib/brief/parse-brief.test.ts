@@ -1,4 +1,6 @@
-import { parseBrief } from './parse-brief';
+import { CancelledError } from '@/lib/user-error';
+
+import { parseBrief, parseBriefAsync } from './parse-brief';
 import type { TextRange } from './types';
 
 /** The reference date is a Monday. */
@@ -38,6 +40,31 @@ describe('deadline', () => {
     expect(parse('Sent: 26 February 2027 10:00\n\nWe need the tape by tomorrow.').deadline?.value.date).toBe(
       '2027-02-27',
     );
+  });
+
+  test.each([
+    ['Tapes are due on the twenty-first of March.', '2027-03-21'],
+    ['Envía el vídeo antes del treinta y uno de marzo.', '2027-03-31'],
+    ["Merci d'envoyer la vidéo avant le dix-huit mars.", '2027-03-18'],
+    ['Bitte schick das Video bis zum dritten März.', '2027-03-03'],
+    ['Invia il video entro il ventotto marzo.', '2027-03-28'],
+    ['Envie o vídeo até vinte e dois de março.', '2027-03-22'],
+    ['Пришлите видео до двадцать третьего марта.', '2027-03-23'],
+  ])('reads the spelled day in "%s"', (text, expectedDate) => {
+    expect(parse(text).deadline?.value.date).toBe(expectedDate);
+  });
+
+  test('does not read "the second may" as a date', () => {
+    expect(parse('Send two takes by email, and the second may be shorter.').deadline).toBeNull();
+  });
+
+  test.each([
+    ['Please send the tape within two weeks.', '2027-03-15'],
+    ['Please send the tape within forty-eight hours.', '2027-03-03'],
+    ['请在三天内提交视频。', '2027-03-04'],
+    ['動画は今月末までに提出してください。', '2027-03-31'],
+  ])('counts the period in "%s" from the day of import', (text, expectedDate) => {
+    expect(parse(text).deadline?.value.date).toBe(expectedDate);
   });
 
   test('keeps a past deadline', () => {
@@ -148,4 +175,26 @@ test('suggests nothing for empty text', () => {
 
 test('refuses text past the character limit', () => {
   expect(() => parse('a'.repeat(500_001))).toThrow('text.length (500001) must be at most 500000');
+});
+
+describe('parseBriefAsync', () => {
+  const options = { locale: 'en-US', referenceDate: '2027-03-01' };
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('reports progress when its steps are slow', async () => {
+    let nowMs = 0;
+    jest.spyOn(Date, 'now').mockImplementation(() => (nowMs += 1000));
+    const onProgress = jest.fn();
+
+    await parseBriefAsync('Due March 12', options, { signal: new AbortController().signal, onProgress });
+
+    expect(onProgress.mock.calls.flat()).toEqual([0.2, 0.35, 0.55, 0.65, 0.8, 0.9]);
+  });
+
+  test('rejects after an abort', async () => {
+    const controls = { signal: AbortSignal.abort(), onProgress: jest.fn() };
+
+    await expect(parseBriefAsync('Due March 12', options, controls)).rejects.toBeInstanceOf(CancelledError);
+  });
 });

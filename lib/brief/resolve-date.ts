@@ -57,10 +57,9 @@ function listReadings(
     }
     case 'endOfMonth': {
       const year = Number(referenceDate.slice(0, 4));
+      const month = parts.month ?? Number(referenceDate.slice(5, 7));
       return [
-        [year, year + 1]
-          .map((candidate) => toIsoDate(candidate, parts.month + 1, 0))
-          .find((date) => date >= referenceDate),
+        [year, year + 1].map((candidate) => toIsoDate(candidate, month + 1, 0)).find((date) => date >= referenceDate),
       ];
     }
     case 'relative':

@@ -95,8 +95,21 @@ function getHeadingScore({ heading }: Sentence): number {
   return event ? EVENT_SCORES[event.concept] + (event.concept === 'deadline' ? 1 : 0) : 0;
 }
 
+/** True for the first date of "not by Friday but by Monday" and of "Friday, or Monday at the latest". */
+function yieldsToNextDate(sentence: Sentence, date: TextRange, window: TextRange): boolean {
+  if (window.end === sentence.text.length) return false;
+  const between = { start: date.end, end: window.end };
+  const isLinkedBy = (concept: 'contrast' | 'or') =>
+    between.end - between.start <= MAX_UNTIL_GAP && sentence.has(concept, between);
+  return (
+    (isLinkedBy('contrast') && isNegated(sentence, date)) ||
+    (isLinkedBy('or') && sentence.has('untilAfter', { start: date.end, end: sentence.text.length }))
+  );
+}
+
 function isSuperseded(sentence: Sentence, date: TextRange, window: TextRange): boolean {
   return (
+    yieldsToNextDate(sentence, date, window) ||
     sentence
       .find('superseded', { start: window.start, end: date.start })
       .some(
@@ -141,7 +154,11 @@ export function scoreDeadline(
   const replacesPreviousDate =
     previousDate !== undefined && isSuperseded(sentence, previousDate, { start: 0, end: date.start });
   const isExtension = replacesPreviousDate || sentence.find('extension').some((term) => !isNegated(sentence, term));
-  const earlierEvent = events.find(({ start, concept }) => start < date.start && (isExtension || concept === 'shoot'));
+  // "Your kit left on 16 April and should be there by 22 April" is about the kit throughout.
+  const isOtherSubject = (term: EventTerm) => term.concept === 'otherEvent' && contains(sentence.getClause(date), term);
+  const earlierEvent = events.find(
+    (term) => term.start < date.start && (isExtension || term.concept === 'shoot' || isOtherSubject(term)),
+  );
   const subject = event ?? earlierEvent;
   const hasDeadlineTerm = events.some((term) => term.concept === 'deadline' && contains(window, term));
   const eventScore = subject

@@ -41,6 +41,8 @@ function createClockTime(sentence: Sentence, match: Match): TimeMention | null {
   const [hourText = '', punctuatedMinutes, suffixedMinutes, militaryMinutes, suffix, half] = match.groups;
   const minuteText = punctuatedMinutes ?? suffixedMinutes ?? militaryMinutes;
   const periods = sentence.findAny(['am', 'pm', 'noon', 'night', 'midnight']);
+  // Korean "정오" (noon) ends in the word for five.
+  if (!suffix && !/\d/.test(hourText) && periods.some((term) => overlaps(term, match))) return null;
   const period = findNearest(
     periods.filter((term) => getGap(term, match) <= (minuteText || suffix ? 4 : 1)),
     match,

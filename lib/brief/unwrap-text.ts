@@ -22,8 +22,8 @@ const DANGLING_WORDS = new Set(
 
 const HYPHENATED_END = /[a-zа-я]-$/;
 const QUOTE_PREFIX = /^[>\s]*/;
-const ITEM_START =
-  /^(?:[-*+•·▪◆■●○★※→✓✔▶▷◇□・[【]|[\ud83c-\ud83e]|\d{1,2}[.)] (?!\d)|[^.,:;()]{1,24}[^\d.,:;()]:(?!\/))/;
+const ITEM_START = /^(?:[-*+•·▪◆■●○★※→✓✔▶▷◇□・[【]|[\ud83c-\ud83e]|[^.,:;()]{1,24}[^\d.,:;()]:(?!\/))/;
+const ITEM_NUMBER = /^(\d{1,2})[.)] (?!\d)/;
 const PAGE_NUMBER =
   /(?:^| )(?:page|seite|pagina|pag\.|стр\.?|страница) \d+(?: ?(?:of|von|de|di|sur|из|\/) ?\d+)?$|^- ?\d+ ?-$/;
 
@@ -77,12 +77,20 @@ function isUnfinished({ text }: Line): boolean {
 
 const getMaxWidth = (lines: Line[]) => lines.reduce((width, line) => Math.max(width, line.width), 0);
 
+const parseItemNumber = ({ text }: Line) => Number(ITEM_NUMBER.exec(text)?.[1]);
+
+/** "24. First rehearsal" may continue "due January", so a number starts an item only in a sequence. */
+function startsItem(line: Line, itemNumbers: ReadonlySet<number>): boolean {
+  const itemNumber = parseItemNumber(line);
+  return ITEM_START.test(line.text) || itemNumbers.has(itemNumber - 1) || itemNumbers.has(itemNumber + 1);
+}
+
 /** Returns, for each line of a paragraph, whether it continues on the next line. */
-function findWrappedLines(lines: Line[], documentWidth: number): boolean[] {
+function findWrappedLines(lines: Line[], documentWidth: number, itemNumbers: ReadonlySet<number>): boolean[] {
   const wrapWidth = getMaxWidth(lines);
   const canContinue = lines.map((line, index) => {
     const nextLine = lines[index + 1];
-    return nextLine !== undefined && !line.isTableRow && !nextLine.isTableRow && !ITEM_START.test(nextLine.text);
+    return nextLine !== undefined && !line.isTableRow && !nextLine.isTableRow && !startsItem(nextLine, itemNumbers);
   });
   const fullLines = lines.map(
     (line, index) => canContinue[index] === true && isFull(line, lines[index + 1] ?? line, wrapWidth),
@@ -117,8 +125,9 @@ export function unwrapText(source: string, ranges: TextRange[]): FoldedText {
   const offsets: number[] = [];
   const paragraphs = splitParagraphs(splitLines(source, ranges));
   const documentWidth = getMaxWidth(paragraphs.flat());
+  const itemNumbers = new Set(paragraphs.flat().map(parseItemNumber).filter(Number.isInteger));
   for (const lines of paragraphs) {
-    const wrappedLines = findWrappedLines(lines, documentWidth);
+    const wrappedLines = findWrappedLines(lines, documentWidth, itemNumbers);
     lines.forEach((line, index) => {
       const separator = getSeparator(line, lines[index + 1], wrappedLines[index] === true);
       const isHyphenated = separator === '' && HYPHENATED_END.test(line.text);

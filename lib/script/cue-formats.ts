@@ -25,6 +25,7 @@ const MAX_NAME_WORD_COUNT = 4;
 const MAX_CJK_NAME_LENGTH = 10;
 const NAME = /^[\p{L}][\p{L}\p{M}\d .'’#&/・·-]*$/u;
 const ABBREVIATION = /\b(?:dr|dra|mr|mrs|ms|sr|sra|srta|st|jr|lt|sgt|det|capt|prof|mme|mlle|sig|dott|\w)\.|डॉ\.|د\./gi;
+const TITLED_NAME = /^(?:Dr\.|Mrs?\.|Miss|Lady|Lord|Sir) [A-Z][a-z]+$/;
 const EXTENSION =
   /^(?:cont['’]?d\.?|cont\.?|continued|continuing|[vo]\.? ?[osc]\.?|off|voz en off|voix off|f\.? ?c\.?|suite|sigue|pre-?lap|filtered|з\/?к|[nemf]|画外音|声)$/i;
 const PARENTHETICAL = /[(（[]([^()（）[\]]*)[)）\]]/g;
@@ -82,7 +83,10 @@ export const CUE_FORMATS: CueFormat[] = [
   { name: 'colon', match: (text) => (/[:：]/.test(text) ? matchCue(COLON_CUE, text, () => false) : undefined) },
   { name: 'bracket', match: (text) => (/[「『]/.test(text) ? matchCue(BRACKET_CUE, text, () => false) : undefined) },
   { name: 'enclosed', match: (text) => matchCue(ENCLOSED_CUE, text, () => false) },
-  { name: 'stage', match: (text) => matchCue(STAGE_CUE, text, isMixedCaseName) },
+  {
+    name: 'stage',
+    match: (text) => matchCue(STAGE_CUE, text, (name) => isMixedCaseName(name) && !TITLED_NAME.test(name)),
+  },
   {
     name: 'spaced',
     match: (text) =>

@@ -10,6 +10,7 @@ const PAGE_NUMBER =
 const CONTINUATION =
   /^\((?:more|continued|cont['’]d|más|sigue|continúa|suite|à suivre|weiter|mehr|segue|continua|mais)\)$|^(?:\d+[A-Z]? +)?CONTINUED:?(?: \(\d+\))?(?: +\d+[A-Z]?\.?)?$/i;
 const REVISION_HEADER = /\b(?:rev\.|revised|revisions?|draft)\W.{0,20}\d{1,2}[/.]\d{1,2}[/.]\d{2}/i;
+const NUMBERED_TITLE = /^("?\p{Lu}{2}.{4,80}) (\d{1,3})\.$/u;
 const WATERMARK =
   /^(?:©|copyright\b|scanned (?:with|by)\b|property of\b|sides by\b)|\b(?:do not (?:copy|distribute|duplicate)|(?:audition|casting) (?:use|purposes) only|not for distribution)\b|^confiden[tc]i[ae]l\b|^vertraulich$/i;
 
@@ -36,9 +37,32 @@ function findRunningHeads(lines: SourceLine[], isMargin: boolean[]): number[] {
     .flatMap(([, group]) => group);
 }
 
+/** Returns the indices of lines in which one title precedes consecutive page numbers: "SALT HOUSE - Ep. 3 15." */
+function findNumberedTitles(lines: SourceLine[]): number[] {
+  const titles = lines.flatMap(({ text }, index) => {
+    const [, title, pageNumber] = NUMBERED_TITLE.exec(text) ?? [];
+    return title && !isSceneHeading(text) ? [{ index, title, pageNumber: Number(pageNumber) }] : [];
+  });
+  return [...groupBy(titles, ({ title }) => title).values()]
+    .filter(([first, second]) => first && second?.pageNumber === first.pageNumber + 1)
+    .flatMap((group) => group.map(({ index }) => index));
+}
+
+/** Returns the indices of bare numbers that answer a question, and so are speeches and not page numbers. */
+function findSpokenNumbers(lines: SourceLine[]): number[] {
+  return lines.flatMap(({ text, followsBlank }, index) => {
+    if (followsBlank || !/^\d{1,3}\.$/.test(text)) return [];
+    const [question = '', name = ''] = [lines[index - 2]?.text, lines[index - 1]?.text];
+    const isSpeaker = lines[index + 1]?.text !== name && isUpperCase(name) && /^[^\d()]{1,24}$/.test(name);
+    return isSpeaker && question.endsWith('?') ? index : [];
+  });
+}
+
 /** Removes page numbers, running heads, (MORE) and watermarks, and flags the line after each. */
 export function removePageMargins(lines: SourceLine[]): SourceLine[] {
   const isMargin = lines.map((line) => isPageMark(line) || isWatermark(line));
+  for (const index of findSpokenNumbers(lines)) isMargin[index] = false;
+  for (const index of findNumberedTitles(lines)) isMargin[index] = true;
   for (const index of findRunningHeads(lines, isMargin)) isMargin[index] = true;
   return lines
     .map((line, index) => (isMargin[index - 1] ? { ...line, followsPageBreak: true } : line))

@@ -2,6 +2,7 @@ import type { Cue } from './cue-formats';
 import type { ClassifiedLine } from './line-kinds';
 import {
   endsSentence,
+  hasConversationalWord,
   isInstruction,
   resemblesAction,
   resemblesSpeech,
@@ -57,7 +58,7 @@ function continuesWithoutLayout(previousText: string, text: string, layout: Layo
   if (!endsSentence(previousText)) return !(hadRoom && isAction);
   if (isAction || isInstruction(text) || text.length > layout.columnWidth + MAX_OVERHANG_LENGTH) return false;
   if (hadRoom) return false;
-  return layout.isWrapped || resemblesSpeech(text);
+  return layout.isWrapped || resemblesSpeech(text) || hasConversationalWord(text);
 }
 
 function continuesSpeech(previous: ClassifiedLine, line: ClassifiedLine, cue: Cue, layout: Layout): boolean {

@@ -1,4 +1,12 @@
-import { ACTION_OPENERS, HEADER_LABELS, INSTRUCTION_STEMS, PERSONAL_CHARACTERS, PERSONAL_WORDS } from './vocabulary';
+import {
+  ACTION_OPENERS,
+  ARTICLES,
+  CONVERSATIONAL_WORDS,
+  HEADER_LABELS,
+  INSTRUCTION_STEMS,
+  PERSONAL_CHARACTERS,
+  PERSONAL_WORDS,
+} from './vocabulary';
 
 const SENTENCE_END = /(?:[.!?…。！？।؟~～—–]|--)["'”’»«“」』)）\]]*$/;
 /** Han, kana and full-width forms, which are written without spaces. */
@@ -13,6 +21,7 @@ const CONVERSATIONAL_WORD =
 
 const HEADER_LABEL_SET = new Set(HEADER_LABELS);
 const PERSONAL_WORD_SET = new Set(PERSONAL_WORDS);
+const CONVERSATIONAL_WORD_SET = new Set(CONVERSATIONAL_WORDS);
 const CJK_HEADER_LABELS = HEADER_LABELS.filter((label) => label.length > 1 && CJK_CHARACTER.test(label));
 /** Labels of up to this length ("to", "de", "من") are also particles inside names. */
 const MAX_PARTICLE_LENGTH = 3;
@@ -45,6 +54,9 @@ export function resemblesSpeech(text: string): boolean {
   return splitWords(text).some((word) => PERSONAL_WORD_SET.has(word));
 }
 
+export const hasConversationalWord = (text: string) =>
+  splitWords(text).some((word) => CONVERSATIONAL_WORD_SET.has(word));
+
 /** True when `text` narrates in the third person. `speakerWords` holds each word of each speaker's name. */
 export function resemblesAction(text: string, speakerWords: ReadonlySet<string>): boolean {
   if (resemblesSpeech(text)) return false;
@@ -56,5 +68,6 @@ export function resemblesAction(text: string, speakerWords: ReadonlySet<string>)
   // English action is in the present tense, which tells "She leaves." from "She left."
   if (/^(?:he|she) /i.test(text)) return /^\S+ (?:\w+ly )?(?!was\b|has\b|is\b)\w+s\b/i.test(text);
   if (endsSentence(text) && ARTICLE.test(text) && !CONVERSATIONAL_WORD.test(text)) return true;
+  if (endsSentence(text) && ARTICLES.includes(firstWord) && !hasConversationalWord(text)) return true;
   return ACTION_OPENERS.includes(firstWord) || ACTION_OPENERS.includes(words.slice(0, 2).join(' '));
 }

@@ -89,3 +89,11 @@ export const PERSONAL_CHARACTERS = /[我你您私僕俺]|あなた|わたし/;
 export const ACTION_OPENERS = splitEntries([
   'he|she|they|beat|a beat|pause|a pause|silence|a long|él|ella|pausa|silencio|il|elle|un temps|er|stille|lui|lei|silenzio|ele|ela|silêncio|он|она|пауза',
 ]);
+
+/** Articles, which open stage action more often than a line of a wrapped speech. English has its own rule. */
+export const ARTICLES = splitEntries(['el|la|los|las|un|una|le|les|une|der|die|das|ein|eine|il|lo|gli|o|os|um|uma']);
+
+/** Negations, copulas and demonstratives outside English, which stage action avoids. */
+export const CONVERSATIONAL_WORDS = splitEntries([
+  "no|que|es|era|fue|eso|esto|ya|aquí|pas|c'est|était|ça|ici|nicht|ist|war|hat|doch|ja|non|che|è|questo|qui|não|é|foi|isso|aquilo|já|aqui",
+]);

@@ -17,9 +17,13 @@ export const de: Vocabulary = {
     superseded: '(?:an)?statt|ursprünglich~|war|bisher~|nicht(?: mehr)?',
     sameTime: '(?:gleiche|selbe)~ (?:uhr)?zeit',
     sentHeader: 'datum|gesendet',
+    contrast: 'sondern',
+    sameDay: 'an (?:diesem|dem) tag|am selben tag',
+    thisMonth: '(?:des |dieses )?monats?',
     today: 'heute',
     tomorrow: '(?<!(?:guten|am|heute) )morgen',
     dayAfterTomorrow: 'übermorgen',
+    inWeeks: '(?:in|innerhalb(?: von)?|binnen) # wochen?',
     inDays: '(?:in|innerhalb von|binnen) # tagen',
     inHours: '(?:in|innerhalb von|binnen) # stunden',
     nextWeek: '(?:nächste|kommende)[rn]? woche',
@@ -117,6 +121,8 @@ export const de: Vocabulary = {
     'samstag~|sa(?=[.,]+ \\d)',
     'sonntag~|so(?=[.,]+ \\d)',
   ],
+  spelledDays:
+    'erste[nr]?,zweite[nr]?,dritte[nr]?,vierte[nr]?,fünfte[nr]?,sechste[nr]?,siebte[nr]?,achte[nr]?,neunte[nr]?,zehnte[nr]?,elfte[nr]?,zwölfte[nr]?,dreizehnte[nr]?,vierzehnte[nr]?,fünfzehnte[nr]?,sechzehnte[nr]?,siebzehnte[nr]?,achtzehnte[nr]?,neunzehnte[nr]?,zwanzigste[nr]?,einundzwanzigste[nr]?,zweiundzwanzigste[nr]?,dreiundzwanzigste[nr]?,vierundzwanzigste[nr]?,fünfundzwanzigste[nr]?,sechsundzwanzigste[nr]?,siebenundzwanzigste[nr]?,achtundzwanzigste[nr]?,neunundzwanzigste[nr]?,dreißigste[nr]?,einunddreißigste[nr]?',
   numbers: {
     1: 'ein|eine|einer|einen',
     1.5: 'anderthalb|eineinhalb',

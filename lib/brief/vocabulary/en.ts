@@ -13,18 +13,22 @@ export const en: Vocabulary = {
     shoot:
       'shoot~|filming|films|records|recording (?:dates?|session|day)|production(?: dates?)?|principal photography|works|work dates?|outside dates?|on set|wraps?|session|(?:we|it|they) (?:film|tape|record)s?|taping dates?|dates of (?:work|engagement)',
     otherEvent:
-      "call backs?|recalls?|fittings?|wardrobe|rehears~|results?|announc~|notif~|short list~|decisions?|decide~|hear (?:back|from)|let you know|get back to|be in touch|contacted|posted|released?|issued|published|revised|rev|updated|opens?(?! (?:until|till|through|call|to))|opening|go(?:es|ing)? live|live (?:date|on|by)|launch~|airs?|airing|air date|premieres?|ships?|shipped|shipping|product (?:arrives|will)|payment|paid(?= (?:on|by|within))|invoices?|contract|performances|tour|previews|table read|read through|chemistry|producer session|director session|in person|interviews?|workshops?|final rounds?|finals|second round|term|classes|avail~|unavailab~|conflicts?|confirm~|rsvp|let (?:me|us) know|questions|waiver|born|birth~|office|holiday|wrote|pencil~|on hold|travel|post(?:ing)? (?:date|on|by)|closed|early bird|starts?|begins?|out of (?:the )?office|(?<!for )(?:approvals?|feedback)|kick off|briefing call|winners?|voting|photographs on|respond|showcase|shut|wedding|festival|screening|concert|gig|event|ceremony|zoom|webinar|meeting|info session|open (?:day|house)|live auditions?|auditions? (?:are|will be) held|costume|medical|must be \\d+|aged?|(?<!for )review~|watch~|presenting|sent you|embargo~|usage|payday|reply|kits?|package|parcel|samples?|(?:script|concept|outline|storyboard)s? (?:to|due|by)|live(?= \\d)|goes out|references?|recommendations?|transcripts?|deposit|fee (?:is )?due|doorstep|mailbox|in the (?:mail|post)|tracking|(?:we|i)(?:'ll| will) (?:send|share|e mail|call|post|write)|notes by|auditions?(?=:)|come (?:to|along)|call time|(?:don'?t|do not) (?:send|submit|upload|post)…(?:before|until)|(?:i|we|they) (?:sent|saw|loved)(?: (?:your|the) (?:self )?tapes?)?",
+      "call backs?|recalls?|fittings?|wardrobe|rehears~|results?|announc~|notif~|short list~|decisions?|decide~|hear (?:back|from)|let you know|get back to|be in touch|contacted|posted|released?|issued|published|revised|rev|updated|opens?(?! (?:until|till|through|call|to))|opening|go(?:es|ing)? live|live (?:date|on|by)|launch~|airs?|airing|air date|premieres?|ships?|shipped|shipping|product (?:arrives|will)|payment|paid(?= (?:on|by|within))|invoices?|contract|performances|tour|previews|table read|read through|chemistry|producer session|director session|in person|interviews?|workshops?|final rounds?|finals|second round|term|classes|avail~|unavailab~|conflicts?|confirm~|rsvp|let (?:me|us) know|questions|waiver|born|birth~|office|holiday|wrote|pencil~|on hold|travel|post(?:ing)? (?:date|on|by)|closed|early bird|starts?|begins?|out of (?:the )?office|(?<!for )(?:approvals?|feedback)|kick off|briefing call|winners?|voting|photographs on|respond|showcase|shut|wedding|festival|screening|concert|gig|event|ceremony|zoom|webinar|meeting|info session|open (?:day|house)|live auditions?|auditions? (?:are|will be) held|costume|medical|must be \\d+|aged?|(?<!for )review~|watch~|presenting|sent you|embargo~|usage|payday|reply|kits?|package|parcel|samples?|(?:script|concept|outline|storyboard)s? (?:to|due|by)|live(?= \\d)|goes out|references?|recommendations?|transcripts?|deposit|fee (?:is )?due|doorstep|mailbox|in the (?:mail|post)|tracking|(?:we|i)(?:'ll| will) (?:send|share|e mail|call|post|write)|notes by|(?<!(?:for|to|your|send|submit) )auditions?(?=:)|come (?:to|along)|call time|(?:don'?t|do not) (?:send|submit|upload|post)…(?:before|until)|(?:i|we|they) (?:sent|saw|loved)(?: (?:your|the) (?:self )?tapes?)?",
     extension:
       'extend~|extension|push(?:ed|ing)|postponed|moved|brought forward|new (?:dead line|due date|date|closing date)|(?:revised|updated) (?:dead line|due date)|now (?:due|closes?|have until|needs?|by|wants?)|is now|are now|changed to|correction|make that|rescheduled',
     superseded:
-      'instead of|rather than|was(?: due)?|were due|originally|original|previous~|formerly|old|not(?! later)|(?:extended|moved|pushed(?: back)?|changed|forward) from|ignore|i said|from(?<=[(,] from)',
+      "(?:don't|do not|no longer) need (?:it|them|this|(?:the|your) tapes?) by|instead of|rather than|was(?: due)?|were due|originally|original|previous~|formerly|old|not(?! later)|(?:extended|moved|pushed(?: back)?|changed|forward) from|ignore|i said|from(?<=[(,] from)",
     supersededAfter: 'no longer|was (?:wrong|a typo|a mistake)',
     sameTime: 'same time|time (?:is )?unchanged',
     allTimes: 'all times|all dead lines|times are|time zone',
     sentHeader: 'date|sent|received',
+    contrast: 'but',
+    sameDay: 'that (?:day|date|morning|afternoon|evening)|on the day|(?:the )?same day',
+    thisMonth: '(?:the|this) month',
     today: 'today|tonight|this (?:evening|afternoon)',
     tomorrow: 'tomorrow|tmrw?|tmr|tomoz|2moro',
     dayAfterTomorrow: 'day after tomorrow',
+    inWeeks: '(?:with)?in (?:the next )?# weeks?',
     inDays: '(?:with)?in (?:the next )?# days?|# days from (?:now|today)',
     inHours: '(?:with)?in (?:the next )?# (?:hours|hrs)',
     nextWeek: 'next week',
@@ -35,8 +39,8 @@ export const en: Vocabulary = {
     rangeConnector: 'to|through|thru|until|till',
     hourPrefix: 'at|by|before|@',
     hourSuffix: "o'?clock|hrs|h",
-    am: 'a[.]?m|in the morning',
-    pm: 'p[.]?m|in the (?:afternoon|evening)|afternoon',
+    am: 'a[.]?m|(?<=\\d)a|in the morning',
+    pm: 'p[.]?m|(?<=\\d)p(?<!\\d\\d\\dp)|in the (?:afternoon|evening)|afternoon',
     night: 'tonight|at night',
     noon: 'noon|mid day',
     midnight: 'mid night',
@@ -99,9 +103,9 @@ export const en: Vocabulary = {
     plainBackground:
       '(?:plain|blank|bare|neutral|solid|clean|uncluttered|simple|white|grey|gray|blue|empty|light)~(?:,? [a-z]+){0,4}?,? (?:back grounds?|back drops?|walls?|backing|bg)|(?:back ground|back drop|wall)[:|]?…(?:plain|blank|neutral|solid|uncluttered|grey|gray)|(?:blue|grey|gray) screen|(?:nothing|no clutter|no distractions) (?:busy |distracting )?behind|(?:clutter|distraction) free (?:back ground|back drop|wall)|(?:against|in front of) (?:something|anything) (?:plain|neutral|blank)',
     singleFile:
-      '(?:one|1|single|same)(?: (?:single|continuous|combined|long|video|edited)){0,2} (?:file|mp4)(?! (?:per|for each|each))|(?:as|in|into) (?:one|1|a single|the same)(?: (?:single|continuous|combined|long))? (?:video|clip|upload|recording|tape)(?! (?:per|for each|each))|single (?:video|clip|upload)|(?:one|1) (?:video|clip) (?:only|containing|with both)|(?:edit|join|stitch|splice|cut|string)~…together|(?:combin|merg)~…(?:scenes|clips|files|videos|takes|them|pieces)|compilation|(?:one|1|single) (?:continuous|combined|edited) (?:video|clip|recording)|all in (?:one|1)(?! take)|back to back in|in the one (?:clip|video|file)',
+      '(?:one|1|single|same)(?: (?:single|continuous|combined|long|video|edited)){0,2} (?:file|mp4)(?! (?:per|for each|each))|(?:as|in|into|on|onto) (?:one|1|a single|the same)(?: (?:single|continuous|combined|long))? (?:video|clip|upload|recording|tape)(?! (?:per|for each|each))|single (?:video|clip|upload)|(?:one|1) (?:video|clip) (?:only|containing|with both)|(?:edit|join|stitch|splice|cut|string)~…together|(?:combin|merg)~…(?:scenes|clips|files|videos|takes|them|pieces)|compilation|(?:one|1|single) (?:continuous|combined|edited) (?:video|clip|recording)|all in (?:one|1)(?! take)|back to back in|in the one (?:clip|video|file)',
     separateFiles:
-      '(?:separate|individual|different|its own|their own)(?: video)? (?:files?|clips?|videos?|uploads?|mp4s?|attachments)|(?:upload|send|sent|submit|save|export|label|deliver)~…(?:separately|individually)|(?:one|1|a) (?:file|video|clip|upload) (?:per|for each|each)|(?:two|three|four|[234]) (?:files|clips|uploads)|(?:slate|scenes?|takes?|clips?|files?) (?:is |are |as )?separate~|separate slate|each (?:scene|take|piece|song) separately|(?:in|as) (?:its|their) own|each (?:one |scene |take |song |piece )?(?:in|as|on) (?:a|its) (?:new|own|separate)|split…(?:files|clips)|(?:two|three|[23]) (?:separate |different )videos|keep…separate|stand alone…(?:clip|file|video)|(?:second|another|additional) (?:file|clip|upload)',
+      '(?:separate|individual|different|its own|their own)(?: video)? (?:files?|clips?|videos?|uploads?|mp4s?|attachments)|(?:upload|send|sent|submit|save|export|label|deliver)~…(?:separately|individually)|(?:one|1|a) (?:file|video|clip|upload) (?:per|for each|each)|(?:one|1) (?:scene|take|piece) per (?:file|clip|video)|(?:two|three|four|[234]) (?:files|clips|uploads)|(?:slate|scenes?|takes?|clips?|files?) (?:is |are |as )?separate~|separate slate|each (?:scene|take|piece|song) separately|(?:in|as) (?:its|their) own|each (?:one |scene |take |song |piece )?(?:in|as|on) (?:a|its) (?:new|own|separate)|split…(?:files|clips)|(?:two|three|[23]) (?:separate |different )videos|keep…separate|stand alone…(?:clip|file|video)|(?:second|another|additional) (?:file|clip|upload)',
     titleLabel: 'project(?: title| name)?|title|production|campaign|show|film|brand|job',
     roleLabel: 'role(?: of| name)?|character|part of|reading for|auditioning for|see you for',
     piece: 'scenes?|songs?|monologues?|speech(?:es)?|pieces?|takes?',
@@ -137,9 +141,12 @@ export const en: Vocabulary = {
     'thu(?:r|rs|rsday)?',
     'fri(?:day)?',
     'saturday|sat(?! (?:down|in|on|at a|behind))',
-    'sunday|sun(?<!the sun)',
+    'sunday|end of (?:the|this) weekend|sun(?<!the sun)',
   ],
+  spelledDays:
+    'first,second,third,fourth,fifth,sixth,seventh,eighth,ninth,tenth,eleventh,twelfth,thirteenth,fourteenth,fifteenth,sixteenth,seventeenth,eighteenth,nineteenth,twentieth,twenty first,twenty second,twenty third,twenty fourth,twenty fifth,twenty sixth,twenty seventh,twenty eighth,twenty ninth,thirtieth,thirty first',
   numbers: {
+    0.5: 'half a',
     1: 'one|a|an',
     2: 'two',
     3: 'three',
@@ -152,6 +159,8 @@ export const en: Vocabulary = {
     10: 'ten',
     11: 'eleven',
     12: 'twelve',
+    13: 'thirteen',
+    14: 'fourteen',
     15: 'fifteen',
     20: 'twenty',
     30: 'thirty',
@@ -163,7 +172,7 @@ export const en: Vocabulary = {
     90: 'ninety',
     100: 'hundred',
   },
-  fixedDurations: { 30: 'half a minute', 120: 'couple (?:of )?min(?:ute)?s' },
+  fixedDurations: { 120: 'couple (?:of )?min(?:ute)?s' },
   zones: {
     'Pacific/Honolulu': 'hst|hawaii(?:an)? time',
     'America/Anchorage': 'ak[sd]t|alaska time',

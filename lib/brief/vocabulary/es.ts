@@ -17,9 +17,13 @@ export const es: Vocabulary = {
     superseded: 'en (?:vez|lugar) del?|era|ya no|originalmente|inicialmente|no(?= el)',
     sameTime: 'misma hora',
     sentHeader: 'fecha|enviado(?: el)?',
+    contrast: 'sino',
+    sameDay: 'ese(?: mismo)? día',
+    thisMonth: '(?:este |del )?mes',
     today: 'hoy|esta (?:noche|tarde)',
     tomorrow: '(?<!(?:la|esta) )mañana',
     dayAfterTomorrow: 'pasado mañana',
+    inWeeks: '(?:en|dentro de) # semanas?',
     inDays: '(?:en|dentro de) # días',
     inHours: '(?:en|dentro de)(?: las próximas)? # horas',
     nextWeek: '(?:próxima|siguiente) semana|semana (?:que viene|próxima|siguiente)',
@@ -74,7 +78,7 @@ export const es: Vocabulary = {
     slate:
       '(?<!(?:plazo|fecha|forma|límite) de )presentación(?! de (?:solicitud|candidatur|material|propuesta)~)|preséntate|preséntese|preséntense|presentaos|presentarte|presentarse|presentándo~|te presentes|(?:di|diga|digan|decir|diciendo|dinos|decí|digas|menciona)~ (?:tu|su|vuestro) nombre|claqueta|(?:di|decí|diga~|dec[ií]r~|diciendo|dinos|menciona~|indica~|cuéntanos)…nombre|quién eres|presentación personal|presentate|(?:empieza|comienza|inicia)~ con (?:tu|su) nombre|diga su nombre|cómo (?:te llamas|se llama)',
     profiles: 'perfiles|(?:de|ambos|cada) perfil|perfil (?:izquierdo|derecho)',
-    hands: 'manos',
+    hands: '(?<!de las )manos|(?:plano|detalle|foto|vídeo|dorso|palma|toma|lado|cara)s?…de las manos',
     headshot:
       '(?:foto|fotografía)s?…(?:rostro|cara|primer plano|retrato|carnet|recientes?|actual~)|retratos?(?<!(?:modo|formato) retrato)|primer plano(?= y (?:otra|una))|foto(?= y (?:cv|curr|hoja))|(?<=(?:cv|currículum) y )foto',
     resume: 'cv|curr[ií]cul~|hoja de vida',
@@ -85,7 +89,7 @@ export const es: Vocabulary = {
     singleFile:
       '(?:un (?:solo|único|mismo)|el mismo|único) (?:archivo|vídeo|clip|fichero)|todo (?:junto|en un (?:vídeo|archivo))|archivo único|en un (?:vídeo|archivo)(?! (?:aparte|distinto|separado))',
     separateFiles:
-      '(?:archivos|vídeos|clips|ficheros) (?:separados|distintos|independientes|diferentes|individuales)|por separado|(?:archivo|vídeo) (?:aparte|por (?:cada|escena|toma)|para cada|distinto|independiente)|(?:dos|tres|[23]) (?:archivos|vídeos)|un vídeo…y…(?:en )?otro|en otro (?:archivo|vídeo)',
+      '(?:archivos|vídeos|clips|ficheros) (?:separados|distintos|independientes|diferentes|individuales)|por separado|escena por (?:archivo|vídeo)|(?:archivo|vídeo) (?:aparte|por (?:cada|escena|toma)|para cada|distinto|independiente)|(?:dos|tres|[23]) (?:archivos|vídeos)|un vídeo…y…(?:en )?otro|en otro (?:archivo|vídeo)',
     titleLabel: 'proyecto|título|producción|campaña|serie|película',
     roleLabel: 'personaje(?: de)?|papel(?: de)?|rol(?: de)?|prueba para',
     piece: 'escenas?|monólogos?|canci(?:ón|ones)|tomas?',
@@ -113,6 +117,8 @@ export const es: Vocabulary = {
     'dic(?:iembre)?',
   ],
   weekdays: ['lun(?:es)?', 'martes', 'mié(?:rcoles)?', 'jue(?:ves)?', 'vie(?:rnes)?', 'sáb(?:ado)?', 'dom(?:ingo)?'],
+  spelledDays:
+    'uno|primero,dos,tres,cuatro,cinco,seis,siete,ocho,nueve,diez,once,doce,trece,catorce,quince,dieciséis,diecisiete,dieciocho,diecinueve,veinte,veintiuno,veintidos,veintitres,veinticuatro,veinticinco,veintiseis,veintisiete,veintiocho,veintinueve,treinta,treinta y uno',
   numbers: {
     1: 'un|uno|una',
     2: 'dos',

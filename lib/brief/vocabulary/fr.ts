@@ -17,9 +17,13 @@ export const fr: Vocabulary = {
     superseded: 'au lieu d[ue]|initialement|était|et non|non plus|pas(?= le)',
     sameTime: 'même heure',
     sentHeader: 'date|envoyé(?: le)?',
+    contrast: 'mais',
+    sameDay: 'ce jour là|le jour même',
+    thisMonth: '(?:ce )?mois',
     today: "aujourd'hui|ce soir",
     tomorrow: 'demain',
     dayAfterTomorrow: 'après demain',
+    inWeeks: "(?:dans|sous|d'ici) # semaines?",
     inDays: "(?:dans|sous|d'ici) # jours",
     inHours: "(?:dans les|sous|d'ici) # (?:heures|h)",
     nextWeek: 'semaine prochaine',
@@ -81,7 +85,7 @@ export const fr: Vocabulary = {
     singleFile:
       '(?:une? (?:seule?|même|unique)|la même|le même) (?:et même )?(?:fichier|vidéo)|fichier unique|bout à bout',
     separateFiles:
-      '(?:fichiers?|vidéos?) (?:séparé~|distinct~|différent~|à part|par (?:scène|prise|texte))|séparément|(?:deux|trois|[23]) (?:fichiers|vidéos)|(?:présentation|scène)s? (?:à part|séparée?s?)',
+      '(?:fichiers?|vidéos?) (?:séparé~|distinct~|différent~|à part|par (?:scène|prise|texte))|séparément|scène par (?:fichier|vidéo)|(?:deux|trois|[23]) (?:fichiers|vidéos)|(?:présentation|scène)s? (?:à part|séparée?s?)',
     titleLabel: 'projet|titre|production|campagne|film|série',
     roleLabel: 'rôle(?: de)?|personnage(?: de)?',
     piece: 'scènes?|monologues?|chansons?|prises?',
@@ -117,6 +121,8 @@ export const fr: Vocabulary = {
     'sam(?:edi)?',
     'dim(?:anche)?',
   ],
+  spelledDays:
+    'premier,deux,trois,quatre,cinq,six,sept,huit,neuf,dix,onze,douze,treize,quatorze,quinze,seize,dix sept,dix huit,dix neuf,vingt,vingt et un,vingt deux,vingt trois,vingt quatre,vingt cinq,vingt six,vingt sept,vingt huit,vingt neuf,trente,trente et un',
   numbers: {
     1: 'un|une',
     2: 'deux',

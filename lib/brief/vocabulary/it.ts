@@ -18,9 +18,13 @@ export const it: Vocabulary = {
     superseded: 'invece d~|anziché|era|inizialmente|non più',
     sameTime: 'stess[ao] ora~',
     sentHeader: 'data|inviato',
+    contrast: 'ma|bensì',
+    sameDay: 'quel giorno|stesso giorno',
+    thisMonth: '(?:questo )?mese',
     today: 'oggi|stasera',
     tomorrow: 'domani|domattina',
     dayAfterTomorrow: 'dopo domani',
+    inWeeks: '(?:entro|tra|fra) # settiman[ae]',
     inDays: '(?:entro|tra|fra) # giorni',
     inHours: '(?:entro|tra|fra) # ore',
     nextWeek: 'prossima settimana|settimana prossima',
@@ -80,7 +84,7 @@ export const it: Vocabulary = {
       '(?:sfondo|fondo|parete|muro|fondale)…(?:neutr[oa]|bianc[oa]|uniforme|tinta unita|chiar[oa]|grigi[oa]|lisci[oa]|pulit[oa])',
     singleFile: '(?:unico|solo|(?:nello|uno) stesso) (?:file|video|filmato)|(?:file|video) unico',
     separateFiles:
-      '(?:file|video|clip) (?:separat~|distint~|divers~|a parte|per (?:ogni|ciascun~|scena))|separatamente|(?:due|tre|[23]) (?:file|video)|un (?:video|file)…e un altro',
+      '(?:file|video|clip) (?:separat~|distint~|divers~|a parte|per (?:ogni|ciascun~|scena))|separatamente|scena per (?:file|video)|(?:due|tre|[23]) (?:file|video)|un (?:video|file)…e un altro',
     titleLabel: 'progetto|titolo|produzione|campagna|film|serie',
     roleLabel: 'ruolo(?: di)?|personaggio(?: di)?',
     piece: 'scen[ae]|monolog(?:o|hi)|bran[oi]',
@@ -116,6 +120,8 @@ export const it: Vocabulary = {
     'sab(?:ato)?',
     'dom(?:enica)?',
   ],
+  spelledDays:
+    'primo,due,tre,quattro,cinque,sei,sette,otto,nove,dieci,undici,dodici,tredici,quattordici,quindici,sedici,diciassette,diciotto,diciannove,venti,ventuno,ventidue,ventitre,ventiquattro,venticinque,ventisei,ventisette,ventotto,ventinove,trenta,trentuno',
   numbers: {
     1: 'un|uno|una',
     2: 'due',

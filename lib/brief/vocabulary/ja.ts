@@ -16,6 +16,8 @@ export const ja: Vocabulary = {
     today: '本日|今日|今夜',
     tomorrow: '明日|あした|あす',
     dayAfterTomorrow: '明後日|あさって',
+    inWeeks: '#週間以内',
+    thisMonth: '今月',
     inDays: '#日以内',
     inHours: '#時間以内',
     nextWeek: '来週',

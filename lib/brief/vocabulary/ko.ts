@@ -16,6 +16,8 @@ export const ko: Vocabulary = {
     today: '오늘|금일',
     tomorrow: '내일|명일',
     dayAfterTomorrow: '(?:내일 )?모레',
+    inWeeks: '#주일? (?:이내|안에|내로)',
+    thisMonth: '이번 달|이달',
     inDays: '#일 (?:이내|안에|내로)',
     inHours: '#시간 (?:이내|안에|내로)',
     nextWeek: '다음 주|차주|담주',

@@ -13,6 +13,8 @@ type DeadlineConcept =
   | 'extension'
   | 'superseded' // Precedes a date that no longer applies: "instead of".
   | 'supersededAfter'
+  | 'contrast' // Introduces what replaces a negated date: "not Friday but Monday".
+  | 'sameDay' // Ties a time to the deadline of another sentence: "that day".
   | 'sameTime'
   | 'allTimes' // Gives the zone of the whole brief: "all times".
   | 'sentHeader'; // The label of an email's date header.
@@ -23,9 +25,11 @@ type CalendarConcept =
   | 'dayAfterTomorrow'
   | 'inDays' // `#` is the number.
   | 'inHours'
+  | 'inWeeks'
   | 'nextWeek'
   | 'nextWeekday' // "Next" beside a weekday, which can mean this week or the following one.
   | 'endOfMonth' // Beside a month without a day.
+  | 'thisMonth'
   | 'dateConnector' // Joins day, month and year: "of".
   | 'ordinalSuffix'
   | 'dayOfMonth' // A day without a month; `#` is the number.
@@ -98,6 +102,8 @@ export interface Vocabulary {
   months: string[];
   /** Patterns, Monday first. */
   weekdays: string[];
+  /** Patterns of the days 1 to 31 in words, separated by commas. */
+  spelledDays?: string;
   /** Literal spellings, separated by `|`, of each value. Compounds such as "forty-five" are computed. */
   numbers: Record<number, string>;
   /** Patterns of durations that have no separate number, by seconds. */

@@ -19,6 +19,8 @@ export const zh: Vocabulary = {
     today: '今[天日晚]',
     tomorrow: '明[天日晚早]',
     dayAfterTomorrow: '[后後]天',
+    inWeeks: '#(?:周|週|个星期|個星期)之?[内內]',
+    thisMonth: '本月|这个月|這個月',
     inDays: '#天之?[内內]',
     inHours: '#小[时時]之?[内內]',
     nextWeek: '下[个個]?(?=[周週]|星期|[礼禮]拜)',
