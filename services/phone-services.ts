@@ -19,7 +19,7 @@ export function createPhoneServices(): Services {
     ...createPhoneMediaServices(core),
     ...createPhoneSharingServices(core),
     ...createPhoneCaptureServices(core),
-    ...createPhoneLanguageServices(core),
+    ...createPhoneLanguageServices(),
     ...createPhoneCloudServices(core),
     ...createPhonePrintingServices(core),
     ...createPhoneCipherServices(),

@@ -59,7 +59,7 @@ export function EditorView({ initialTool, ...input }: EditorInput & { initialToo
   );
   return (
     <Screen isAlwaysDark isScrollable={false} header={header}>
-      <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow gap-2 px-4 pb-1.5">
+      <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow gap-2 px-4 pb-2.5">
         {editor.saveError !== null && (
           <Notice
             tone="danger"
@@ -78,7 +78,7 @@ export function EditorView({ initialTool, ...input }: EditorInput & { initialToo
           />
         </View>
         <TransportBar editor={editor} />
-        <View className="gap-0.5">
+        <View className="gap-1.5">
           <TrimTimeline uri={editor.source.uri} playheadMs={editor.playheadMs} {...editor.trimProps} />
           <View className="min-h-[100px] justify-between gap-2">
             {jobs.runningJob ? (

@@ -20,6 +20,10 @@ test.each([
   ['no empty line between cues', SRT.replace('\n\n', '\n')],
   ['extra empty lines', `\n\n${SRT.replace('\n\n', '\n\n\n\n')}`],
   ['no cue numbers', SRT.replace(/^\d\n/gm, '')],
+  ['neither numbers nor empty lines', SRT.replace(/^\d?\n/gm, '')],
+  ['line ends that were converted twice', SRT.replaceAll('\n', '\r\r\n')],
+  ['short fractions of a second', SRT.replace('02,500', '02.5')],
+  ['control characters', SRT.replace('vu', 'vu\0')],
   ['markup', SRT.replace('Déjà vu', '{\\an8}<i>Déjà vu</i>')],
   ['cues out of order', SRT.split('\n\n').reverse().join('\n\n')],
 ])('parses SRT with %s', (_, text) => {

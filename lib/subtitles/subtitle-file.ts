@@ -37,12 +37,22 @@ export function assertSubtitleFileSize(sizeBytes: number): void {
   throw new UserError('exporting.subtitleFile.tooLarge', { maxMegabytes });
 }
 
+/** Drops control characters, and pads the fraction of a time: the library would read "01.5" as 1.005 s. */
+function normalizeLine(line: string): string {
+  const text = line
+    .replaceAll('\t', ' ')
+    .replace(/\p{Cc}/gu, '')
+    .trim();
+  if (!TIMING_ARROW.test(text)) return text;
+  return text.replace(/(:\d\d[.,])(\d+)/g, (_, seconds: string, fraction: string) => seconds + fraction.padEnd(3, '0'));
+}
+
 /** Returns `text` with LF line ends, trimmed lines, and one empty line before each cue, which the library requires. */
 function normalizeBlocks(text: string): string {
-  const lines = text.split(/\r\n|\r|\n/).map((line) => line.trim());
+  const lines = text.split(/\r{1,2}\n|\r|\n/).map(normalizeLine);
   return lines
     .join('\n')
-    .replace(/\n(?=\d+\n[\d:.,]+ *-->)/g, '\n\n')
+    .replace(/\n(\d+\n)?(?=[\d:.,]+ *-->)/g, '\n\n')
     .split(/\n{2,}/)
     .map((block) => block.trim())
     .filter((block) => block.length <= MAX_BLOCK_LENGTH)

@@ -90,7 +90,7 @@ export function CueLane({ editor, track, onEditCue }: TrackProps & { onEditCue()
             )}
           </Animated.View>
         </View>
-        <Animated.View style={[{ position: 'absolute', top: -8, bottom: -4, pointerEvents: 'none' }, playheadStyle]}>
+        <Animated.View style={[{ position: 'absolute', top: -12, bottom: -4, pointerEvents: 'none' }, playheadStyle]}>
           <View className="w-[3px] flex-1 rounded-full bg-text" />
         </Animated.View>
       </View>

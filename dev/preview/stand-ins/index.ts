@@ -18,7 +18,7 @@ export async function createBrowserServices() {
     ...createBrowserMediaServices(core),
     ...createBrowserSharingServices(core),
     ...createBrowserCaptureServices(core),
-    ...createBrowserLanguageServices(core),
+    ...createBrowserLanguageServices(),
     ...createBrowserCloudServices(core),
     ...createBrowserPrintingServices(core),
     ...createBrowserCipherServices(),

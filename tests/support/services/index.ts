@@ -18,7 +18,7 @@ export async function createTestServices() {
     ...createTestMediaServices(core),
     ...createTestSharingServices(core),
     ...createTestCaptureServices(core),
-    ...createTestLanguageServices(core),
+    ...createTestLanguageServices(),
     ...createTestCloudServices(core),
     ...createTestPrintingServices(core),
     ...createTestCipherServices(),
