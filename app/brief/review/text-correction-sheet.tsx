@@ -14,11 +14,12 @@ interface TextCorrectionSheetProps {
   text: string;
   /** The sheet opens at the part that holds this character. */
   initialOffset: number;
+  isSaving: boolean;
   onSave(text: string): void;
   onClose(): void;
 }
 
-export function TextCorrectionSheet({ text, initialOffset, onSave, onClose }: TextCorrectionSheetProps) {
+export function TextCorrectionSheet({ text, initialOffset, isSaving, onSave, onClose }: TextCorrectionSheetProps) {
   const { t } = useI18n();
   const [initialParts] = useState(() => splitIntoParts(text, MAX_PART_LENGTH));
   const [parts, setParts] = useState(initialParts);
@@ -72,7 +73,7 @@ export function TextCorrectionSheet({ text, initialOffset, onSave, onClose }: Te
           />
         </View>
       )}
-      <Button label={t('common.action.done')} onPress={handleSave} />
+      <Button label={t('common.action.done')} isLoading={isSaving} onPress={handleSave} />
     </Sheet>
   );
 }

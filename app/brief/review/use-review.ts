@@ -1,10 +1,8 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { getReviewValues } from '@/db/briefs';
 import { useI18n } from '@/hooks/use-i18n';
 import { useLocalQuery } from '@/hooks/use-local-data';
-import { parseBrief } from '@/lib/brief/parse-brief';
-import { toIsoDate } from '@/lib/review/field-input';
 import {
   clearFields,
   EMPTY_VALUES,
@@ -18,11 +16,11 @@ import {
 } from '@/lib/review/review-values';
 import { getSourceRanges, toSuggestedValues } from '@/lib/review/suggestions';
 
+import type { ParsedText } from './use-brief-parser';
+
 /** Holds a review in memory: the text, its suggestions, and the user's edits, which outlast a correction of the text. */
-export function useReview(initialText: string, projectId: string | undefined) {
-  const { t, locale } = useI18n();
-  const [text, setText] = useState(initialText);
-  const [referenceDate] = useState(() => toIsoDate(new Date()));
+export function useReview({ text, parsed }: ParsedText, projectId: string | undefined) {
+  const { t } = useI18n();
   const [edits, setEdits] = useState<Partial<ReviewValues>>({});
   const [checklistEdits, setChecklistEdits] = useState<Record<string, ChecklistEntry | null>>({});
   const [replacedFields, setReplacedFields] = useState<ReviewField[]>([]);
@@ -31,7 +29,6 @@ export function useReview(initialText: string, projectId: string | undefined) {
   );
   const saved = clearFields(stored, replacedFields);
 
-  const parsed = useMemo(() => parseBrief(text, { locale, referenceDate }), [text, locale, referenceDate]);
   const suggested = toSuggestedValues(parsed, ({ value, detail }) =>
     value === 'slate' && detail
       ? t('brief.checklist.slateWithDetail', { detail })
@@ -43,7 +40,6 @@ export function useReview(initialText: string, projectId: string | undefined) {
 
   return {
     text,
-    setText,
     saved,
     suggested,
     values: { ...merged, title: merged.title ?? t('brief.review.untitled') },

@@ -19,6 +19,7 @@ export function BriefTextScreen({ route }: ScreenProps<'BriefText'>) {
     <Screen header={<Header title={t('brief.tab.originalText')} />} isScrollable={false}>
       <FlashList
         data={parts}
+        tabIndex={0}
         contentContainerStyle={LIST_CONTENT_STYLE}
         renderItem={({ item }) => (
           <Text selectable className="leading-6">
