@@ -22,7 +22,7 @@ export function ProfilePhoto({ uri, className, onLoad, children }: ProfilePhotoP
       <Icon name="image-outline" size={24} color="textMuted" />
       {/* No disk cache, so that no copy outlasts the account. */}
       <Image
-        alt=""
+        accessibilityLabel=""
         source={uri}
         onLoad={onLoad}
         cachePolicy="memory"

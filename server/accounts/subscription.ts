@@ -1,6 +1,6 @@
 import type { KeyObject } from 'node:crypto';
 
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { compactVerify } from 'jose';
 
 import type { ServerContext } from '@/server/context';

@@ -159,6 +159,7 @@ CREATE INDEX "decisions_created_at_index" ON "decisions" USING btree ("created_a
 CREATE INDEX "profile_photos_user_id_index" ON "profile_photos" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "profiles_pending_index" ON "profiles" USING btree ("submitted_at","id") WHERE "profiles"."review" = 'pending';--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_open_reporter_index" ON "reports" USING btree ("target_type","target_id","reporter_key") WHERE "reports"."state" = 'open';--> statement-breakpoint
+CREATE INDEX "reports_open_target_index" ON "reports" USING btree ("target_type","target_id","created_at") WHERE "reports"."state" = 'open';--> statement-breakpoint
 CREATE INDEX "reports_owner_id_index" ON "reports" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "notes_room_video_id_index" ON "notes" USING btree ("room_video_id");--> statement-breakpoint
 CREATE INDEX "room_videos_room_id_index" ON "room_videos" USING btree ("room_id");--> statement-breakpoint

@@ -27,6 +27,10 @@ export const reports = pgTable(
     uniqueIndex('reports_open_reporter_index')
       .on(table.targetType, table.targetId, table.reporterKey)
       .where(sql`${table.state} = 'open'`),
+    // Lets the Review Queue group the open reports without reading the table.
+    index('reports_open_target_index')
+      .on(table.targetType, table.targetId, table.createdAt)
+      .where(sql`${table.state} = 'open'`),
     index('reports_owner_id_index').on(table.ownerId),
   ],
 );
