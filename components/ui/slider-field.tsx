@@ -26,7 +26,7 @@ export function SliderField({ label, value, formattedValue, min, max, step, onCh
         <Text weight="semibold" className="shrink">
           {label}
         </Text>
-        <Text variant="secondary" color="textMuted" isTabular>
+        <Text variant="secondary" color="textMuted" isTabular className="shrink-0">
           {formattedValue}
         </Text>
       </View>
