@@ -1,14 +1,14 @@
-// Writes the engine's page as a module that the app imports.
+// Writes the engine's page, which the app ships as an asset.
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { bundleEnginePage } from './bundle';
 
-const OUTPUT_PATH = 'services/media/generated/engine-page.ts';
+const OUTPUT_PATH = 'services/media/generated/engine-page.html';
 
-const moduleText = `export const ENGINE_PAGE_HTML: string = ${JSON.stringify(bundleEnginePage())};\n`;
+const html = bundleEnginePage();
 // Rewriting an unchanged file would make a running Metro reload the app.
-if (!existsSync(OUTPUT_PATH) || readFileSync(OUTPUT_PATH, 'utf8') !== moduleText) {
+if (!existsSync(OUTPUT_PATH) || readFileSync(OUTPUT_PATH, 'utf8') !== html) {
   mkdirSync(path.dirname(OUTPUT_PATH), { recursive: true });
-  writeFileSync(OUTPUT_PATH, moduleText);
+  writeFileSync(OUTPUT_PATH, html);
 }

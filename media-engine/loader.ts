@@ -1,4 +1,4 @@
-// The page's inline script. The engine is gzipped, because its WebAssembly would take 3 MB of the app's bundle.
+// The page's inline script. The engine is gzipped, because its WebAssembly would make the page 3 MB.
 import { fromBase64 } from '@exodus/bytes/base64.js';
 
 import type { HostMethods } from '@/lib/media/protocol';

@@ -12,6 +12,7 @@ const ENGINE_PAGE_URL = 'https://localhost/';
 
 interface PageState extends EnginePageListener {
   id: string;
+  source: { html: string; baseUrl: string };
   webViewRef: RefObject<WebView | null>;
 }
 
@@ -20,24 +21,30 @@ const styles = StyleSheet.create({
   hidden: { position: 'absolute', width: 1, height: 1, opacity: 0.01, overflow: 'hidden', pointerEvents: 'none' },
 });
 
-/** Returns a component that holds a WebView of `html` while a page is open, and the function that opens one. */
-export function createWebViewHost(html: string) {
+/** Returns a component that holds a WebView of the engine while a page is open, and the function that opens one. */
+export function createWebViewHost(readHtml: () => Promise<string>) {
   const usePage = create<{ page: PageState | null }>(() => ({ page: null }));
-  const source = { html, baseUrl: ENGINE_PAGE_URL };
 
   const openPage: OpenEnginePage = (listener) => {
     const webViewRef = createRef<WebView>();
-    usePage.setState({ page: { ...listener, id: createId(), webViewRef } });
+    let isClosed = false;
+    readHtml().then((html) => {
+      const source = { html, baseUrl: ENGINE_PAGE_URL };
+      if (!isClosed) usePage.setState({ page: { ...listener, id: createId(), source, webViewRef } });
+    }, listener.onTerminated);
     return {
       postMessage: (text) => webViewRef.current?.postMessage(text),
-      close: () => usePage.setState({ page: null }),
+      close() {
+        isClosed = true;
+        usePage.setState({ page: null });
+      },
     };
   };
 
   function MediaEngineHost() {
     const { page } = usePage();
     if (!page) return null;
-    const { id, webViewRef, onMessage, onTerminated } = page;
+    const { id, source, webViewRef, onMessage, onTerminated } = page;
     return (
       <View style={styles.hidden} aria-hidden>
         <WebView

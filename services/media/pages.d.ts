@@ -1,0 +1,5 @@
+// Metro resolves an imported page to an asset reference.
+declare module '*.html' {
+  const asset: number;
+  export default asset;
+}
