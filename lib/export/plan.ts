@@ -40,7 +40,7 @@ export interface ExportRequest {
 
 export interface OutputPlan extends VideoSetting {
   ratio: Ratio;
-  /** The size estimate: an upper bound that the finished file never exceeds, and at most the requested limit. */
+  /** The size estimate: an upper bound that size fitting enforces, and at most the requested limit. */
   maxSizeBytes: number;
   /** Whether the draft leaves the picture unchanged. The engine then copies packets if the source allows it. */
   allowsPacketCopy: boolean;
@@ -52,6 +52,8 @@ export interface ExportPlan {
   clips: ExportClip[];
   durationMs: number;
   audioBitrate: number;
+  /** The requested limit for each file, or null for none. Only this, and not an estimate, can fail an export. */
+  sizeLimitBytes: number | null;
   outputs: OutputPlan[];
 }
 
@@ -120,7 +122,7 @@ export function createExportPlan(request: ExportRequest): ExportPlan {
     const maxSizeBytes = Math.floor(Math.min(limitBytes, Math.max(encodeBytes, copyBytes ?? 0)));
     return { ratio, ...setting, maxSizeBytes, allowsPacketCopy: copyBytes !== null };
   });
-  return { clips, durationMs, audioBitrate, outputs };
+  return { clips, durationMs, audioBitrate, sizeLimitBytes: request.maxSizeBytes, outputs };
 }
 
 /** Returns the free space that running `plan` needs: every file, and the second version that size fitting may write. */

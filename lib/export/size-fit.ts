@@ -72,7 +72,7 @@ export function selectNextSetting(plan: ExportPlan, output: OutputPlan, passes: 
   return selectHigherSetting(plan, output, lastPass, maxShortSide);
 }
 
-/** Returns a duration that would fit, given that `pass` at the lowest setting did not. */
-export function suggestDurationMs(plan: ExportPlan, output: OutputPlan, pass: MeasuredPass): number {
-  return Math.floor((RETRY_MARGIN * plan.durationMs * output.maxSizeBytes) / pass.sizeBytes);
+/** Returns a duration that would fit in `sizeLimitBytes`, given that `pass` at the lowest setting did not. */
+export function suggestDurationMs(plan: ExportPlan, sizeLimitBytes: number, pass: MeasuredPass): number {
+  return Math.floor((RETRY_MARGIN * plan.durationMs * sizeLimitBytes) / pass.sizeBytes);
 }

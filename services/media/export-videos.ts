@@ -23,7 +23,7 @@ interface PendingFile {
   output: OutputPlan;
   path: string;
   passes: MeasuredPass[];
-  /** The largest version so far that is within the limit. */
+  /** The largest version so far that is within the estimate, else the first that is within the plan's limit. */
   best?: { version: RenderedVersion; writer: FileWriter };
 }
 
@@ -40,6 +40,7 @@ export async function exportVideos(files: FileStore, renderPass: RenderPass, pla
     path: getOutputPath(output.ratio),
     passes: [],
   }));
+  const sizeLimitBytes = plan.sizeLimitBytes ?? Infinity;
   let allowsSeveralEncoders = true;
   let needsAlignedSize = false;
   let sizeLimitError: SizeLimitError | undefined;
@@ -54,7 +55,7 @@ export async function exportVideos(files: FileStore, renderPass: RenderPass, pla
     pendingFiles = pendingFiles.filter((other) => other !== file);
     if (!best) {
       // The other ratios may still fit, so this is thrown after them.
-      sizeLimitError ??= new SizeLimitError(output.maxSizeBytes, suggestDurationMs(plan, output, lastPass));
+      sizeLimitError ??= new SizeLimitError(sizeLimitBytes, suggestDurationMs(plan, sizeLimitBytes, lastPass));
       return;
     }
     await best.writer.commit();
@@ -67,7 +68,10 @@ export async function exportVideos(files: FileStore, renderPass: RenderPass, pla
 
   async function reviewVersion(file: PendingFile, version: RenderedVersion, writer: FileWriter): Promise<void> {
     const { output, best } = file;
-    const isBest = version.sizeBytes <= output.maxSizeBytes && version.sizeBytes > (best?.version.sizeBytes ?? 0);
+    const isWithinEstimate = ({ sizeBytes }: RenderedVersion) => sizeBytes <= output.maxSizeBytes;
+    const isBest = best
+      ? isWithinEstimate(version) && (!isWithinEstimate(best.version) || version.sizeBytes > best.version.sizeBytes)
+      : version.sizeBytes <= sizeLimitBytes;
     if (isBest) file.best = { version, writer };
     const unusedWriter = isBest ? best?.writer : writer;
     if (unusedWriter) await discardWriter(unusedWriter);
@@ -75,7 +79,7 @@ export async function exportVideos(files: FileStore, renderPass: RenderPass, pla
     const { width, height, videoBitrate } = output;
     const pass = { setting: { width, height, videoBitrate }, sizeBytes: version.sizeBytes };
     if (!version.isPacketCopy) file.passes.push(pass);
-    else if (isBest) return finishFile(file, pass);
+    else if (isWithinEstimate(version)) return finishFile(file, pass);
     // A packet copy that came out too large is followed by the planned setting.
     const nextSetting = version.isPacketCopy ? pass.setting : selectNextSetting(plan, output, file.passes);
     if (!nextSetting) return finishFile(file, pass);

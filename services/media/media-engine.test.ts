@@ -45,8 +45,8 @@ async function setUp(getSizeBytes: (output: RenderOutput, outputs: RenderOutput[
     },
   });
   const clips = [createClip({ uri: files.getUri('take.mp4'), durationMs: 2000 })];
-  const exportVideos = (options = {}, ratios = ['9:16', '4:5']) =>
-    engine.exportVideos(createExportPlan({ clips, ratios, maxSizeBytes: LIMIT_BYTES }), {
+  const exportVideos = (options = {}, ratios = ['9:16', '4:5'], maxSizeBytes = LIMIT_BYTES) =>
+    engine.exportVideos(createExportPlan({ clips, ratios, maxSizeBytes }), {
       getOutputPath: (ratio) => ratio.replace(':', 'x'),
       ...options,
     });
@@ -88,6 +88,23 @@ test('finishes the ratios that fit before it reports one that does not', async (
 
   await expect(exportVideos()).rejects.toMatchObject({ name: 'SizeLimitError', suggestedDurationMs: 1000 });
   expect(await listOutputs()).toEqual([{ path: '4x5', sizeBytes: 900_000 }]);
+});
+
+test.each([null, 50_000_000])(
+  'keeps the first version when none meets the estimate and the limit is %s',
+  async (limit) => {
+    const { exportVideos, listOutputs } = await setUp(({ width }) => 5_000_000 + width);
+
+    await exportVideos({}, ['9:16'], limit);
+
+    expect(await listOutputs()).toMatchObject([{ path: '9x16', sizeBytes: 5_001_080 }]);
+  },
+);
+
+test('prefers a version within the estimate to a larger one within the limit', async () => {
+  const { exportVideos } = await setUp(createSizeSequence(5_000_000, 3_000_000));
+
+  expect(await exportVideos({}, ['9:16'], null)).toMatchObject([{ sizeBytes: 3_000_000 }]);
 });
 
 test('a finished ratio is reported and stays when the page dies during a later pass', async () => {
