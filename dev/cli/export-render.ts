@@ -1,5 +1,5 @@
 // Exports one video with the app's own plan and media engine, in headless Chromium. See docs/export.md.
-import { existsSync, realpathSync } from 'node:fs';
+import { existsSync, realpathSync, statSync } from 'node:fs';
 import { mkdir, mkdtemp, readFile, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -29,8 +29,14 @@ const getVideoFileName = (ratio: Ratio) => `${ratio.replace(':', 'x')}.mp4`;
 /** The file store's root is a temporary directory inside the output directory. */
 const getStorePath = (fileName: string) => `../${fileName}`;
 
-function assertUsableInput({ inputPath, outputDirectory, ratios }: RenderArguments): void {
-  if (!existsSync(inputPath)) throw new RangeError(`INPUT (${inputPath}) does not exist`);
+function assertFile(argumentName: string, filePath: string): void {
+  if (!existsSync(filePath)) throw new RangeError(`${argumentName} (${filePath}) does not exist`);
+  if (statSync(filePath).isDirectory()) throw new RangeError(`${argumentName} (${filePath}) is a directory`);
+}
+
+function assertUsableInput({ inputPath, subtitlesPath, outputDirectory, ratios }: RenderArguments): void {
+  assertFile('INPUT', inputPath);
+  if (subtitlesPath) assertFile('--subtitles', subtitlesPath);
   const outputPaths = [COVER_FILE_NAME, ...ratios.map(getVideoFileName)].map((name) =>
     path.join(outputDirectory, name),
   );
