@@ -29,11 +29,20 @@ const WIDTHS_EM: [RegExp, number][] = [
 ];
 const FALLBACK_WIDTH_EM = 1.3;
 
+const widthsEmByCharacter = new Map<string, number>();
+
+function getWidthEm(character: string): number {
+  const widthEm =
+    widthsEmByCharacter.get(character) ??
+    WIDTHS_EM.find(([pattern]) => pattern.test(character))?.[1] ??
+    FALLBACK_WIDTH_EM;
+  widthsEmByCharacter.set(character, widthEm);
+  return widthEm;
+}
+
 export function estimateWidthPt(text: string, { sizePt, isBold, isCaps }: TextStyle): number {
   const characters = [...(isCaps ? text.toUpperCase() : text)];
-  const widthEm = sum(
-    characters.map((character) => WIDTHS_EM.find(([pattern]) => pattern.test(character))?.[1] ?? FALLBACK_WIDTH_EM),
-  );
+  const widthEm = sum(characters.map(getWidthEm));
   return sizePt * (widthEm * (isBold ? BOLD_WIDTH_FACTOR : 1) + (isCaps ? characters.length * CAPS_SPACING_EM : 0));
 }
 
