@@ -51,7 +51,7 @@ test('editor without subtitles', async ({ page }) => {
   await captureScreen(page, 'editor-empty');
   await getButton(page, 'Transcribe, Download model').click();
   await captureScreen(page, 'editor-download-prompt');
-  await getButton(page, 'Download model').click();
+  await getButton(page, 'Download').click();
   await expect(page.getByText('Download failed')).toBeVisible();
   await captureScreen(page, 'editor-download-failed');
   await getButton(page, 'Close').click();

@@ -52,7 +52,7 @@ export function DownloadSheet({ models, requiredModels, task, onChangeLanguage, 
       {canDownload && (
         <Button
           icon="arrow-down-circle-outline"
-          label={t(states.every((state) => state === 'absent') ? 'editor.models.download' : 'common.action.retry')}
+          label={t(states.every((state) => state === 'absent') ? 'editor.models.start' : 'common.action.retry')}
           // The system may drop a transcription download that it scheduled, so that one can be requested again.
           variant={isDownloading ? 'secondary' : 'primary'}
           disabled={isDownloading && kind === 'translate'}

@@ -71,6 +71,7 @@ export const editor = {
   models: {
     title: 'Language models',
     download: 'Download model',
+    start: 'Download',
     changeLanguage: 'Change language',
     kind: { transcribe: 'Transcription', translate: 'Translation' },
     state: {
