@@ -19,16 +19,11 @@ import { useI18n } from '@/hooks/use-i18n';
 import { useLocalMutation, useLocalQuery } from '@/hooks/use-local-data';
 import { useRequirements } from '@/hooks/use-project';
 import { toggleItem } from '@/lib/collections';
+import { splitList } from '@/lib/text-list';
 import { UserError } from '@/lib/user-error';
 import { MAX_KEYWORDS_LENGTH, type DnaRequest } from '@/shared/api/dna';
 
 import { IdeaCard } from './idea-card';
-
-const splitList = (text: string) =>
-  text
-    .split(/[,，、،]/)
-    .map((item) => item.trim())
-    .filter(Boolean);
 
 /** The request carries no session token, so the server cannot tie keywords to an account. */
 function useIdeaRequest(projectId: string) {
