@@ -3,8 +3,8 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 
 import { COLORS } from './constants/design-tokens';
-import { permissionTexts } from './locales/app/en/permission-texts';
-import { LANGUAGES } from './locales/languages';
+import { CATALOG_LOADERS } from './locales/app';
+import { LANGUAGES, type Language } from './locales/languages';
 import { version } from './package.json';
 import { withBackupExclusion } from './plugins/with-backup-exclusion';
 import { withBriefImport } from './plugins/with-brief-import';
@@ -13,7 +13,19 @@ import { withSharedTextFiles } from './plugins/with-shared-text-files';
 
 const APP_IDENTIFIER = 'app.sidelight.mobile';
 
+const { permissionTexts } = CATALOG_LOADERS.en();
 const { camera: cameraPermission, microphone: microphonePermission, photos: photosPermission } = permissionTexts;
+
+function getIosPermissionTexts(language: Language) {
+  const texts = CATALOG_LOADERS[language]().permissionTexts;
+  return {
+    NSCameraUsageDescription: texts.camera,
+    NSMicrophoneUsageDescription: texts.microphone,
+    NSPhotoLibraryUsageDescription: texts.photos,
+    NSPhotoLibraryAddUsageDescription: texts.savePhotos,
+    NSSpeechRecognitionUsageDescription: texts.speechRecognition,
+  };
+}
 
 const config: ExpoConfig = {
   name: 'Sidelight',
@@ -25,6 +37,7 @@ const config: ExpoConfig = {
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales: Object.fromEntries(LANGUAGES.map((language) => [language, { ios: getIosPermissionTexts(language) }])),
   ios: { bundleIdentifier: APP_IDENTIFIER },
   android: {
     package: APP_IDENTIFIER,

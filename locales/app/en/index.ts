@@ -35,3 +35,5 @@ export const en = {
   settings,
   permissionTexts,
 };
+
+export type AppCatalog = typeof en;

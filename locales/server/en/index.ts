@@ -5,3 +5,5 @@ import { pages } from './pages';
 import { profilePage } from './profile-page';
 
 export const en = { mail, pages, profilePage, moderation, dna };
+
+export type ServerCatalog = typeof en;
