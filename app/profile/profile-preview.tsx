@@ -8,11 +8,11 @@ import { getDraftText } from '@/lib/profile/draft';
 import { ProfilePhoto } from './profile-photo';
 import type { DraftEditor } from './use-profile-draft';
 
-/** A landscape photo takes a whole row. */
+/** A landscape photo takes a whole row, and so does a portrait without a neighbour. */
 function GalleryPhoto({ uri }: { uri: string | undefined }) {
   const [isLandscape, setIsLandscape] = useState(false);
   return (
-    <View className={isLandscape ? 'w-full p-1' : 'w-1/2 p-1'}>
+    <View className={isLandscape ? 'w-full p-1' : 'w-1/2 grow p-1'}>
       <ProfilePhoto
         uri={uri}
         className={isLandscape ? 'aspect-[8/5] rounded-xl' : 'rounded-xl'}

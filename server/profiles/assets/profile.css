@@ -104,23 +104,26 @@ footer {
   font: 700 var(--font-title) var(--heading);
 }
 
-/* Justified rows: each photo keeps its position, and a row stretches to the full width. */
+/* Justified rows: widths grow in proportion to the aspect ratios, so a row fills the page at one height. */
 .gallery {
-  --row-height: min(56vw, 24rem);
+  --portrait-width: min(36vw, 16rem);
   display: flex;
   flex-wrap: wrap;
+  align-items: start;
+  justify-content: center;
   gap: 8px;
 
   .photo {
-    flex: 4 1 calc(var(--row-height) * 0.68);
-    max-width: calc(var(--row-height) * 0.84);
-    height: var(--row-height);
+    flex: 1 1 var(--portrait-width);
+    max-width: 26rem;
+    aspect-ratio: 4 / 5;
     border-radius: 12px;
   }
 
   [data-orientation='landscape'] {
-    flex: 8 1 calc(var(--row-height) * 1.35);
-    max-width: calc(var(--row-height) * 2.2);
+    flex: 2 1 calc(var(--portrait-width) * 2);
+    max-width: 52rem;
+    aspect-ratio: 8 / 5;
   }
 }
 
