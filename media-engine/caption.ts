@@ -3,7 +3,7 @@ import type { CaptionStyle } from '@/lib/draft/draft';
 import { countGraphemes, getTextDirection, wrapCaption } from '@/lib/export/caption-layout';
 import { FULL_SIZES, SAFE_ZONES } from '@/lib/export/safe-zone';
 import type { CaptionImage, CaptionRequest } from '@/lib/media/media-types';
-import { getReadingLimits } from '@/lib/subtitles/cue-limits';
+import { getReadingLimits, MAX_LINE_COUNT } from '@/lib/subtitles/cue-limits';
 
 import { createCanvasContext, releaseCanvas, type CanvasContext } from './canvas';
 
@@ -11,7 +11,9 @@ import { createCanvasContext, releaseCanvas, type CanvasContext } from './canvas
 export const FONT_FAMILY = '-apple-system, Roboto, "Noto Sans", sans-serif';
 /** Pixels at full output size. */
 const FONT_SIZE = 52;
-const MIN_FONT_SIZE = 20;
+/** At this size a full line of capitals fits the narrowest safe zone. */
+const MIN_FONT_SIZE = 26;
+const FONT_SIZE_STEP = 0.95;
 /** More text than this cannot fit in a safe zone at MIN_FONT_SIZE. */
 const MAX_TEXT_LENGTH = 1000;
 // Multiples of the font size.
@@ -31,21 +33,31 @@ const PRESET_COLORS: Record<CaptionStyle['preset'], { text: string; box?: string
 
 const getFont = (fontSize: number) => `600 ${fontSize}px ${FONT_FAMILY}`;
 
-/** Wraps the text to the safe zone's width. Only text that would exceed its height gets a smaller font. */
+/**
+ * Returns the layout with the largest font, up to the style's, that keeps the text to two lines in the safe zone.
+ * Text that is too long for that gets as few lines as a readable font allows.
+ */
 function layOutCaption(context: CanvasContext, { text, lang, ratio, style }: CaptionRequest) {
   const { charactersPerLine } = getReadingLimits(lang);
   const maxWidth = Math.floor(SAFE_ZONES[ratio].width * FULL_SIZES[ratio].width);
   const maxHeight = Math.floor(SAFE_ZONES[ratio].height * FULL_SIZES[ratio].height);
-  for (let fontSize = FONT_SIZE * style.scale; ; fontSize *= 0.8) {
+
+  function wrapText(fontSize: number) {
     context.font = getFont(fontSize);
     const measureWidth = (line: string) => Math.ceil(context.measureText(line).width + 2 * PADDING_X * fontSize);
     const fitsLine = (line: string) => measureWidth(line) <= maxWidth && countGraphemes(line) <= charactersPerLine;
     const lines = wrapCaption(text.slice(0, MAX_TEXT_LENGTH), fitsLine);
-    const height = Math.ceil((lines.length * LINE_HEIGHT + 2 * PADDING_Y) * fontSize);
-    if (height > maxHeight && fontSize > MIN_FONT_SIZE) continue;
     const width = Math.min(maxWidth, Math.max(1, ...lines.map(measureWidth)));
-    return { lines, fontSize, width, height: Math.min(height, maxHeight) };
+    return { lines, fontSize, width, height: Math.ceil((lines.length * LINE_HEIGHT + 2 * PADDING_Y) * fontSize) };
   }
+
+  const smallestLayout = wrapText(MIN_FONT_SIZE);
+  const maxLineCount = Math.max(MAX_LINE_COUNT, smallestLayout.lines.length);
+  for (let fontSize = FONT_SIZE * style.scale; fontSize > MIN_FONT_SIZE; fontSize *= FONT_SIZE_STEP) {
+    const layout = wrapText(fontSize);
+    if (layout.lines.length <= maxLineCount && layout.height <= maxHeight) return layout;
+  }
+  return { ...smallestLayout, height: Math.min(smallestLayout.height, maxHeight) };
 }
 
 /** Draws a caption at full output size on a canvas of its own, which the caller releases. */

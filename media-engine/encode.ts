@@ -1,10 +1,11 @@
-import { CanvasSource, Quality } from 'mediabunny';
+import { Quality, VideoSampleSource } from 'mediabunny';
 
 import type { RenderOutput, RenderResult } from '@/lib/media/protocol';
 import { UserError } from '@/lib/user-error';
 import { SECOND_MS } from '@/shared/units';
 
 import { createAudioStream } from './audio/audio-stream';
+import { createFrameCapture } from './capture-frame';
 import { createCompositor } from './compositor';
 import { readFrames } from './frames';
 import type { HostFiles } from './host-files';
@@ -31,12 +32,10 @@ export async function* encodeVideos(
   const audio = await createAudioStream(segments, { bitrate: audioBitrate, maxCopyBitrate });
   const tracks = outputs.map(({ ratio, width, height, videoBitrate, fileId }) => {
     const compositor = createCompositor(ratio, { width, height });
-    const source = new CanvasSource(compositor.canvas, {
-      codec: 'avc',
-      quality: new Quality({ bitrate: videoBitrate }),
-    });
+    const source = new VideoSampleSource({ codec: 'avc', quality: new Quality({ bitrate: videoBitrate }) });
+    const captureFrame = createFrameCapture(compositor.canvas);
     const metadata = { frameRate, maximumPacketCount: frameCount };
-    return { compositor, source, metadata, target: files.createTarget(fileId) };
+    return { compositor, captureFrame, source, metadata, target: files.createTarget(fileId) };
   });
   const mp4Files = await startMp4Files(tracks, audio);
   try {
@@ -44,9 +43,10 @@ export async function* encodeVideos(
       for await (const { picture, index, timeSec } of readFrames(segment.source, segment.frameTimesSec)) {
         const outputSec = segment.outputStartSec + index / frameRate;
         await mp4Files.writeAudioUntil(outputSec);
-        const additions = tracks.map(({ compositor, source }) => {
-          compositor.drawFrame(picture, segment, timeSec * SECOND_MS);
-          return source.add(outputSec, 1 / frameRate);
+        tracks.forEach(({ compositor }) => compositor.drawFrame(picture, segment, timeSec * SECOND_MS));
+        const additions = tracks.map(async ({ captureFrame, source }) => {
+          const frame = await captureFrame(outputSec, 1 / frameRate);
+          await source.add(frame).finally(() => frame.close());
         });
         await Promise.all(additions).catch(throwEncoderError);
         yield outputSec;

@@ -2,6 +2,7 @@ import { execFile } from 'node:child_process';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { promisify } from 'node:util';
 
+import { BufferSource, Input, MP4 } from 'mediabunny';
 import sharp from 'sharp';
 
 import type { Crop } from '@/lib/draft/draft';
@@ -94,6 +95,32 @@ test('a caption shows at the bottom of the safe zone for the time of its cue', a
 
   const pictures = await inspector.readPictures(bytes, [480, 510, 990, 1010]);
   expect(pictures.map(({ getColor }) => getColor(0.467, 0.62))).toEqual(['black', 'red', 'red', 'black']);
+});
+
+test('a full cue keeps to two lines in 9:16', async ({ engine }) => {
+  const text = 'I waited for the night ferry until sunrise\nand nobody came down to the harbour at all';
+
+  const { height } = await engine.renderCaption({
+    text,
+    lang: 'en',
+    ratio: '9:16',
+    style: { preset: 'box', scale: 1 },
+  });
+
+  // Three lines of the smallest font are 116 pixels high.
+  expect(height * 1920).toBeLessThan(116);
+});
+
+test('an encoded file declares limited-range BT.709', async ({ engine }) => {
+  const [{ bytes }] = await engine.exportClips([await engine.createClip('silent.mp4')], { ratios: ['4:5'] });
+
+  const track = await new Input({ formats: [MP4], source: new BufferSource(bytes) }).getPrimaryVideoTrack();
+  expect(await track.getColorSpace()).toEqual({
+    primaries: 'bt709',
+    transfer: 'bt709',
+    matrix: 'bt709',
+    fullRange: false,
+  });
 });
 
 test('a long caption in any script stays within the safe zone', async ({ engine }) => {
