@@ -6,7 +6,7 @@ import { Button, ListRow, RowGroup, SegmentedControl, TextInputSheet } from '@/c
 import { VideoPlayerSheet } from '@/components/video-player-sheet';
 import { getOrCreateDraftId, type Draft } from '@/db/drafts';
 import type { Take } from '@/db/schema';
-import { renameTake, setTakeKind } from '@/db/takes';
+import { renameTake } from '@/db/takes';
 import { requestConfirmation } from '@/hooks/use-confirmation';
 import { useI18n } from '@/hooks/use-i18n';
 import { useLocalMutation } from '@/hooks/use-local-data';
@@ -15,7 +15,7 @@ import { TAKE_KINDS, type TakeKind } from '@/lib/requirements/requirements';
 import { MAX_TITLE_LENGTH } from '@/shared/input-limits';
 
 import { DraftRows } from './draft-rows';
-import { deleteTake } from './take-storage';
+import { changeTakeKind, deleteTake } from './take-storage';
 
 interface TakeSheetProps {
   take: Take;
@@ -31,7 +31,7 @@ export function TakeSheet({ take, drafts, onClose }: TakeSheetProps) {
   const rename = useLocalMutation((_, label: string) => renameTake(database, take.id, label), {
     onSuccess: () => setIsRenaming(false),
   });
-  const changeKind = useLocalMutation((_, kind: TakeKind) => setTakeKind(database, take.id, kind));
+  const changeKind = useLocalMutation((_, kind: TakeKind) => changeTakeKind(database, t, take, kind));
   const remove = useLocalMutation((services) => deleteTake(services, take));
 
   function openEditor(draftId: string) {

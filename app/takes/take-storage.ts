@@ -1,6 +1,6 @@
 import { insertDraft } from '@/db/drafts';
 import type { Take } from '@/db/schema';
-import { deleteTakeRows, insertTake, listTakes } from '@/db/takes';
+import { deleteTakeRows, insertTake, listTakes, renameTake, setTakeKind } from '@/db/takes';
 import { createId } from '@/lib/id';
 import { getProjectPath } from '@/lib/project/paths';
 import type { TakeKind } from '@/lib/requirements/requirements';
@@ -25,6 +25,15 @@ export function createTakeLabel(existingTakes: Take[], kind: TakeKind, t: AppTra
   let number = existingTakes.filter((take) => take.kind === kind).length + 1;
   while (labels.has(formatLabel(number))) number += 1;
   return formatLabel(number);
+}
+
+/** Marks `take` as a slate or a scene. A name that the app gave it follows, and one that the user typed stays. */
+export function changeTakeKind(database: Services['database'], t: AppTranslate, take: Take, kind: TakeKind): void {
+  if (kind === take.kind) return;
+  const number = Number(/\d+/.exec(take.label)?.[0]);
+  const hasDefaultLabel = take.label === t(`takes.label.${take.kind}`, { number });
+  if (hasDefaultLabel) renameTake(database, take.id, createTakeLabel(listTakes(database, take.projectId), kind, t));
+  setTakeKind(database, take.id, kind);
 }
 
 /** Copies the video at `sourceUri` into the project as a take with one draft. A failure stores nothing. */

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { insertDraft, listDrafts } from '@/db/drafts';
 import { listTakes } from '@/db/takes';
-import { PermissionDeniedError } from '@/lib/user-error';
+import { PermissionDeniedError, UserError } from '@/lib/user-error';
 import { insertTestProject, insertTestTake } from '@/tests/support/records';
 import { confirmDialog, createTestServices, pressControl, renderApp } from '@/tests/support/render-app';
 
@@ -32,6 +32,43 @@ test('a video from the gallery becomes a numbered take', async () => {
   await addVideoFromGallery();
 
   expect(await screen.findByText('Take 3')).toBeOnTheScreen();
+});
+
+test('a refused video does not stop the others that were picked with it', async () => {
+  await services.files.writeBytes('picked.mp4', new Uint8Array(2000));
+  services.pickers.pickDocuments.mockResolvedValueOnce(Array(3).fill({ uri: services.files.getUri('picked.mp4') }));
+  services.mediaEngine.probe.mockRejectedValueOnce(new UserError('media.error.notVideo'));
+  await renderTakes();
+
+  await pressControl('Add a video');
+  await pressControl('From your files');
+
+  await screen.findByText('Take 2');
+  expect(listTakes(services.database, projectId)).toHaveLength(2);
+});
+
+test.each([
+  ['Take 2', 'Slate 1'],
+  ['Window light 2', 'Window light 2'],
+])('marking "%s" as a slate names it "%s"', async (label, expectedLabel) => {
+  insertTestTake(services.database, projectId, { label });
+  await renderTakes();
+  await pressControl(`${label}, Scene, 0:10`);
+
+  await pressControl('Slate', 'radio');
+
+  await waitFor(() =>
+    expect(listTakes(services.database, projectId)).toMatchObject([{ kind: 'slate', label: expectedLabel }]),
+  );
+});
+
+test('Export opens from the list of takes', async () => {
+  insertDraft(services.database, insertTestTake(services.database, projectId));
+  await renderTakes();
+
+  await pressControl('Export');
+
+  expect(await screen.findByRole('button', { name: 'Export 1 video and cover' })).toBeOnTheScreen();
 });
 
 test('a full disk gives its cause and stores nothing', async () => {

@@ -11,6 +11,7 @@ import {
   Card,
   CardSeparator,
   EmptyState,
+  IconButton,
   LIST_CONTENT_STYLE,
   Screen,
   Skeleton,
@@ -49,7 +50,8 @@ export function TakesTab({ projectId }: { projectId: string }) {
   const [openTakeId, setOpenTakeId] = useState<string | null>(null);
   const openTake = takes.find((take) => take.id === openTakeId);
   const draftsByTakeId = groupBy(drafts, (draft) => draft.take.id);
-  const isEmpty = takes.length === 0 && !videoImport.isPending;
+  const hasTakes = takes.length > 0;
+  const isEmpty = !hasTakes && !videoImport.isPending;
 
   const sourceActions: SheetAction[] = [
     { title: t('takes.fromGallery'), icon: 'images-outline', onPress: () => videoImport.mutate('gallery') },
@@ -64,21 +66,32 @@ export function TakesTab({ projectId }: { projectId: string }) {
       onPress={() => navigation.navigate('TakesCompare', { projectId })}
     />
   );
+  const addProps = {
+    variant: 'secondary',
+    label: t('takes.addVideo'),
+    onPress: () => setIsChoosingSource(true),
+  } as const;
   const footer = (
-    <View className="flex-row flex-wrap gap-3">
+    <View className="flex-row flex-wrap items-center gap-3">
+      {hasTakes ? (
+        <IconButton {...addProps} icon="add" disabled={videoImport.isPending} />
+      ) : (
+        <Button {...addProps} isLoading={videoImport.isPending} className="grow" />
+      )}
       <Button
-        variant="secondary"
-        label={t('takes.addVideo')}
-        isLoading={videoImport.isPending}
-        className="grow"
-        onPress={() => setIsChoosingSource(true)}
-      />
-      <Button
+        variant={hasTakes ? 'secondary' : 'primary'}
         icon="videocam"
         label={t('takes.record')}
         className="grow"
         onPress={() => navigation.navigate('Recorder', { projectId })}
       />
+      {hasTakes && (
+        <Button
+          label={t('takes.export')}
+          className="grow"
+          onPress={() => navigation.navigate('Export', { projectId })}
+        />
+      )}
     </View>
   );
 
