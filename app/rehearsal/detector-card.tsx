@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card, IconButton, SwitchRow, Text } from '@/components/ui';
 import { useI18n } from '@/hooks/use-i18n';
@@ -6,6 +6,9 @@ import { useI18n } from '@/hooks/use-i18n';
 import { ThresholdSlider } from './threshold-slider';
 import type { Rehearsal } from './use-rehearsal';
 import { useRehearsalSettings, useSettingsUpdate } from './use-script';
+
+/** Below this window height, divided by the font scale, the script needs the hint's space. The options sheet repeats it. */
+const MIN_HEIGHT_FOR_HINT = 700;
 
 interface DetectorCardProps {
   projectId: string;
@@ -17,6 +20,8 @@ export function DetectorCard({ projectId, rehearsal, onOpenOptions }: DetectorCa
   const { t } = useI18n();
   const { isDetectorEnabled, silenceDb } = useRehearsalSettings(projectId);
   const updateSettings = useSettingsUpdate(projectId);
+  const { height, fontScale } = useWindowDimensions();
+  const showsHint = height / fontScale >= MIN_HEIGHT_FOR_HINT;
   return (
     <Card className="gap-0 overflow-hidden p-0">
       <SwitchRow
@@ -25,7 +30,7 @@ export function DetectorCard({ projectId, rehearsal, onOpenOptions }: DetectorCa
         onChange={(value) => updateSettings({ isDetectorEnabled: value })}
       />
       {isDetectorEnabled && (
-        <View className="-mt-3 flex-row items-start gap-2 pb-3 pe-2 ps-3.5">
+        <View className={`-mt-3 flex-row items-start gap-2 pe-2 ps-3.5 ${showsHint ? 'pb-3' : ''}`}>
           <View className="flex-1">
             <ThresholdSlider
               monitor={rehearsal.monitor}
@@ -33,9 +38,11 @@ export function DetectorCard({ projectId, rehearsal, onOpenOptions }: DetectorCa
               silenceDb={silenceDb}
               onChange={(value) => updateSettings({ silenceDb: value })}
             />
-            <Text variant="secondary" color="textMuted" maxFontSizeMultiplier={1.3} className="-mt-1.5 self-start">
-              {t('rehearsal.detector.hint')}
-            </Text>
+            {showsHint && (
+              <Text variant="secondary" color="textMuted" maxFontSizeMultiplier={1.3} className="-mt-1.5 self-start">
+                {t('rehearsal.detector.hint')}
+              </Text>
+            )}
           </View>
           <IconButton
             icon="options-outline"

@@ -29,15 +29,19 @@ export function ScriptList({ lines, myRole, hideMode, rehearsal, header, onStart
   // A revealed line hides again with the next cue.
   const [revealedCueCount, setRevealedCueCount] = useState<number | null>(null);
   const revealLine = useCallback(() => setRevealedCueCount(cueCount), [cueCount]);
+  const [listHeight, setListHeight] = useState(0);
 
   useEffect(() => {
-    if (cueCount === 0) return;
-    void listRef.current?.scrollToIndex({
+    const list = listRef.current;
+    if (cueCount === 0 || !list) return;
+    // Centring a line that is taller than the list would hide its first words.
+    const isTallerThanList = (list.getLayout(lineIndex)?.height ?? 0) > listHeight;
+    void list.scrollToIndex({
       index: lineIndex,
-      viewPosition: CURRENT_LINE_VIEW_POSITION,
+      viewPosition: isTallerThanList ? 0 : CURRENT_LINE_VIEW_POSITION,
       animated: !isMotionReduced,
     });
-  }, [lineIndex, cueCount, isMotionReduced]);
+  }, [lineIndex, cueCount, listHeight, isMotionReduced]);
 
   function renderLine({ item: line, index }: { item: ScriptLine; index: number }) {
     const isCurrent = index === lineIndex;
@@ -64,6 +68,7 @@ export function ScriptList({ lines, myRole, hideMode, rehearsal, header, onStart
       renderItem={renderLine}
       ListHeaderComponent={header}
       contentContainerStyle={LIST_CONTENT_STYLE}
+      onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
       maintainVisibleContentPosition={{ disabled: true }}
     />
   );
