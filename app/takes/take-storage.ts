@@ -1,6 +1,8 @@
-import { insertDraft } from '@/db/drafts';
+import type { Database } from '@/db/database';
+import { insertDraft, listDrafts, saveDraft } from '@/db/drafts';
 import type { Take } from '@/db/schema';
 import { deleteTakeRows, insertTake, listTakes, renameTake, setTakeKind } from '@/db/takes';
+import { applySlateFraming } from '@/lib/export-job/draft-edits';
 import { createId } from '@/lib/id';
 import { getProjectPath } from '@/lib/project/paths';
 import type { TakeKind } from '@/lib/requirements/requirements';
@@ -27,13 +29,20 @@ export function createTakeLabel(existingTakes: Take[], kind: TakeKind, t: AppTra
   return formatLabel(number);
 }
 
+function saveSlateFraming(database: Database, take: Take): void {
+  for (const { id, content } of listDrafts(database, take.projectId).filter((draft) => draft.take.id === take.id)) {
+    if (content) saveDraft(database, id, applySlateFraming(content, take));
+  }
+}
+
 /** Marks `take` as a slate or a scene. A name that the app gave it follows, and one that the user typed stays. */
-export function changeTakeKind(database: Services['database'], t: AppTranslate, take: Take, kind: TakeKind): void {
+export function changeTakeKind(database: Database, t: AppTranslate, take: Take, kind: TakeKind): void {
   if (kind === take.kind) return;
   const number = Number(/\d+/.exec(take.label)?.[0]);
   const hasDefaultLabel = take.label === t(`takes.label.${take.kind}`, { number });
   if (hasDefaultLabel) renameTake(database, take.id, createTakeLabel(listTakes(database, take.projectId), kind, t));
   setTakeKind(database, take.id, kind);
+  if (kind === 'slate') saveSlateFraming(database, take);
 }
 
 /** Copies the video at `sourceUri` into the project as a take with one draft. A failure stores nothing. */
@@ -69,6 +78,7 @@ export async function addTake(services: TakeServices, t: AppTranslate, newTake: 
         durationSec: durationMs / SECOND_MS,
       });
       insertDraft(transaction, take);
+      if (kind === 'slate') saveSlateFraming(transaction, take);
       return take;
     });
   } catch (error) {

@@ -62,6 +62,17 @@ test.each([
   );
 });
 
+test('an upright slate shows its whole picture in the wider ratios', async () => {
+  insertDraft(services.database, insertTestTake(services.database, projectId, { width: 1080, height: 1920 }));
+  await renderTakes();
+  await pressControl('Take 1, Scene, 0:10');
+
+  await pressControl('Slate', 'radio');
+
+  const expectedCrops = { '16:9': { mode: 'fit' }, '4:5': { mode: 'fit' }, '9:16': { mode: 'track' } };
+  await waitFor(() => expect(listDrafts(services.database, projectId)[0].content.crop).toMatchObject(expectedCrops));
+});
+
 test('Export opens from the list of takes', async () => {
   insertDraft(services.database, insertTestTake(services.database, projectId));
   await renderTakes();

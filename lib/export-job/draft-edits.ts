@@ -1,5 +1,6 @@
 import { getActiveCues, getTrimmedDurationMs, type DraftContent, type SubtitleCue } from '@/lib/draft/draft';
-import { RATIOS, type Ratio } from '@/shared/ratio';
+import type { Size } from '@/lib/export/crop';
+import { ASPECT_RATIOS, RATIOS, type Ratio } from '@/shared/ratio';
 
 export type FillMode = 'fill' | 'fit';
 export type TrimRange = Pick<DraftContent, 'trimInMs' | 'trimOutMs'>;
@@ -9,6 +10,15 @@ export function applyFraming(content: DraftContent, ratio: Ratio, framing: FillM
   const crop = content.crop[ratio];
   if ((crop.mode === 'fit') === (framing === 'fit')) return content;
   return { ...content, crop: { ...content.crop, [ratio]: { ...crop, mode: framing === 'fit' ? 'fit' : 'track' } } };
+}
+
+/** An upright slate often shows the whole body, which a wider crop would cut. A manual crop stays. */
+export function applySlateFraming(content: DraftContent, { width, height }: Size): DraftContent {
+  if (width >= height) return content;
+  return RATIOS.filter((ratio) => ASPECT_RATIOS[ratio] > width / height && content.crop[ratio].mode === 'track').reduce(
+    (result, ratio) => applyFraming(result, ratio, 'fit'),
+    content,
+  );
 }
 
 /** Copies the keyframes of `tracked` to each crop of `content` that still waits for them. */
