@@ -14,18 +14,13 @@ import { markup, type Html } from '@/lib/presentation/html';
 import { layoutPages } from '@/lib/presentation/paginate';
 import { createPhoto, createPhotoRow } from '@/lib/presentation/photo';
 import { estimateWidthPt } from '@/lib/presentation/text-metrics';
+import { splitList } from '@/lib/text-list';
 
 import { BODY_STYLE, createValueList, LABEL_STYLE, listFacts, PARAGRAPH_STYLE, type TemplateContext } from './context';
 
 const MARGIN_PT = 40;
 const PORTRAIT_DIAMETER_PT = 220;
 const TAG = { paddingPt: 9, heightPt: 20, gapPt: 5 };
-
-const splitTags = (text: string) =>
-  text
-    .split(/[,，、،\n]/)
-    .map((tag) => tag.trim())
-    .filter(Boolean);
 
 /** Shows the comma-separated items of `text` as pills, or as a paragraph if one of them is wider than a line. */
 function createTags(text: string, background: 'tint' | 'accent'): Element {
@@ -43,7 +38,7 @@ function createTags(text: string, background: 'tint' | 'accent'): Element {
     return { html: markup`<div style="display:flex">${pills}</div>`, heightPt: TAG.heightPt };
   };
   return (widthPt) => {
-    const tags = splitTags(text);
+    const tags = splitList(text);
     if (tags.some((tag) => getWidthPt(tag) > widthPt)) return createText(text, PARAGRAPH_STYLE)(widthPt);
     const rows: string[][] = [];
     let freePt = 0;
