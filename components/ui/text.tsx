@@ -1,7 +1,9 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { FONT_FAMILIES, type ColorName } from '@/constants/design-tokens';
+import { useI18n } from '@/hooks/use-i18n';
 import { useTheme } from '@/hooks/use-theme';
+import type { Language } from '@/locales/languages';
 
 import { mergeClassNames } from './class-names';
 
@@ -23,15 +25,23 @@ export interface TextProps extends NativeTextProps {
 }
 
 const MAX_FONT_SCALE = 2;
+const FONT_WEIGHTS = { regular: '400', medium: '500', semibold: '600', bold: '700', extrabold: '800' } as const;
+/** Inter has no glyphs for these, and a fallback font would lose the weight. */
+const SYSTEM_FONT_LANGUAGES: Language[] = ['ar', 'he', 'hi', 'th', 'ja', 'ko', 'zh-Hans'];
+
+function getFontStyle(language: Language, weight: keyof typeof FONT_FAMILIES) {
+  if (SYSTEM_FONT_LANGUAGES.includes(language)) return { fontWeight: FONT_WEIGHTS[weight], letterSpacing: 0 };
+  return { fontFamily: FONT_FAMILIES[weight] };
+}
 
 export function Text({ variant = 'body', weight, color = 'text', isTabular, className, style, ...props }: TextProps) {
   const { colors } = useTheme();
-  const fontFamily = FONT_FAMILIES[weight ?? VARIANTS[variant].weight];
+  const fontStyle = getFontStyle(useI18n().language, weight ?? VARIANTS[variant].weight);
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={mergeClassNames(VARIANTS[variant].className, className)}
-      style={[{ fontFamily, color: colors[color] }, isTabular && { fontVariant: ['tabular-nums'] }, style]}
+      style={[fontStyle, { color: colors[color] }, isTabular && { fontVariant: ['tabular-nums'] }, style]}
       {...props}
     />
   );
