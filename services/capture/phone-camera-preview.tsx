@@ -3,7 +3,7 @@ import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { decode as decodeJpeg } from 'jpeg-js';
 import { useImperativeHandle, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { COACH_LONG_SIDE, getSampleSize, type SmallFrame } from '@/lib/subject/frame';
 
@@ -14,6 +14,11 @@ const PICTURE_SIZE = '1280x720';
 const VIDEO_BITRATE = 8_000_000;
 /** Android reads `maxFileSize` as a 32-bit integer. */
 const MAX_FILE_SIZE_BYTES = 2 ** 31 - 1;
+
+/** Android multiplies `zoom` by the camera's maximum, often 8 or 10, and ignores a product below 1. */
+const ANDROID_ZOOM_OFFSET = 0.1;
+
+const toSystemZoom = (zoom: number) => (Platform.OS === 'android' && zoom > 0 ? zoom + ANDROID_ZOOM_OFFSET : zoom);
 
 /** The manipulator offers no raw pixels, so the reduced picture passes through a small JPEG file. */
 async function reducePicture(picture: PictureRef): Promise<SmallFrame> {
@@ -65,10 +70,14 @@ export function PhoneCameraPreview({ ref, facing, mode, zoom, isFocusLocked, onR
       style={StyleSheet.absoluteFill}
       facing={facing}
       mode={mode}
-      zoom={zoom}
+      // iOS otherwise keeps the microphone after a return to `picture`, and the microphone check needs it.
+      mute={mode === 'picture'}
+      zoom={toSystemZoom(zoom)}
       // `on` focuses once and then locks; `off` focuses continuously.
       autofocus={isFocusLocked ? 'on' : 'off'}
       pictureSize={PICTURE_SIZE}
+      // Android ranks the aspect ratio, 4:3 by default, above `pictureSize`.
+      ratio="16:9"
       videoQuality="1080p"
       videoBitrate={VIDEO_BITRATE}
       // Stabilisation crops the picture, so the take would be tighter than the guide showed.
