@@ -72,6 +72,20 @@ describe('createScriptCues', () => {
     ]);
   });
 
+  test('without cue times, a take that stops early gets only the opening lines', () => {
+    const lines = [1, 2, 3, 4, 5, 6].map((number) => ({
+      id: `line-${number}`,
+      text: `This is sentence ${number} of my speech.`,
+      isMine: true,
+    }));
+    const speech = toRanges([1000, 3000], [4000, 6100]);
+
+    expect(createScriptCues({ lines, cueTimes: [], speech, durationMs: 7000, lang: 'en' })).toEqual([
+      { startMs: 1000, endMs: 3000, text: 'This is sentence 1 of my speech.', lang: 'en' },
+      { startMs: 4000, endMs: 6100, text: 'This is sentence 2 of my speech.', lang: 'en' },
+    ]);
+  });
+
   test('keeps a quick line on screen until it can be read', () => {
     expect(timeLines(toRanges([1000, 2000]), CUE_TIMES)).toEqual([[1000, 3000, 'You kept the ticket all this time.']]);
   });
