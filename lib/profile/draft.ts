@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { splitList } from '@/lib/text-list';
 import { profileTextSchema, type Profile } from '@/shared/api/profile';
 
 const draftPhotoSchema = z.object({
@@ -18,14 +19,9 @@ export const profileDraftSchema = z.object({
 });
 export type ProfileDraft = z.infer<typeof profileDraftSchema>;
 
-/** Line breaks, and the Latin, Arabic and CJK commas. */
-const SKILL_SEPARATOR = /[\n,،，、]/;
-
 export const getDraftDirectory = (userId: string) => `profiles/${userId}`;
 
-export function parseSkills(skillsText: string): string[] {
-  return [...new Set(skillsText.split(SKILL_SEPARATOR).map((skill) => skill.trim()))].filter(Boolean);
-}
+export const parseSkills = (skillsText: string) => [...new Set(splitList(skillsText))];
 
 export function createDraft(profile: Profile | null, defaultName: string): ProfileDraft {
   if (!profile) return { name: defaultName, bio: '', skillsText: '', photos: [] };
