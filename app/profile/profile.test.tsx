@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { insertProfile } from '@/dev/fake-server/profile-handlers';
+import { insertProfile, profileHandlers } from '@/dev/fake-server/profile-handlers';
 import { insertRoom } from '@/dev/fake-server/room-handlers';
 import { UserError } from '@/lib/user-error';
+import { RefusalError } from '@/services/cloud/api-errors';
 import { signInFakeUser, signInFakeVip, TEST_PASSWORD } from '@/tests/support/fake-account';
 import { confirmDialog, createTestServices, pressControl, renderApp, typeText } from '@/tests/support/render-app';
 
@@ -73,6 +74,44 @@ describe('the hosted profile', () => {
 
     await screen.findAllByText('Offline, try again');
     expect(await screen.findByDisplayValue('Ana Reyes')).toBeOnTheScreen();
+  });
+
+  describe('after a submission that failed at the second of 2 photos', () => {
+    let uploadPhoto;
+
+    beforeEach(async () => {
+      signInFakeVip(services);
+      uploadPhoto = jest
+        .fn(profileHandlers.uploadProfilePhoto)
+        .mockImplementationOnce(profileHandlers.uploadProfilePhoto)
+        .mockRejectedValueOnce(new TypeError('Network request failed'));
+      services.fakeServer.handlers.uploadProfilePhoto = uploadPhoto;
+      await renderApp(services, 'HostedProfile');
+      await typeText('Display name', 'Ana Reyes');
+      await pickPhotos(2);
+      await screen.findByText('Photos · 2 of 10');
+      await pressControl('Submit');
+      await screen.findByText('Offline, try again');
+      uploadPhoto.mockClear();
+    });
+
+    test('uploads only the second photo', async () => {
+      await pressControl('Submit');
+
+      await screen.findByText('In review');
+      expect(uploadPhoto).toHaveBeenCalledTimes(1);
+    });
+
+    test('uploads both photos again if the server has evicted the first', async () => {
+      services.fakeServer.handlers.submitProfile = jest
+        .fn(profileHandlers.submitProfile)
+        .mockRejectedValueOnce(new RefusalError({ code: 'invalid_request', fields: ['photoIds'] }));
+
+      await pressControl('Submit');
+
+      await screen.findByText('In review');
+      expect(uploadPhoto).toHaveBeenCalledTimes(3);
+    });
   });
 
   test('takes at most 10 photos', async () => {
