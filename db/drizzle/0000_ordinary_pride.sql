@@ -15,6 +15,7 @@ CREATE TABLE `checklist_items` (
 	`label` text NOT NULL,
 	`kind` text NOT NULL,
 	`topic` text,
+	`is_first` integer DEFAULT false NOT NULL,
 	`done` integer DEFAULT false NOT NULL,
 	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
 );
