@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { useHostingBlockers } from '@/app/account';
+import { CopyLinkButton, HeaderLinkButtons } from '@/components/link-buttons';
 import { Button, Header, Notice, Screen, SegmentedControl } from '@/components/ui';
 import { WorkProgress } from '@/components/work-progress';
 import { useApiRefresh } from '@/hooks/use-api';
@@ -13,7 +14,6 @@ import { listInvalidFields } from '@/lib/profile/draft';
 import type { Profile } from '@/shared/api/profile';
 
 import { BlockerNotice } from './blocker-notice';
-import { CopyLinkButton, HeaderLinkButtons } from './link-buttons';
 import { ProfileForm } from './profile-form';
 import { ProfilePreview } from './profile-preview';
 import { StatusCard } from './status-card';

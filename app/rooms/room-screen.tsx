@@ -2,12 +2,11 @@ import { useState } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/routes';
 import { ApiQueryPlaceholder, ApiRefreshNotice } from '@/components/api-query-state';
-import { Header, IconButton, Screen } from '@/components/ui';
+import { HeaderLinkButtons } from '@/components/link-buttons';
+import { Header, Screen } from '@/components/ui';
 import { useApiQuery } from '@/hooks/use-api';
-import { useErrorReporter } from '@/hooks/use-error-reporter';
 import { useI18n } from '@/hooks/use-i18n';
 import { useNow } from '@/hooks/use-now';
-import { useServices } from '@/hooks/use-services';
 import { sumSizes } from '@/lib/rooms/upload-check';
 import { isRefusal } from '@/services/cloud/api-errors';
 
@@ -18,26 +17,6 @@ import { ROOM_SHEETS, type RoomSheetName } from './room-sheets';
 import { getClosedReason } from './room-status';
 import { RoomVideos } from './room-videos';
 import { StorageCard } from './storage-meter';
-
-function LinkButtons({ link }: { link: string }) {
-  const { t } = useI18n();
-  const { system } = useServices();
-  const reportError = useErrorReporter();
-  return (
-    <>
-      <IconButton
-        icon="eye-outline"
-        label={t('rooms.link.open')}
-        onPress={() => system.openUrl(link).catch(reportError)}
-      />
-      <IconButton
-        icon="share-outline"
-        label={t('rooms.link.share')}
-        onPress={() => system.shareText(link).catch(reportError)}
-      />
-    </>
-  );
-}
 
 export function RoomScreen({ route }: ScreenProps<'Room'>) {
   const { t } = useI18n();
@@ -60,7 +39,7 @@ export function RoomScreen({ route }: ScreenProps<'Room'>) {
   const roomBytes = sumSizes(room.videos);
   const OpenSheet = sheetName && ROOM_SHEETS[sheetName];
   return (
-    <Screen header={<Header title={room.title} trailing={!closedReason && <LinkButtons link={room.link} />} />}>
+    <Screen header={<Header title={room.title} trailing={!closedReason && <HeaderLinkButtons link={room.link} />} />}>
       <ApiRefreshNotice query={roomQuery} />
       {closedReason ? (
         <ClosedRoomCard reason={closedReason} onReopen={() => setSheetName('expiry')} />

@@ -13,6 +13,7 @@ export function CopyLinkButton({ link, variant }: { link: string } & Pick<Button
   return <Button variant={variant} icon="link-outline" label={t('rooms.link.copy')} onPress={copyLink} />;
 }
 
+/** Opens or shares the public page of a room or profile. */
 export function HeaderLinkButtons({ link }: { link: string }) {
   const { t } = useI18n();
   const { system } = useServices();
