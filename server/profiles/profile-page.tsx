@@ -11,9 +11,24 @@ import { PhotoLink, PhotoViewer } from './photo-viewer';
 import type { PhotoRow } from './photo-repository';
 
 interface PublicProfile {
+  baseUrl: string;
   path: string;
   content: ProfileContent;
   photos: PhotoRow[];
+}
+
+const getPhotoPath = (profilePath: string, photo: PhotoRow) => `${profilePath}/photos/${photo.id}`;
+
+/** The card that a messenger shows for the link. React moves these tags into the head. */
+function LinkPreview({ baseUrl, path, content, photos: [cover] }: PublicProfile) {
+  return (
+    <>
+      <meta property="og:type" content="profile" />
+      <meta property="og:title" content={content.name} />
+      {content.bio && <meta property="og:description" content={content.bio} />}
+      {cover && <meta property="og:image" content={baseUrl + getPhotoPath(path, cover)} />}
+    </>
+  );
 }
 
 function Introduction({ t, content: { name, bio, skills } }: { t: ServerTranslate; content: ProfileContent }) {
@@ -45,7 +60,7 @@ function Portfolio({ t, path, content, photos }: PublicProfile & { t: ServerTran
     <PhotoLink
       key={photo.id}
       photo={photo}
-      url={`${path}/photos/${photo.id}`}
+      url={getPhotoPath(path, photo)}
       label={t('profilePage.photo', { number: index + 1, total: photos.length })}
       isCover={index === 0}
     />
@@ -75,6 +90,7 @@ export function sendProfilePage(response: Response, profile: PublicProfile) {
       styleSheets={['profile', 'viewer']}
       scripts={['viewer', 'report']}
     >
+      <LinkPreview {...profile} />
       <Portfolio t={locale.t} {...profile} />
       <footer className="row">
         <Brand />

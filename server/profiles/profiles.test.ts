@@ -228,6 +228,14 @@ describe('the public page', () => {
     expect(await response.text()).toContain('<meta name="robots" content="noindex, nofollow"/>');
   });
 
+  test('names the cover photo in its head, for link previews', async () => {
+    const { link, photoUrl } = await createPublicProfile(server, moderator);
+
+    const [head] = (await readPage(link)).split('</head>');
+
+    expect(head).toContain(`<meta property="og:image" content="${photoUrl}"/>`);
+  });
+
   test('has a link of 128 random bits', async () => {
     expect((await createPublicProfile(server, moderator)).link).toMatch(/\/p\/[\w-]{22}$/);
   });

@@ -14,7 +14,7 @@ import { findProfileBySlug } from './repository';
 const SLUG_PATTERN = /^[\w-]+$/;
 
 export function createPublicProfileRouter(context: ServerContext) {
-  const { database, mediaStore, signer } = context;
+  const { config, database, mediaStore, signer } = context;
   const router = Router();
 
   /** Returns the approved version, or null for an unknown link and a closed profile alike. */
@@ -27,7 +27,8 @@ export function createPublicProfileRouter(context: ServerContext) {
   router.get('/p/:slug', async (request, response) => {
     const profile = await findPublicProfile(request.params.slug);
     if (!profile) return sendUnavailablePage(response);
-    sendProfilePage(response, { ...profile, photos: await findPhotos(database, profile.content.photoIds) });
+    const photos = await findPhotos(database, profile.content.photoIds);
+    sendProfilePage(response, { ...profile, photos, baseUrl: config.PUBLIC_BASE_URL });
   });
 
   router.get('/p/:slug/photos/:photoId', async (request, response) => {
