@@ -26,7 +26,7 @@ export function getReviewValues(database: Database, projectId: string): ReviewVa
     requiredFiles: listRequiredFiles(database, projectId).map(({ kind, label }) => ({ kind, label })),
     checklist: listChecklistItems(database, projectId)
       .filter(({ kind }) => kind === 'custom')
-      .map(({ id, label, topic }) => ({ id, label, topic })),
+      .map(({ id, label, topic, isFirst }) => ({ id, label, topic, isFirst })),
   };
 }
 

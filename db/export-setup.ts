@@ -15,13 +15,15 @@ export function getExportSetup(database: Database, projectId: string, openedDraf
   const rows = listRequiredFiles(database, projectId);
   const files = rows.length > 0 ? rows : [DEFAULT_REQUIRED_FILE];
   const chosenClips = listRequiredFileClips(database, projectId);
+  const slateItem = listChecklistItems(database, projectId).find((item) => item.topic === 'slate');
   const clipsByFile = assignClips({
     files: files.map(({ id, kind }) => ({
       kind,
       chosenDraftIds: chosenClips.filter((clip) => clip.requiredFileId === id).map((clip) => clip.draftId),
     })),
     drafts,
-    needsSlate: listChecklistItems(database, projectId).some((item) => item.topic === 'slate'),
+    needsSlate: slateItem !== undefined,
+    isSlateFirst: slateItem?.isFirst,
     openedDraftId,
   });
   return {

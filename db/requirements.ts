@@ -45,9 +45,9 @@ export function saveRequirements(
       const row = rows.find((candidate) => candidate.kind === kind);
       return { id: row?.id ?? createId(), kind, label, topic: null, done: row?.label === label && row.done };
     });
-    const customItems = customEntries.map(({ id, label, topic }) => {
+    const customItems = customEntries.map(({ id, label, topic, isFirst = false }) => {
       const row = rows.find((candidate) => candidate.id === id);
-      return { id: row?.id ?? createId(), kind: 'custom' as const, label, topic, done: row?.done ?? false };
+      return { id: row?.id ?? createId(), kind: 'custom' as const, label, topic, isFirst, done: row?.done ?? false };
     });
     const items = [...derivedItems, ...customItems].map((item, order) => ({ ...item, projectId, order }));
     const itemIds = items.map(({ id }) => id);

@@ -41,6 +41,8 @@ export const checklistItems = sqliteTable(
     label: text().notNull(),
     kind: text({ enum: CHECKLIST_KINDS }).notNull(),
     topic: text({ enum: CHECKLIST_TOPICS }),
+    /** The brief wants this slate before the scene. */
+    isFirst: flagColumn(),
     done: flagColumn(),
   },
   (table) => [index('checklist_items_project').on(table.projectId)],

@@ -45,6 +45,8 @@ interface AssignmentInput {
   drafts: readonly DraftClip[];
   /** Whether the brief asks for a slate. */
   needsSlate: boolean;
+  /** Whether it asks for the slate before the scene. */
+  isSlateFirst?: boolean;
   /** The draft that the user opened the export from. */
   openedDraftId?: string;
 }
@@ -60,7 +62,7 @@ function rankDrafts(drafts: readonly DraftClip[]): DraftClip[] {
 }
 
 /** Gives each file without a choice the best unused take of its kind. Files of one kind get theirs in recording order. */
-function assignDefaults({ files, drafts, needsSlate }: AssignmentInput): DraftClip[][] {
+function assignDefaults({ files, drafts, needsSlate, isSlateFirst }: AssignmentInput): DraftClip[][] {
   const chosenClips = files.map((file) =>
     file.chosenDraftIds.flatMap((id) => drafts.filter((draft) => draft.id === id)),
   );
@@ -74,7 +76,8 @@ function assignDefaults({ files, drafts, needsSlate }: AssignmentInput): DraftCl
     const openFiles = files.filter((other, index) => other.kind === file.kind && !chosenClips[index]?.length);
     const clip = listCandidates(file.kind).slice(0, openFiles.length).sort(compareAge)[openFiles.indexOf(file)];
     if (!clip) return files.length === 1 ? candidates.slice(0, 1) : [];
-    return joinsSlate && fileIndex === 0 ? [clip, ...listCandidates('slate').slice(0, 1)] : [clip];
+    const slates = joinsSlate && fileIndex === 0 ? listCandidates('slate').slice(0, 1) : [];
+    return isSlateFirst ? [...slates, clip] : [clip, ...slates];
   });
 }
 

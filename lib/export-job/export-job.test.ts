@@ -35,6 +35,10 @@ describe('assignClips', () => {
     expect(assignIds({ needsSlate: true })).toEqual([['third', 'slate']]);
   });
 
+  test('joins the slate before the scene where the brief asks for that', () => {
+    expect(assignIds({ needsSlate: true, isSlateFirst: true })).toEqual([['slate', 'third']]);
+  });
+
   test('keeps the slate apart when it has a file of its own', () => {
     const files = [createFile('slate'), createFile('scene')];
 

@@ -40,6 +40,24 @@ export function createDefaultOptions({ requirements, files }: ExportSetup): Expo
   };
 }
 
+/** The export that a room refused. */
+export interface RoomCopySource {
+  ratio: Ratio;
+  requiredFileId: string | null;
+}
+
+/** Returns the options that export only the file and ratio of `source`, within a room's size limit. */
+export function createRoomCopyOptions({ files }: ExportSetup, source: RoomCopySource): Partial<ExportOptions> {
+  const otherFileIds = files.map((file) => file.id).filter((id) => id !== source.requiredFileId);
+  const hasSourceFile = otherFileIds.length < files.length;
+  return {
+    ratios: [source.ratio],
+    sizeTarget: { kind: 'room' },
+    skippedFileIds: hasSourceFile ? otherFileIds : [],
+    hasCover: false,
+  };
+}
+
 /** Returns the size limit of each file, or null for the best quality. */
 export function getTargetSizeBytes(target: SizeTarget, requirements: Requirements): number | null {
   if (target.kind === 'custom') return target.maxSizeBytes;

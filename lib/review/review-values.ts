@@ -10,6 +10,8 @@ export interface ChecklistEntry {
   id: string;
   label: string;
   topic: ChecklistTopic | null;
+  /** The brief wants this slate before the scene. */
+  isFirst?: boolean;
 }
 
 /** Everything that the user reviews and later edits. */

@@ -26,6 +26,7 @@ export function toSuggestedValues(
       id: getEntryId(suggestion),
       label: getChecklistLabel(suggestion),
       topic: suggestion.value,
+      isFirst: suggestion.isFirst,
     })),
   };
 }
