@@ -30,16 +30,16 @@ export function Header({ title, status, leading = 'back', trailing }: HeaderProp
           onPress={() => navigation.goBack()}
         />
       </View>
-      <Text
-        role="heading"
-        variant="headline"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
-        className="shrink grow text-center"
-      >
-        {title}
-        {status && <Text variant="secondary" color="textMuted" maxFontSizeMultiplier={1.4}>{` · ${status}`}</Text>}
-      </Text>
+      <View className="shrink grow items-center">
+        <Text role="heading" variant="headline" numberOfLines={1} maxFontSizeMultiplier={1.4} className="max-w-full">
+          {title}
+        </Text>
+        {status && (
+          <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            {status}
+          </Text>
+        )}
+      </View>
       <View
         className="min-w-11 max-w-[50%] flex-row items-center justify-end"
         onLayout={(event) => setTrailingWidth(event.nativeEvent.layout.width)}

@@ -51,6 +51,8 @@ export function Screen({ header, footer, isScrollable = true, scrollRef, isAlway
         {isScrollable ? (
           <KeyboardAwareScrollView
             ref={scrollRef}
+            // A keyboard can scroll it even when it holds no control.
+            tabIndex={0}
             bottomOffset={(footer ? footerHeight : 0) + SCREEN_MARGIN}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : bottomInset }}

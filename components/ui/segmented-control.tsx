@@ -38,6 +38,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Seg
                 variant="secondary"
                 weight="semibold"
                 color={isSelected ? 'text' : 'textMuted'}
+                maxFontSizeMultiplier={1.5}
                 className="text-center"
               >
                 {option.label}

@@ -47,11 +47,11 @@ export function TextField({ label, isLabelHidden, hint, error, icon, trailing, c
           maxFontSizeMultiplier={2}
           textAlignVertical={props.multiline ? 'top' : 'center'}
           className={mergeClassNames(
-            'min-h-[50px] min-w-0 flex-1 py-3 text-text outline-none placeholder:text-textMuted',
+            'min-h-[50px] min-w-0 flex-1 py-3 outline-none',
             props.multiline && 'min-h-24',
             className,
           )}
-          style={{ fontFamily: FONT_FAMILIES.regular, fontSize: 16 }}
+          style={{ fontFamily: FONT_FAMILIES.regular, fontSize: 16, color: colors.text }}
           {...props}
           onFocus={(event) => {
             setIsFocused(true);
