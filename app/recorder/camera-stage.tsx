@@ -60,6 +60,11 @@ export function CameraStage({ cameraRef, shot, lens, reader, state, sound, ...ac
   const isSlate = shot.kind === 'slate';
   const status = { ...usePictureCoach(cameraRef, shot.guide, isIdle && cameraStatus === 'ready'), sound };
 
+  function handleCameraError() {
+    actions.onStop();
+    setCameraStatus('failed');
+  }
+
   if (cameraStatus === 'failed') {
     return (
       <MessageScreen>
@@ -91,7 +96,7 @@ export function CameraStage({ cameraRef, shot, lens, reader, state, sound, ...ac
           zoom={lens.zoom}
           isFocusLocked={lens.isFocusLocked}
           onReady={() => setCameraStatus('ready')}
-          onError={() => setCameraStatus('failed')}
+          onError={handleCameraError}
         />
         <FramingGuide shot={shot} isFramed={status.framing === 'good'} showsSubject={state.phase !== 'recording'} />
       </Viewfinder>

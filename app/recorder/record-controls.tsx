@@ -1,30 +1,11 @@
 import { View } from 'react-native';
 
-import { Icon, Touchable, type IconName } from '@/components/ui';
+import { Touchable } from '@/components/ui';
 import { useI18n } from '@/hooks/use-i18n';
 
-import { OverlayText } from './overlay';
+import { LabeledAction } from './labeled-action';
 import type { RecordingState } from './use-recording';
 import type { TakeReader } from './use-take-reader';
-
-interface LabeledActionProps {
-  icon: IconName;
-  label: string;
-  isActive?: boolean;
-  onPress(): void;
-}
-
-function LabeledAction({ icon, label, isActive, onPress }: LabeledActionProps) {
-  const color = isActive ? 'accent' : 'onScrim';
-  return (
-    <Touchable label={label} className="min-h-14 min-w-14 items-center justify-center gap-1" onPress={onPress}>
-      <Icon name={icon} size={24} color={color} />
-      <OverlayText variant="secondary" weight="medium" color={color} className="text-center">
-        {label}
-      </OverlayText>
-    </Touchable>
-  );
-}
 
 interface RecordControlsProps {
   phase: RecordingState['phase'];

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useI18n } from '@/hooks/use-i18n';
+
 import { useRecorderSettings } from './use-recorder-settings';
 
 interface RecorderLayoutProps {
@@ -39,11 +41,13 @@ function PortraitLayout(parts: RecorderLayoutProps) {
 /** Text keeps to one column at the side, which leaves the subject in the middle uncovered. */
 function LandscapeLayout(parts: RecorderLayoutProps) {
   const areSidesSwapped = useRecorderSettings((settings) => settings.areSidesSwapped);
+  // The sides follow the lens, not the direction of the text.
+  const isRightToLeft = useI18n().direction === 'rtl';
   return (
     <View
       pointerEvents="box-none"
       className="flex-1 gap-2 p-2"
-      style={{ flexDirection: areSidesSwapped ? 'row-reverse' : 'row' }}
+      style={{ flexDirection: areSidesSwapped === isRightToLeft ? 'row' : 'row-reverse' }}
     >
       <View pointerEvents="box-none" className="gap-1.5" style={{ width: '32%' }}>
         <View className="min-h-11 flex-row items-center gap-1">

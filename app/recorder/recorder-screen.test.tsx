@@ -8,11 +8,14 @@ import { drawScene } from '@/dev/synthetic-scene';
 import { insertTestProject, insertTestRequirements } from '@/tests/support/records';
 import { confirmDialog, createTestServices, pressControl, renderApp } from '@/tests/support/render-app';
 
+import { updateRecorderSettings, useRecorderSettings } from './use-recorder-settings';
+
 let services;
 let projectId;
 let appStateListeners;
 
 beforeEach(async () => {
+  useRecorderSettings.setState(useRecorderSettings.getInitialState());
   services = await createTestServices();
   services.files.getFreeBytes = async () => 10_000_000_000;
   projectId = insertTestProject(services.database).id;
@@ -114,6 +117,37 @@ test('a slate is saved as a slate', async () => {
 
   await waitForText('Keep');
   expect(getTakes()).toMatchObject([{ kind: 'slate', label: 'Slate 1' }]);
+});
+
+test('Edit opens the new take in the editor, in place of the recorder', async () => {
+  const { navigationRef } = await renderRecorder();
+  await recordTake();
+  await waitForText('Keep');
+
+  await pressControl('Edit');
+
+  expect(navigationRef.getCurrentRoute().name).toBe('Editor');
+  expect(navigationRef.getRootState().routes.map((route) => route.name)).not.toContain('Recorder');
+});
+
+test('the orientation is locked from the start of the countdown', async () => {
+  const { navigationRef } = await renderRecorder();
+
+  await startCountdown();
+
+  expect(navigationRef.getCurrentOptions()).toMatchObject({ orientation: 'portrait_up' });
+});
+
+test('the teleprompter continues after its first 300 lines', async () => {
+  const lines = Array.from({ length: 301 }, (_, index) => ({ speaker: 'MARA', text: index < 300 ? 'Go.' : 'Stay.' }));
+  replaceScriptLines(services.database, projectId, lines);
+  updateRecorderSettings({ isTeleprompterOn: true, speedScale: 100 });
+  await renderRecorder();
+  await startRecording();
+
+  await advanceTime(3500);
+
+  expect(screen.getByText('Stay.')).toBeOnTheScreen();
 });
 
 test('Retake deletes the take', async () => {

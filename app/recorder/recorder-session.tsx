@@ -55,8 +55,9 @@ export function RecorderSession({ params }: { params: RecorderRoutes['Recorder']
   useScreenAwake();
   // Leaving would unmount the camera and lose the file, so the back button stops the take instead.
   usePreventRemove(state.phase === 'recording', stop);
-  // A video keeps the orientation in which it started.
-  const screenOrientation = state.phase === 'recording' ? LOCKED_ORIENTATIONS[shot.orientation] : 'default';
+  // Android fixes a video's rotation when the camera enters its video mode, which is at the start of the countdown.
+  const isOrientationLocked = state.phase === 'countdown' || state.phase === 'recording';
+  const screenOrientation = isOrientationLocked ? LOCKED_ORIENTATIONS[shot.orientation] : 'default';
   useEffect(() => navigation.setOptions({ orientation: screenOrientation }), [navigation, screenOrientation]);
 
   function startTake() {

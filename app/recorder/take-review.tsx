@@ -1,10 +1,13 @@
+import { StackActions } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEvent } from 'expo';
 import { useVideoPlayer } from 'expo-video';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
+import { useRootNavigation } from '@/app/navigation/stack';
 import { useDeleteTake } from '@/app/takes';
 import { Badge, Button, Header, Notice, Screen } from '@/components/ui';
+import { getOrCreateDraftId } from '@/db/drafts';
 import type { Take } from '@/db/schema';
 import { requestConfirmation } from '@/hooks/use-confirmation';
 import { useErrorReporter } from '@/hooks/use-error-reporter';
@@ -15,6 +18,7 @@ import { formatTimecode } from '@/shared/format';
 import { SECOND_MS } from '@/shared/units';
 
 import { FittedVideo } from './fitted-video';
+import { LabeledAction } from './labeled-action';
 import type { Shot } from './use-shot';
 
 const END_TOLERANCE_SEC = 0.1;
@@ -27,10 +31,11 @@ interface TakeReviewProps {
   onDone(): void;
 }
 
-/** Offers Play, Keep and Retake. The take is already saved, so leaving the screen keeps it. */
+/** Offers Play, Retake, Edit and Keep. The take is already saved, so leaving the screen keeps it. */
 export function TakeReview({ take, shot: { maxDurationMs, orientation }, wasInterrupted, onDone }: TakeReviewProps) {
   const { t } = useI18n();
-  const { files } = useServices();
+  const { database, files } = useServices();
+  const navigation = useRootNavigation();
   const reportError = useErrorReporter();
   const deletion = useMutation({ mutationFn: useDeleteTake(), onSuccess: onDone, onError: reportError });
   const player = useVideoPlayer(files.getUri(take.filePath));
@@ -47,6 +52,10 @@ export function TakeReview({ take, shot: { maxDurationMs, orientation }, wasInte
   function keepTake() {
     showToast({ message: t('recorder.review.kept', { label: take.label }), tone: 'success' });
     onDone();
+  }
+
+  function openEditor() {
+    navigation.dispatch(StackActions.replace('Editor', { draftId: getOrCreateDraftId(database, take) }));
   }
 
   async function confirmRetake() {
@@ -73,30 +82,36 @@ export function TakeReview({ take, shot: { maxDurationMs, orientation }, wasInte
     >
       <View className={`flex-1 gap-3 px-4 pb-3 ${isLandscape ? 'flex-row' : 'flex-col'}`}>
         <FittedVideo player={player} aspectRatio={take.width / take.height} hasControls={isPlaying} />
-        <View className={isLandscape ? 'w-64 justify-center gap-3' : 'gap-3'}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          className={isLandscape ? 'w-64 grow-0' : 'grow-0'}
+          contentContainerClassName="grow justify-center gap-3"
+        >
           {wasInterrupted && <Notice tone="warning" message={t('recorder.review.interrupted')} />}
           {!wasInterrupted && maxDurationMs !== null && durationMs > maxDurationMs && (
             <Notice tone="warning" message={t('recorder.review.overLimit', { limit: formatTimecode(maxDurationMs) })} />
           )}
-          <View className="flex-row flex-wrap gap-3">
-            <Button
-              variant="secondary"
+          <View className="flex-row items-start justify-around gap-2">
+            <LabeledAction
               icon={isPlaying ? 'pause' : 'play'}
               label={isPlaying ? t('common.action.pause') : t('common.action.play')}
-              className="min-w-28 grow"
               onPress={togglePlayback}
             />
-            <Button
-              variant="secondary"
+            <LabeledAction
               icon="refresh"
               label={t('recorder.review.retake')}
-              isLoading={deletion.isPending}
-              className="min-w-28 grow"
+              disabled={deletion.isPending}
               onPress={confirmRetake}
+            />
+            <LabeledAction
+              icon="cut-outline"
+              label={t('common.action.edit')}
+              disabled={deletion.isPending}
+              onPress={openEditor}
             />
           </View>
           <Button icon="checkmark" label={t('recorder.review.keep')} onPress={keepTake} />
-        </View>
+        </ScrollView>
       </View>
     </Screen>
   );

@@ -13,8 +13,8 @@ import type { TakeReader } from './use-take-reader';
 
 const FONT_SIZE = 22;
 const LINE_SPACING = 1.3;
-/** Bounds the number of views. It is about 20 minutes of dialogue. */
-const MAX_LINE_COUNT = 300;
+/** Bounds the number of views. A page is about 20 minutes of dialogue. */
+const PAGE_LINE_COUNT = 300;
 
 interface ScrollingLinesProps {
   lines: ScriptLine[];
@@ -79,30 +79,54 @@ interface TeleprompterProps {
   maxHeight: number;
 }
 
-/** Scrolls the script at the chosen speed. With the reader on, it shows the cued line instead. */
-export function Teleprompter({ reader, isRecording, maxHeight }: TeleprompterProps) {
-  const { t } = useI18n();
-  const { speedScale, pauseScale } = useRecorderSettings();
-  const { isOn: isReaderOn, lineIndex } = reader;
-  const lines = reader.lines.slice(lineIndex, lineIndex + (isReaderOn ? 1 : MAX_LINE_COUNT));
-  const durationMs = sum(
-    lines.map((line) => (isReaderOn ? getPauseMs(line, pauseScale) : estimateSpeechDurationMs(line.text) / speedScale)),
+/** Scrolls through the whole script at the chosen speed, one page after another. */
+function ScrollingScript({ reader, isRecording, maxHeight }: TeleprompterProps) {
+  const speedScale = useRecorderSettings((settings) => settings.speedScale);
+  const [startIndex, setStartIndex] = useState(0);
+  const endIndex = startIndex + PAGE_LINE_COUNT;
+  const lines = reader.lines.slice(startIndex, endIndex);
+  const durationMs = isRecording ? sum(lines.map(({ text }) => estimateSpeechDurationMs(text))) / speedScale : null;
+  const hasNextPage = endIndex < reader.lines.length;
+
+  useEffect(() => {
+    if (durationMs === null || !hasNextPage) return;
+    const timer = setTimeout(() => setStartIndex(endIndex), durationMs);
+    return () => clearTimeout(timer);
+  }, [durationMs, hasNextPage, endIndex]);
+
+  return (
+    <ScrollingLines
+      key={startIndex}
+      lines={lines}
+      myRole={reader.myRole}
+      maxHeight={maxHeight}
+      durationMs={durationMs}
+    />
   );
+}
+
+function CuedLine({ reader, isRecording, maxHeight }: TeleprompterProps) {
+  const { t } = useI18n();
+  const pauseScale = useRecorderSettings((settings) => settings.pauseScale);
+  const line = reader.lines[reader.lineIndex];
+  if (!line) {
+    return (
+      <OverlayText variant="headline" className="m-auto">
+        {t('recorder.reader.end')}
+      </OverlayText>
+    );
+  }
+  const durationMs = isRecording ? getPauseMs(line, pauseScale) : null;
+  return (
+    <ScrollingLines key={line.id} lines={[line]} myRole={reader.myRole} maxHeight={maxHeight} durationMs={durationMs} />
+  );
+}
+
+/** Scrolls the script. With the reader on, it shows the cued line instead. */
+export function Teleprompter(props: TeleprompterProps) {
   return (
     <View className="min-h-14 overflow-hidden rounded-card bg-background/80">
-      {lines.length === 0 ? (
-        <OverlayText variant="headline" className="m-auto">
-          {t('recorder.reader.end')}
-        </OverlayText>
-      ) : (
-        <ScrollingLines
-          key={lineIndex}
-          lines={lines}
-          myRole={reader.myRole}
-          maxHeight={maxHeight}
-          durationMs={isRecording ? durationMs : null}
-        />
-      )}
+      {props.reader.isOn ? <CuedLine {...props} /> : <ScrollingScript {...props} />}
     </View>
   );
 }

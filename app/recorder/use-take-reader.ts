@@ -30,8 +30,8 @@ export function useTakeReader(projectId: string, isAvailable: boolean) {
     toggle() {
       if (isOn) return setIsSwitchedOn(false);
       if (myRole === null || !lines.some(isPartnerLine))
-        return showToast({ message: t('recorder.reader.needsScript') });
-      if (!lines.some(shouldPerform)) return showToast({ message: t('recorder.reader.needsVoice') });
+        return showToast({ message: t('recorder.reader.needsScript'), tone: 'danger' });
+      if (!lines.some(shouldPerform)) return showToast({ message: t('recorder.reader.needsVoice'), tone: 'danger' });
       setIsSwitchedOn(true);
     },
     start() {

@@ -55,3 +55,41 @@ test('recorder without the camera', async ({ page }) => {
   await expect(getButton(page, 'Open settings')).toBeVisible();
   await captureScreen(page, 'recorder-denied');
 });
+
+test('recorder when the camera fails', async ({ page }) => {
+  await openApp(page, { hasSampleData: true });
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException('In use', 'NotReadableError'));
+    window.sidelight.services.capture.findMissingPermission = async () => null;
+  });
+  await openRoute(page, 'Recorder', { projectId: 'oat-milk' });
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScreen(page, 'recorder-camera-error');
+});
+
+test('recorder after an interruption and a failed save', async ({ page }) => {
+  await openRecorder(page, { projectId: 'winter-radio' });
+  await page.evaluate(() => {
+    const { mediaEngine } = window.sidelight.services;
+    const { probe } = mediaEngine;
+    mediaEngine.probe = () => {
+      mediaEngine.probe = probe;
+      return Promise.reject(new Error('The engine stopped'));
+    };
+  });
+  await getButton(page, 'Start recording').click();
+  await getButton(page, 'Skip and record').click();
+  await expect(page.getByRole('timer')).toContainText(/0:0[1-9]/);
+  await page.evaluate(() => {
+    for (const value of ['hidden', 'visible']) {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }
+  });
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScreen(page, 'recorder-save-failed');
+
+  await getButton(page, 'Try again').click();
+  await expect(page.getByText(/Everything up to then is saved/)).toBeVisible();
+  await captureScreen(page, 'recorder-interrupted');
+});
