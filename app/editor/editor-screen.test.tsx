@@ -5,7 +5,7 @@ import { findDraft, insertDraft, saveDraft } from '@/db/drafts';
 import { drafts } from '@/db/schema';
 import { createDraftContent } from '@/lib/draft/draft';
 import { CancelledError } from '@/lib/user-error';
-import { insertTestProject, insertTestTake } from '@/tests/support/records';
+import { insertTestProject, insertTestRequirements, insertTestTake } from '@/tests/support/records';
 import { createTestServices, pressControl, renderApp, typeText } from '@/tests/support/render-app';
 
 import { useModelStore } from './models/model-store';
@@ -36,6 +36,23 @@ function emitAppState(status: string) {
   const { calls } = jest.mocked(AppState.addEventListener).mock;
   return act(async () => calls.forEach(([eventName, listener]) => eventName === 'change' && listener(status as never)));
 }
+
+test('opens on the ratio that the brief asks for', async () => {
+  const { projectId } = findDraft(services.database, draftId).take;
+  insertTestRequirements(services.database, projectId, { ratios: ['4:5'] });
+
+  await renderEditor();
+
+  expect(await screen.findByRole('radio', { name: '4:5', checked: true })).toBeOnTheScreen();
+});
+
+test('End here at the first frame leaves the take whole', async () => {
+  await renderEditor();
+
+  await pressControl('End here');
+
+  expect((await leaveAndReadContent()).trimOutMs).toBe(10_000);
+});
 
 describe('saving', () => {
   test('saves on leaving', async () => {
@@ -126,6 +143,16 @@ describe('subtitles', () => {
     ]);
   });
 
+  test('From script offers to paste a missing script', async () => {
+    const { navigationRef } = await renderEditor('subtitles');
+    await pressControl('Delete');
+
+    await pressControl('From script');
+    await pressControl('Paste sides');
+
+    expect(navigationRef.getCurrentRoute().name).toBe('PasteSides');
+  });
+
   test('undoes a deletion', async () => {
     await renderEditor('subtitles');
 
@@ -164,6 +191,16 @@ describe('language models', () => {
       CUE,
       { ...CUE, text: 'es: You kept it. So go.', lang: 'es' },
     ]);
+  });
+
+  test('a model whose translation fails is offered for download again', async () => {
+    useModelStore.setState({ translate: { es: 'ready' } });
+    services.translator.translate.mockRejectedValue(new Error('The model is not installed'));
+    await renderEditor('translate');
+
+    await pressControl('Translate');
+
+    expect(await screen.findByRole('button', { name: 'Translate, Download model' })).toBeOnTheScreen();
   });
 
   test.each([

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { useFrameDuration, useTrimPlayer } from '@/components/trim-timeline';
 import type { Take } from '@/db/schema';
+import { useRequirements } from '@/hooks/use-project';
 import { useServices } from '@/hooks/use-services';
 import type { DraftContent } from '@/lib/draft/draft';
 import type { TrimRange } from '@/lib/export-job/draft-edits';
@@ -21,7 +22,10 @@ export function useEditor({ draftId, take, initialContent }: EditorInput) {
   const source = toVideoSource(take, useServices().files.getUri(take.filePath));
   const draft = useDraftSession(draftId, initialContent);
   const playback = useTrimPlayer(source.uri, draft.content);
-  const [ratio, setRatio] = useState(findNearestRatio(take));
+  const briefRatios = useRequirements(take.projectId).ratios;
+  const takeRatio = findNearestRatio(take);
+  // The editor opens on a version that will be sent.
+  const [ratio, setRatio] = useState(briefRatios.includes(takeRatio) ? takeRatio : (briefRatios[0] ?? takeRatio));
   const { applyEdit } = draft.session;
   const trimProps = {
     range: draft.content,

@@ -28,7 +28,8 @@ export function FrameStepper(props: FrameStepperProps) {
         disabled={valueMs <= minMs}
         onPress={() => stepFrames(-1)}
       />
-      <View accessible className="shrink grow items-center py-1.5">
+      {/* The text overlaps the buttons' padding, so that two steppers share a row at 320 points. */}
+      <View accessible pointerEvents="none" className="-mx-2 shrink grow items-center py-1.5">
         <Text variant="caption" color="textMuted">
           {label}
         </Text>

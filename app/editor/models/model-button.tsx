@@ -19,7 +19,7 @@ export function ModelButton({ label, icon, isReady, onRun, onDownload }: ModelBu
   return (
     <Touchable
       label={`${label}, ${t('editor.models.download')}`}
-      className="min-h-11 grow flex-row items-center justify-center gap-2 rounded-full border border-border px-4 py-1"
+      className="min-h-11 grow flex-row items-center justify-center gap-2 rounded-full border border-border px-2 py-1"
       onPress={onDownload}
     >
       <Icon name={icon} size={18} color="textMuted" />

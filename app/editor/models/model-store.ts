@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
 import { createPersistOptions } from '@/hooks/persist-options';
-import { PIVOT_LANGUAGE, type ModelId } from '@/lib/language/models';
+import { listTranslationModels, PIVOT_LANGUAGE, type ModelId } from '@/lib/language/models';
 import { CancelledError } from '@/lib/user-error';
 import { LANGUAGES, type Language } from '@/locales/languages';
 import type { LanguageServices, Translator } from '@/services/language/types';
@@ -55,6 +55,11 @@ export async function downloadModel({ transcriber, translator }: LanguageService
   } catch (error) {
     setDownloadState(model, error instanceof CancelledError ? null : 'failed');
   }
+}
+
+/** The user can delete a model in the system's settings, so a failed translation ends the proof that it is ready. */
+export function resetTranslationModels(sourceLang: Language, targetLang: Language): void {
+  for (const model of listTranslationModels(sourceLang, targetLang)) setDownloadState(model, null);
 }
 
 /** Returns the system's transcription models, and forgets the downloads of those that have arrived. */

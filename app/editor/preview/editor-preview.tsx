@@ -89,7 +89,7 @@ export function EditorPreview(props: PreviewProps) {
   const warning = tool === 'subtitles' && track.currentCue && getCueWarning(track.currentCue);
 
   return (
-    <View className="min-h-[180px] grow" onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}>
+    <View className="min-h-[136px] grow" onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}>
       <View className="absolute inset-0 items-center justify-center">
         {width > 0 && <OutputFrame {...props} frame={{ width, height: width / aspectRatio }} />}
       </View>

@@ -37,13 +37,19 @@ export function CueListSheet({ track, onSelect, onClose }: CueListSheetProps) {
   const window = useWindowDimensions();
   const { cues } = track;
   const height = Math.min(window.height * MAX_WINDOW_HEIGHT_FRACTION, cues.length * ROW_HEIGHT * window.fontScale);
+
+  function selectCue(cue: SubtitleCue, index: number) {
+    track.selectTime(cue.startMs);
+    onSelect(index);
+  }
+
   return (
     <Sheet title={t('exporting.subtitles.count', { count: cues.length })} onClose={onClose}>
       <View className={mergeClassNames(CARD_CLASS_NAME, 'overflow-hidden')} style={{ height }}>
         <FlashList
           nestedScrollEnabled
           data={cues}
-          renderItem={({ item, index }) => <CueRow cue={item} onPress={() => onSelect(index)} />}
+          renderItem={({ item, index }) => <CueRow cue={item} onPress={() => selectCue(item, index)} />}
         />
       </View>
     </Sheet>

@@ -1,3 +1,4 @@
+import { resetTranslationModels } from '@/app/editor/models/model-store';
 import type { Database } from '@/db/database';
 import type { Take } from '@/db/schema';
 import { listScriptLines } from '@/db/script-lines';
@@ -103,6 +104,7 @@ export async function translateCues(
     const batch = cues.slice(offset, offset + TRANSLATION_BATCH_SIZE);
     const sourceTexts = batch.map((cue) => cue.text.replaceAll('\n', ' '));
     const texts = await translator.translate(sourceTexts, sourceLang, targetLang).catch((cause: unknown) => {
+      resetTranslationModels(sourceLang, targetLang);
       throw new UserError('editor.error.translation', {}, { cause });
     });
     throwIfCancelled(signal);

@@ -61,8 +61,8 @@ export function StyleTool({ editor: { content, ratio, applyEdit } }: { editor: E
           />
         ))}
       </View>
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap items-center justify-center gap-2">
+        <View className="max-w-full grow">
           <SegmentedControl<number>
             label={t('editor.style.size')}
             options={SIZES.map((size) => ({ value: size.scale, label: t(`editor.style.${size.name}`) }))}

@@ -5,6 +5,7 @@ import { ModelButton } from '@/app/editor/models/model-button';
 import { CueLane } from '@/app/editor/subtitles/cue-lane';
 import { listSpokenLines } from '@/app/editor/subtitles/generate-cues';
 import { SubtitleSheets, type SubtitleSheet, type SubtitleToolProps } from '@/app/editor/subtitles/subtitle-sheets';
+import { useRootNavigation } from '@/app/navigation/stack';
 import { Button } from '@/components/ui';
 import { getRehearsalSettings } from '@/db/rehearsals';
 import { useI18n } from '@/hooks/use-i18n';
@@ -19,6 +20,7 @@ export function SubtitlesTool(props: SubtitleToolProps) {
   const { cues, currentCue, currentIndex, setCues } = track;
   const { t } = useI18n();
   const { database } = useServices();
+  const navigation = useRootNavigation();
   const [sheet, setSheet] = useState<SubtitleSheet | null>(null);
 
   function openSheet(newSheet: SubtitleSheet) {
@@ -34,13 +36,22 @@ export function SubtitlesTool(props: SubtitleToolProps) {
     const role = roles.length === 1 ? roles[0] : roles.find((speaker) => speaker === myRole);
     if (role !== undefined) jobs.timeScript(role);
     else if (roles.length > 0) openSheet({ name: 'role', roles });
-    else showToast({ message: t('editor.error.noScript') });
+    else offerToPasteScript(projectId);
+  }
+
+  function offerToPasteScript(projectId: string) {
+    const onPress = () => navigation.navigate('PasteSides', { projectId });
+    showToast({
+      message: t('editor.error.noScript'),
+      tone: 'danger',
+      action: { label: t('rehearsal.paste.title'), onPress },
+    });
   }
 
   function addCue() {
     const freeRange = findFreeRange(cues, editor.playheadMs.get(), editor.source.durationMs);
     if (freeRange) openSheet({ name: 'add', freeRange });
-    else showToast({ message: t('editor.cue.noRoom') });
+    else showToast({ message: t('editor.cue.noRoom'), tone: 'danger' });
   }
 
   function splitCurrentCue() {

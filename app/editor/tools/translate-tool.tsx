@@ -29,7 +29,7 @@ export function TranslateTool({ editor, track, jobs, models }: SubtitleToolProps
   function translate() {
     closeSheet();
     if (track.cues.length > 0) jobs.translate(targetLang);
-    else showToast({ message: t('editor.track.nothingToTranslate') });
+    else showToast({ message: t('editor.track.nothingToTranslate'), tone: 'danger' });
   }
 
   return (

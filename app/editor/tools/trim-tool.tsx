@@ -5,13 +5,17 @@ import { TrimSteppers, useTrimEdges, type AdjustableTime } from '@/components/tr
 import { Chip } from '@/components/ui';
 import { useI18n } from '@/hooks/use-i18n';
 import { snapToFrame } from '@/lib/export-job/frame-time';
-import { clamp } from '@/lib/math';
 
 export function TrimTool({ editor: { trimProps, playheadMs } }: { editor: Editor }) {
   const { t } = useI18n();
   const { start, end } = useTrimEdges(trimProps);
-  const moveToPlayhead = ({ minMs, maxMs, onChange }: AdjustableTime) =>
-    onChange(clamp(snapToFrame(playheadMs.get(), trimProps.frameDurationMs), minMs, maxMs));
+
+  /** A playhead at the opposite edge is ignored, since clamping it would trim away the whole take. */
+  function moveToPlayhead({ minMs, maxMs, onChange }: AdjustableTime) {
+    const atMs = Math.min(snapToFrame(playheadMs.get(), trimProps.frameDurationMs), trimProps.durationMs);
+    if (atMs >= minMs && atMs <= maxMs) onChange(atMs);
+  }
+
   return (
     <>
       <TrimSteppers {...trimProps} />
