@@ -10,5 +10,7 @@ function serializeError(error: unknown): object {
 }
 
 export function createLogger(config: Config): Logger {
-  return pino({ level: config.LOG_LEVEL, serializers: { error: serializeError } });
+  // The default destination buffers, and its flush at exit retries forever once the reader of stdout has gone.
+  const destination = pino.destination({ sync: true });
+  return pino({ level: config.LOG_LEVEL, serializers: { error: serializeError } }, destination);
 }

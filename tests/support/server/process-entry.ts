@@ -1,8 +1,7 @@
 // The entry point of a test server. It runs in a child process, so that tests can run several and kill one.
 import { startDevServer } from '@/dev/server/start-dev-server';
 
-// process.exit can hang here, because the logger flushes at exit to a pipe that no longer has a reader.
-process.on('disconnect', () => process.kill(process.pid, 'SIGKILL'));
+process.on('disconnect', () => process.exit());
 process.on('message', () =>
   process.send?.({ current: process.memoryUsage.rss(), peak: process.resourceUsage().maxRSS * 1024 }),
 );
