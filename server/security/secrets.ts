@@ -1,17 +1,21 @@
 import { createHash, randomBytes } from 'node:crypto';
 
 import { argon2id, hash, verify } from 'argon2';
+import pLimit from 'p-limit';
 
 const ARGON2_OPTIONS = { type: argon2id, memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 } as const;
 
+/** Hashing and file I/O share Node's pool of 4 threads. Unlimited, a burst of PINs would stall every video and upload. */
+const limitConcurrency = pLimit(3);
+
 /** Hashes a password or PIN. NFKC makes the same text from different keyboards compare equal. */
 export function hashSecret(secret: string): Promise<string> {
-  return hash(secret.normalize('NFKC'), ARGON2_OPTIONS);
+  return limitConcurrency(() => hash(secret.normalize('NFKC'), ARGON2_OPTIONS));
 }
 
 /** Takes equally long without a `secretHash`, so that timing does not reveal whether an account exists. */
 export async function verifySecret(secretHash: string | null | undefined, secret: string): Promise<boolean> {
-  if (secretHash) return verify(secretHash, secret.normalize('NFKC'));
+  if (secretHash) return limitConcurrency(() => verify(secretHash, secret.normalize('NFKC')));
   await hashSecret(secret);
   return false;
 }
