@@ -1,10 +1,10 @@
 import { useEvent } from 'expo';
-import { useVideoPlayer, VideoView, type VideoPlayer } from 'expo-video';
+import { useVideoPlayer, type VideoPlayer } from 'expo-video';
 import { useEffect, useRef } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
+import { SizedVideoView } from '@/components/sized-video-view';
 import { Card, Icon, mergeClassNames, Notice, Text, Touchable } from '@/components/ui';
-import { SCREEN_MARGIN } from '@/constants/design-tokens';
 import { useI18n } from '@/hooks/use-i18n';
 import { clamp } from '@/lib/math';
 import type { Note, VideoNotes } from '@/shared/api/notes';
@@ -35,7 +35,6 @@ function pauseAtTime(player: VideoPlayer, atMs: number): void {
 /** A video with a marker for each note. It pauses on the frame of the selected note. */
 export function NotePlayer({ video, notes, selection, onSelectNote, onRetry }: NotePlayerProps) {
   const { t } = useI18n();
-  const window = useWindowDimensions();
   const player = useVideoPlayer(video.playbackUrl, (newPlayer) => {
     newPlayer.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SEC;
   });
@@ -57,19 +56,13 @@ export function NotePlayer({ video, notes, selection, onSelectNote, onRetry }: N
 
   const durationMs = video.durationSec * SECOND_MS;
   const getOffset = (atMs: number) => `${100 * clamp(atMs / durationMs, 0, 1)}%` as const;
-  const width = window.width - 2 * SCREEN_MARGIN;
-  const height = Math.min(width / ASPECT_RATIOS[video.ratio], window.height * MAX_WINDOW_HEIGHT_FRACTION);
   return (
     <Card className="gap-0 overflow-hidden p-0">
-      <View className="bg-scrim">
-        <VideoView
-          player={player}
-          contentFit="contain"
-          surfaceType="textureView"
-          playsInline
-          style={{ width: '100%', height }}
-        />
-      </View>
+      <SizedVideoView
+        player={player}
+        aspectRatio={ASPECT_RATIOS[video.ratio]}
+        maxWindowHeightFraction={MAX_WINDOW_HEIGHT_FRACTION}
+      />
       <View className="flex-row items-center gap-4 px-3.5" style={{ direction: 'ltr' }}>
         <Text variant="secondary" weight="semibold" isTabular>
           {formatTimecode(currentMs)}

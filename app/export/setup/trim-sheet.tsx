@@ -1,11 +1,10 @@
-import { VideoView } from 'expo-video';
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { exceedsDuration, formatLengthOfLimit } from '@/app/export/length-label';
+import { SizedVideoView } from '@/components/sized-video-view';
 import { TrimSteppers, TrimTimeline, useFrameDuration, useTrimPlayer } from '@/components/trim-timeline';
 import { Badge, Button, Chip, ChipRow, IconButton, Sheet } from '@/components/ui';
-import { SCREEN_MARGIN } from '@/constants/design-tokens';
 import { useI18n } from '@/hooks/use-i18n';
 import { useServices } from '@/hooks/use-services';
 import { findMainClip, getClipsDurationMs, type Clip } from '@/lib/export-job/clips';
@@ -18,7 +17,6 @@ const MAX_WINDOW_HEIGHT_FRACTION = 0.32;
 
 function ClipTrimmer({ form, clip }: { form: ExportForm; clip: Clip }) {
   const { t } = useI18n();
-  const window = useWindowDimensions();
   const { take, content } = clip;
   const uri = useServices().files.getUri(take.filePath);
   // The draft is saved asynchronously, so quick nudges build on this copy.
@@ -37,21 +35,16 @@ function ClipTrimmer({ form, clip }: { form: ExportForm; clip: Clip }) {
   const { maxDurationSec } = form;
   const fileClips = form.includedFiles.find((file) => file.clips.some(({ id }) => id === clip.id))?.clips;
   const fileDurationMs = getClipsDurationMs(fileClips ?? [clip]);
-  const playerWidth = window.width - 2 * SCREEN_MARGIN;
-  const height = Math.min((playerWidth * take.height) / take.width, window.height * MAX_WINDOW_HEIGHT_FRACTION);
 
   return (
     <>
-      <View className="overflow-hidden rounded-card bg-scrim">
-        <VideoView
-          player={player}
-          nativeControls={false}
-          contentFit="contain"
-          surfaceType="textureView"
-          playsInline
-          style={{ width: '100%', height }}
-        />
-      </View>
+      <SizedVideoView
+        player={player}
+        nativeControls={false}
+        aspectRatio={take.width / take.height}
+        maxWindowHeightFraction={MAX_WINDOW_HEIGHT_FRACTION}
+        className="rounded-card"
+      />
       <View className="flex-row items-center justify-between gap-3">
         <IconButton
           icon={isPlaying ? 'pause' : 'play'}
