@@ -1,11 +1,11 @@
-import { useRef, useState } from 'react';
-import { View, type TextInputProps } from 'react-native';
+import { useState } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
 import OtpTextInput from 'react-native-otp-textinput';
 
-import { Text } from '@/components/ui';
+import { Field } from '@/components/ui';
 import { FONT_FAMILIES, FONT_SIZES } from '@/constants/design-tokens';
-import { useI18n } from '@/hooks/use-i18n';
 import { useTheme } from '@/hooks/use-theme';
+import { extractDigits } from '@/shared/digits';
 
 interface DigitsFieldProps extends Pick<TextInputProps, 'autoFocus' | 'autoComplete' | 'defaultValue'> {
   label: string;
@@ -24,73 +24,69 @@ const CELL_STYLE = {
   borderWidth: 1.5,
   borderBottomWidth: 1.5,
   borderRadius: 12,
-  outlineStyle: 'solid',
-  outlineWidth: 0,
   fontFamily: FONT_FAMILIES.bold,
   fontSize: FONT_SIZES.title[0],
   fontWeight: 'normal',
 } as const;
 
-/** A PIN or code with one cell per digit. It is uncontrolled: a new `key` resets it to `defaultValue`. */
-export function DigitsField({ label, length, hint, error, onChange, ...inputProps }: DigitsFieldProps) {
-  const { t } = useI18n();
+/** iOS sends no touch to a fully transparent view. The tiny font makes every tap put the caret after the last digit. */
+const INPUT_STYLE = { opacity: 0.02, fontSize: 1, direction: 'ltr' } as const;
+
+/**
+ * A PIN or code with one cell per digit. It is uncontrolled: a new `key` resets it to `defaultValue`.
+ *
+ * One invisible input covers the cells, which only display its value. As inputs, the library's cells share one
+ * accessible label, reject non-ASCII digits and pasted spaces, and throw on Backspace after a skipped cell.
+ */
+export function DigitsField({ label, length, hint, error, defaultValue = '', onChange, ...props }: DigitsFieldProps) {
   const { colors, colorScheme } = useTheme();
-  const inputRef = useRef<OtpTextInput>(null);
-  const joinedTextRef = useRef('');
+  const [digits, setDigits] = useState(defaultValue);
   const [isFocused, setIsFocused] = useState(false);
-  const borderColor = error ? colors.danger : colors.border;
+  const activeIndex = isFocused ? Math.min(digits.length, length - 1) : null;
+  const inactiveColor = error ? colors.danger : colors.border;
+  const borderColors = Array.from({ length }, (_, index) => (index === activeIndex ? colors.accent : inactiveColor));
   const cellStyle = { ...CELL_STYLE, color: colors.text, backgroundColor: colors.surface };
-  const note = error ?? hint;
 
-  function handleTextChange(joinedText: string) {
-    joinedTextRef.current = joinedText;
-    // Other text is reported once redistributeDigits has cleaned it.
-    if (joinedText.length <= length && !/\D/.test(joinedText)) onChange(joinedText);
-  }
-
-  // A paste or an autofill puts the whole code into one cell, and the library accepts letters.
-  function redistributeDigits(cellText: string) {
-    if (/^\d?$/.test(cellText)) return;
-    const text = cellText.length >= length ? cellText : joinedTextRef.current;
-    inputRef.current?.setValue(text.replace(/\D/g, '').slice(0, length));
+  function changeText(text: string) {
+    // A whole code that is pasted or autofilled replaces the digits typed so far.
+    const appendedDigits = text.startsWith(digits) ? extractDigits(text.slice(digits.length)) : '';
+    const newDigits = (appendedDigits.length >= length ? appendedDigits : extractDigits(text)).slice(0, length);
+    if (newDigits === digits) return;
+    setDigits(newDigits);
+    onChange(newDigits);
   }
 
   return (
-    <View className="gap-1.5">
-      <Text aria-hidden variant="secondary" weight="semibold" color="textMuted" className="self-start">
-        {label}
-      </Text>
-      <OtpTextInput
-        ref={inputRef}
-        {...inputProps}
-        aria-label={label}
-        accessibilityHint={t('account.digitsHint')}
-        inputCount={length}
-        maxLength={2 * length}
-        keyboardType="number-pad"
-        keyboardAppearance={colorScheme}
-        selectTextOnFocus
-        maxFontSizeMultiplier={1.4}
-        // The library tints the current cell whether or not it has focus.
-        tintColor={isFocused ? colors.accent : borderColor}
-        offTintColor={borderColor}
-        containerStyle={{ gap: 8, direction: 'ltr' }}
-        textInputStyle={cellStyle}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
-        handleTextChange={handleTextChange}
-        handleCellTextChange={redistributeDigits}
-      />
-      {!!note && (
-        <Text
-          role={error ? 'alert' : undefined}
-          variant="secondary"
-          color={error ? 'danger' : 'textMuted'}
-          className="self-start"
-        >
-          {note}
-        </Text>
-      )}
-    </View>
+    <Field label={label} hint={hint} error={error}>
+      <View>
+        <View aria-hidden>
+          <OtpTextInput
+            key={digits}
+            disabled
+            tabIndex={-1}
+            defaultValue={digits}
+            inputCount={length}
+            maxFontSizeMultiplier={1.4}
+            tintColor={borderColors}
+            offTintColor={borderColors}
+            containerStyle={{ gap: 8, direction: 'ltr' }}
+            textInputStyle={cellStyle}
+          />
+        </View>
+        <TextInput
+          {...props}
+          aria-label={label}
+          value={digits}
+          keyboardType="number-pad"
+          keyboardAppearance={colorScheme}
+          selectTextOnFocus={digits.length === length}
+          className="absolute inset-0 outline-none"
+          style={INPUT_STYLE}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          onChangeText={changeText}
+        />
+      </View>
+    </Field>
   );
 }

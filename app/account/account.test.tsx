@@ -21,8 +21,8 @@ async function submitCredentials(buttonName, email = 'ana@example.com', password
 }
 
 async function pasteCode(getCode) {
-  const [firstCell] = await screen.findAllByLabelText('Code');
-  await act(async () => fireEvent.changeText(firstCell, getCode()));
+  const input = await screen.findByLabelText('Code');
+  await act(async () => fireEvent.changeText(input, getCode()));
 }
 
 describe('signing in', () => {

@@ -8,6 +8,7 @@ export { mergeClassNames } from './class-names';
 export { ConfirmDialog } from './confirm-dialog';
 export { EmptyState, ErrorState } from './empty-state';
 export { ErrorBoundary } from './error-boundary';
+export { Field } from './field';
 export { Header, LargeHeader } from './header';
 export { Icon, type IconName } from './icon';
 export { IconButton } from './icon-button';

@@ -5,8 +5,8 @@ import { FONT_FAMILIES } from '@/constants/design-tokens';
 import { useTheme } from '@/hooks/use-theme';
 
 import { mergeClassNames } from './class-names';
+import { Field } from './field';
 import { Icon, type IconName } from './icon';
-import { Text } from './text';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -24,14 +24,8 @@ export function TextField({ label, isLabelHidden, hint, error, icon, trailing, c
   const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const borderClassName = error ? 'border-danger' : isFocused ? 'border-accent' : 'border-border';
-  const note = error ?? hint;
   return (
-    <View className="gap-1.5">
-      {!isLabelHidden && (
-        <Text aria-hidden variant="secondary" weight="semibold" color="textMuted" className="self-start">
-          {label}
-        </Text>
-      )}
+    <Field label={isLabelHidden ? undefined : label} hint={hint} error={error}>
       <View
         className={mergeClassNames(
           'flex-row items-center gap-2 rounded-card border bg-surface px-3.5',
@@ -64,16 +58,6 @@ export function TextField({ label, isLabelHidden, hint, error, icon, trailing, c
         />
         {trailing}
       </View>
-      {!!note && (
-        <Text
-          role={error ? 'alert' : undefined}
-          variant="secondary"
-          color={error ? 'danger' : 'textMuted'}
-          className="self-start"
-        >
-          {note}
-        </Text>
-      )}
-    </View>
+    </Field>
   );
 }

@@ -50,8 +50,9 @@ export async function insertSizedExport(page: Page, title: string, sizeBytes: nu
   );
 }
 
-/** Types `digits` into the cells of the PIN or code field called `label`. */
+/** Types `digits`, key by key, into the PIN or code field called `label`. */
 export async function typeDigits(page: Page, label: string, digits: string) {
-  const cells = page.getByRole('textbox', { name: label, exact: true });
-  for (const [index, digit] of [...digits].entries()) await cells.nth(index).fill(digit);
+  const input = page.getByRole('textbox', { name: label, exact: true });
+  await input.clear();
+  await input.pressSequentially(digits);
 }

@@ -18,7 +18,6 @@ export const account = {
   forgotPassword: 'Forgot your password?',
   code: 'Code',
   codeIncomplete: 'Enter all six digits.',
-  digitsHint: 'One digit in each field',
   resend: 'Send a new code',
   resendIn: 'New code in {{time}}',
   resent: 'A new code is on its way',

@@ -1,11 +1,11 @@
 import { getElement } from '@/server/pages/browser';
+import { extractDigits } from '@/shared/digits';
 
 const input = getElement<HTMLInputElement>('.pin input');
 const cells = [...document.querySelectorAll('.pin span')];
 
 function updateCells() {
-  // A pasted PIN can carry spaces or the words around it.
-  input.value = input.value.normalize('NFKC').replace(/\D/g, '').slice(0, cells.length);
+  input.value = extractDigits(input.value).slice(0, cells.length);
   const activeIndex = Math.min(input.value.length, cells.length - 1);
   cells.forEach((cell, index) => {
     cell.textContent = input.value.charAt(index);
