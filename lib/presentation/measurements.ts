@@ -1,4 +1,5 @@
 import { sum } from '@/lib/math';
+import { normalizeDigits } from '@/shared/digits';
 
 import type { MeasurementKey } from './fields';
 import type { UnitSystem } from './options';
@@ -28,21 +29,10 @@ export function toAmounts(value: number, units: readonly Unit[]): number[] {
 export const fromAmounts = (amounts: readonly number[], units: readonly Unit[]) =>
   sum(units.map((unit, index) => (amounts[index] ?? 0) * UNIT_SIZES[unit]));
 
-/** Arabic, Persian, Devanagari, Bengali and Thai. */
-const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
-
-function toAsciiDigit(character: string): string {
-  const digit = ZERO_CODE_POINTS.map((zero) => character.charCodeAt(0) - zero).find(
-    (offset) => offset >= 0 && offset <= 9,
-  );
-  return String(digit ?? character);
-}
-
-const normalizeDigits = (text: string) => [...text.normalize('NFKC').trim()].map(toAsciiDigit).join('');
-
 /** Parses a non-negative number with a decimal point or comma. Returns null for any other text. */
 export function parseDecimal(text: string): number | null {
   const normalizedText = normalizeDigits(text)
+    .trim()
     .replace(/[,\u066b]/, '.')
     .replace(/\s*%$/, '');
   return /^(\d+\.?\d*|\.\d+)$/.test(normalizedText) ? Number(normalizedText) : null;

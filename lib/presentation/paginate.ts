@@ -1,3 +1,5 @@
+import { clamp } from '@/lib/math';
+
 import { joinBlocks, sumHeightsPt, type Block, type Element } from './elements';
 import { markup, type Html } from './html';
 import type { PageSize } from './options';
@@ -52,9 +54,7 @@ interface PageLayout {
   isSinglePageCentered?: boolean;
 }
 
-/** Flows each column over as many pages as it needs, and returns the content of each page. */
-export function layoutPages(size: PageSize, layout: PageLayout): Html[] {
-  const { header, columns, marginPt, headerGapPt = marginPt, isSinglePageCentered } = layout;
+function flowColumns(size: PageSize, { header, columns, marginPt, headerGapPt = marginPt }: PageLayout) {
   const headerBlocks = header?.(size.widthPt) ?? [];
   const getTopPt = (pageIndex: number) => (pageIndex === 0 && headerBlocks.length > 0 ? headerGapPt : marginPt);
   const getCapacityPt = (pageIndex: number) =>
@@ -71,7 +71,14 @@ export function layoutPages(size: PageSize, layout: PageLayout): Html[] {
 
   const pageCount = Math.max(headerBlocks.length > 0 ? 1 : 0, ...flows.map(({ pages }) => pages.length));
   const contentHeightPt = Math.max(0, ...flows.map(({ pages }) => sumHeightsPt(pages[0] ?? [])));
-  const offsetPt = isSinglePageCentered && pageCount === 1 ? (getCapacityPt(0) - contentHeightPt) / 2 : 0;
+  const freePt = pageCount === 1 ? getCapacityPt(0) - contentHeightPt : 0;
+  return { headerBlocks, flows, pageCount, freePt, getTopPt };
+}
+
+/** Flows each column over as many pages as it needs, and returns the content of each page. */
+export function layoutPages(size: PageSize, layout: PageLayout): Html[] {
+  const { headerBlocks, flows, pageCount, freePt, getTopPt } = flowColumns(size, layout);
+  const offsetPt = layout.isSinglePageCentered ? freePt / 2 : 0;
   return Array.from({ length: pageCount }, (_, pageIndex) => {
     const cells = flows.map(
       ({ css, pages }) =>
@@ -79,4 +86,14 @@ export function layoutPages(size: PageSize, layout: PageLayout): Html[] {
     );
     return markup`${pageIndex === 0 ? joinBlocks(headerBlocks) : ''}<div class="columns">${cells}</div>`;
   });
+}
+
+/** Like `layoutPages`, but passes `createLayout` the height that a single page leaves free, up to `maxExtraPt`, for its photos. */
+export function layoutFilledPages(
+  size: PageSize,
+  maxExtraPt: number,
+  createLayout: (extraPt: number) => PageLayout,
+): Html[] {
+  const { freePt } = flowColumns(size, createLayout(0));
+  return layoutPages(size, createLayout(clamp(Math.floor(freePt), 0, maxExtraPt)));
 }

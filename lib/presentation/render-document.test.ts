@@ -3,11 +3,11 @@ import fc from 'fast-check';
 import { PRESENTATION_PALETTES } from '@/constants/presentation-palettes';
 import { SAMPLE_FIELDS, SAMPLE_LOCALE } from '@/dev/print-server/sample-content';
 
-import { createText } from './elements';
+import { createBox, createText } from './elements';
 import { EMPTY_FIELDS } from './fields';
 import { TEMPLATE_FORMS } from './forms';
 import { getRegionalDefaults, TEMPLATES } from './options';
-import { paginateBlocks } from './paginate';
+import { layoutFilledPages, paginateBlocks } from './paginate';
 import { getCoverRect } from './photo';
 import { renderDocument } from './render-document';
 import { wrapText } from './text-metrics';
@@ -79,6 +79,22 @@ test('moves a heading to the page of its first row', () => {
   const heading = { ...block, keepsWithNext: true };
 
   expect(paginateBlocks([block, heading, block], () => 20)).toEqual([[block], [heading, block]]);
+});
+
+test.each([
+  [3, 60],
+  [1, 75],
+  [12, 0],
+])('a page of %d text lines lets its header grow by %d pt', (lineCount, expectedExtraPt) => {
+  const createLayout = jest.fn((extraPt) => ({
+    header: createBox(createText('Header', STYLE), { paddingPt: [0, 0], minHeightPt: 10 + extraPt }),
+    columns: [{ content: createText('Line\n'.repeat(lineCount), STYLE), paddingPt: [0, 0] as [number, number] }],
+    marginPt: 0,
+  }));
+
+  layoutFilledPages({ widthPt: 100, heightPt: 100 }, 75, createLayout);
+
+  expect(createLayout).toHaveBeenLastCalledWith(expectedExtraPt);
 });
 
 test.each([

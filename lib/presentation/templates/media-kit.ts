@@ -14,8 +14,8 @@ import type { ListKey } from '@/lib/presentation/fields';
 import { CONTACT_KEYS } from '@/lib/presentation/forms';
 import type { Html } from '@/lib/presentation/html';
 import { parseCount, parseDecimal } from '@/lib/presentation/measurements';
-import { layoutPages } from '@/lib/presentation/paginate';
-import { createPhoto, createPhotoRow } from '@/lib/presentation/photo';
+import { layoutFilledPages } from '@/lib/presentation/paginate';
+import { createPhotoRow, type PrintPhoto } from '@/lib/presentation/photo';
 
 import {
   BODY_STYLE,
@@ -30,7 +30,10 @@ import {
 
 const MARGIN_PT = 36;
 const MIN_BANNER_HEIGHT_PT = 200;
-const BANNER_WEIGHTS = [3, 2] as const;
+const MIN_STRIP_HEIGHT_PT = 122;
+const MAX_PHOTO_GROWTH_PT = 200;
+/** A strip of one photo would crop it to a slit, so up to this many share the banner. */
+const MAX_BANNER_PHOTO_COUNT = 2;
 
 function listChartEntries(context: TemplateContext, key: 'platforms' | 'ageGroups' | 'countries'): ChartEntry[] {
   const isCount = key === 'platforms';
@@ -41,7 +44,7 @@ function listChartEntries(context: TemplateContext, key: 'platforms' | 'ageGroup
   });
 }
 
-function createBanner({ fields, photos, size, t }: TemplateContext): Element {
+function createBanner({ fields, size, t }: TemplateContext, photos: PrintPhoto[], extraPt: number): Element {
   const title = createStack(
     [
       createText(t('presentation.template.mediakit'), { ...LABEL_STYLE, sizePt: 9, color: 'paper' }),
@@ -59,10 +62,11 @@ function createBanner({ fields, photos, size, t }: TemplateContext): Element {
   const createPanel = (minHeightPt: number) =>
     createBox(title, { paddingPt: [24, MARGIN_PT], minHeightPt, css: 'background:var(--accent)' });
   if (photos.length === 0) return createPanel(MIN_BANNER_HEIGHT_PT);
+  const weights = photos.length === 1 ? ([3, 2] as const) : ([4, 5] as const);
   const heightPt = sumHeightsPt(
-    createPanel(MIN_BANNER_HEIGHT_PT)((size.widthPt * BANNER_WEIGHTS[0]) / sum(BANNER_WEIGHTS)),
+    createPanel(MIN_BANNER_HEIGHT_PT + extraPt)((size.widthPt * weights[0]) / sum(weights)),
   );
-  const row = createRow([createPanel(heightPt), createPhoto(photos[0], heightPt)], { weights: BANNER_WEIGHTS });
+  const row = createRow([createPanel(heightPt), createPhotoRow(photos, heightPt, 0)], { weights });
   return createBox(row, { paddingPt: [0, 0], css: 'background:var(--accent)' });
 }
 
@@ -79,8 +83,18 @@ function createFigures(context: TemplateContext): Element {
   return createBox(createRow(cells, { gapPt: 16 }), { paddingPt: [14, MARGIN_PT], css: 'background:var(--tint)' });
 }
 
+function createHeader(context: TemplateContext, extraPt: number): Element {
+  const { photos } = context;
+  const bannerPhotoCount = photos.length <= MAX_BANNER_PHOTO_COUNT ? photos.length : 1;
+  return createStack([
+    createBanner(context, photos.slice(0, bannerPhotoCount), extraPt / 2),
+    createFigures(context),
+    createPhotoRow(photos.slice(bannerPhotoCount), MIN_STRIP_HEIGHT_PT + extraPt / 2, 0),
+  ]);
+}
+
 export function layoutMediaKit(context: TemplateContext): Html[] {
-  const { fields, photos, size, t } = context;
+  const { fields, size, t } = context;
   const createTitledSection = (title: string, body: Element) =>
     createSection(createText(title, { sizePt: 12, lineHeightPt: 16, isBold: true }), body, 5);
 
@@ -112,18 +126,13 @@ export function layoutMediaKit(context: TemplateContext): Html[] {
     createTitledSection(t('presentation.field.ageGroups'), createColumnChart(listChartEntries(context, 'ageGroups'))),
     createTitledSection(t('presentation.field.countries'), createBarChart(listChartEntries(context, 'countries'))),
   ];
-  const stripHeightPt = photos.length > 3 ? 122 : 200;
-  return layoutPages(size, {
-    header: createStack([
-      createBanner(context),
-      createFigures(context),
-      createPhotoRow(photos.slice(1), stripHeightPt, 0),
-    ]),
+  return layoutFilledPages(size, MAX_PHOTO_GROWTH_PT, (extraPt) => ({
+    header: createHeader(context, extraPt),
     marginPt: 30,
     headerGapPt: 22,
     columns: [
       { content: createStack(story, 15), weight: 3, paddingPt: [MARGIN_PT, 32] },
       { content: createStack(charts, 15), weight: 2, paddingPt: [0, MARGIN_PT] },
     ],
-  });
+  }));
 }

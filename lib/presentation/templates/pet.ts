@@ -11,8 +11,8 @@ import {
 } from '@/lib/presentation/elements';
 import { CONTACT_KEYS } from '@/lib/presentation/forms';
 import { markup, type Html } from '@/lib/presentation/html';
-import { layoutPages } from '@/lib/presentation/paginate';
-import { createPhoto, createPhotoRow } from '@/lib/presentation/photo';
+import { layoutFilledPages } from '@/lib/presentation/paginate';
+import { createPhoto, createPhotoRow, type PrintPhoto } from '@/lib/presentation/photo';
 import { estimateWidthPt } from '@/lib/presentation/text-metrics';
 import { splitList } from '@/lib/text-list';
 
@@ -20,6 +20,10 @@ import { BODY_STYLE, createValueList, LABEL_STYLE, listFacts, PARAGRAPH_STYLE, t
 
 const MARGIN_PT = 40;
 const PORTRAIT_DIAMETER_PT = 220;
+const MAX_GALLERY_GROWTH_PT = 280;
+const GALLERY = { gapPt: 10, radiusPt: 16 };
+/** From this height, three photos side by side would be narrow slices. */
+const COLLAGE_HEIGHT_PT = 250;
 const TAG = { paddingPt: 9, heightPt: 20, gapPt: 5 };
 
 /** Shows the comma-separated items of `text` as pills, or as a paragraph if one of them is wider than a line. */
@@ -57,7 +61,17 @@ function createTags(text: string, background: 'tint' | 'accent'): Element {
   };
 }
 
-function createHeader(context: TemplateContext): Element {
+function createGallery(photos: PrintPhoto[], heightPt: number): Element {
+  const { gapPt, radiusPt } = GALLERY;
+  if (photos.length < 3 || heightPt < COLLAGE_HEIGHT_PT) return createPhotoRow(photos, heightPt, gapPt, radiusPt);
+  const smallPhotos = photos.slice(1).map((photo) => createPhoto(photo, (heightPt - gapPt) / 2, radiusPt));
+  return createRow([createPhoto(photos[0], heightPt, radiusPt), createStack(smallPhotos, gapPt)], {
+    gapPt,
+    weights: [2, 1],
+  });
+}
+
+function createHeader(context: TemplateContext, galleryHeightPt: number): Element {
   const { fields, photos, size, t } = context;
   const facts = listFacts(context, ['petAge', 'petHeight', 'petWeight']).map(({ label, value }) =>
     createStack([
@@ -74,17 +88,20 @@ function createHeader(context: TemplateContext): Element {
   const gapPt = 30;
   const weights = [PORTRAIT_DIAMETER_PT, size.widthPt - 2 * MARGIN_PT - gapPt - PORTRAIT_DIAMETER_PT];
   const portrait = createPhoto(photos[0], PORTRAIT_DIAMETER_PT, PORTRAIT_DIAMETER_PT);
-  const content = photos.length > 0 ? createRow([portrait, text], { gapPt, weights, align: 'center' }) : text;
+  // A single photo is shown large, in the gallery.
+  const hasPortrait = photos.length > 1;
+  const content = hasPortrait ? createRow([portrait, text], { gapPt, weights, align: 'center' }) : text;
   const banner = createBox(content, {
     paddingPt: [MARGIN_PT, MARGIN_PT],
     css: 'background:var(--tint);border-radius:0 0 36pt 36pt',
   });
-  const gallery = createPhotoRow(photos.slice(1), photos.length > 3 ? 165 : 210, 10, 16);
+  const gallery = createGallery(hasPortrait ? photos.slice(1) : photos, galleryHeightPt);
   return createStack([banner, createBox(gallery, { paddingPt: [0, MARGIN_PT] })], 24);
 }
 
 export function layoutPet(context: TemplateContext): Html[] {
-  const { fields, size, t } = context;
+  const { fields, photos, size, t } = context;
+  const minGalleryHeightPt = photos.length > 3 ? 165 : 210;
   const createTitledSection = (title: string, body: Element) =>
     createSection(createText(title, { sizePt: 14, lineHeightPt: 19, isSerif: true, isBold: true }), body, 7);
   const story = [
@@ -98,13 +115,13 @@ export function layoutPet(context: TemplateContext): Html[] {
     createTitledSection(t('presentation.field.temperament'), createTags(fields.temperament, 'accent')),
     createTitledSection(t('presentation.field.petSkills'), createTags(fields.petSkills, 'tint')),
   ];
-  return layoutPages(size, {
-    header: createHeader(context),
+  return layoutFilledPages(size, MAX_GALLERY_GROWTH_PT, (extraPt) => ({
+    header: createHeader(context, minGalleryHeightPt + extraPt),
     marginPt: MARGIN_PT,
     headerGapPt: 26,
     columns: [
       { content: createStack(story, 20), paddingPt: [MARGIN_PT, 14] },
       { content: createStack(traits, 20), paddingPt: [14, MARGIN_PT] },
     ],
-  });
+  }));
 }
