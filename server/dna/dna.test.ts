@@ -17,9 +17,37 @@ test.each([
   ['dry office comedy', 'Deadpan'],
   ['playful dog', 'Ready to play'],
   ['playful', 'Bright and quick'],
+  ['golden retriever', 'Ready to play'],
+  ['romcom', 'Golden hour'],
 ])('the keywords "%s" lead with "%s"', (keywords, expectedTitle) => {
   expect(listTitles(keywords)[0]).toBe(expectedTitle);
 });
+
+test.each([
+  ['de', 'Hunde', 'In Spiellaune'],
+  ['de', 'Hundefotos', 'In Spiellaune'],
+  ['de', 'Familienhund', 'In Spiellaune'],
+  ['ja', 'CM撮影', 'となりの人'],
+  ['ja', 'こめでぃ', '明るく軽快に'],
+  ['ar', 'للإعلانات', 'من الجيران'],
+  ['ar', 'إِعْلَان', 'من الجيران'],
+  ['he', 'לקומדיה', 'בהיר וזריז'],
+] as const)('in %s, the keywords "%s" lead with "%s"', (language, keywords, expectedTitle) => {
+  const { ideas } = suggestIdeas({ keywords, requirements: { framing: null, ratios: [] } }, language);
+
+  expect(ideas[0].title).toBe(expectedTitle);
+});
+
+test('pet ideas are completed with a commercial one', () => {
+  expect(listTitles('dog')[2]).toBe('Next door');
+});
+
+test.each(['funeral', 'hostile', 'chicken'])(
+  '"%s" does not match the short keyword that it starts with',
+  (keywords) => {
+    expect(suggest(keywords).isGeneral).toBe(true);
+  },
+);
 
 test('unknown keywords give general ideas', () => {
   expect(suggest('xylophone quokka').isGeneral).toBe(true);

@@ -23,8 +23,9 @@ function scoreRequirements(style: Style, { framing, ratios }: Requirements): num
 }
 
 /** Ranks every style. English keywords count in every language, because casting borrows them widely. */
-function rankStyles({ keywords, requirements }: DnaRequest, t: ServerTranslate) {
-  const scoreKeywords = createKeywordScorer(keywords);
+function rankStyles({ keywords, requirements }: DnaRequest, language: Language) {
+  const t = createServerTranslator(language);
+  const scoreKeywords = createKeywordScorer(keywords, language);
   const translateToEnglish = createServerTranslator('en');
   const scoreMessage = (key: ServerMessageKey) => scoreKeywords(`${t(key)},${translateToEnglish(key)}`);
   const scoredStyles = STYLES.map((style) => ({
@@ -58,14 +59,16 @@ function composeIdea({ id, layout }: Style, { framing, ratios }: Requirements, t
 
 export function suggestIdeas(request: DnaRequest, language: Language): { ideas: Idea[]; isGeneral: boolean } {
   const t = createServerTranslator(language);
-  const ranking = rankStyles(request, t);
+  const ranking = rankStyles(request, language);
   const matches = ranking.filter(({ score }) => score > 0).map(({ style }) => style);
   const rankedStyles = ranking.map(({ style }) => style);
   // Too few matches are completed from the best match's category; no match at all gets one style of each category.
   const relatedStyles = matches[0]
     ? rankedStyles.filter(({ category }) => category === matches[0]?.category)
     : rankedStyles.filter((style) => style === rankedStyles.find(({ category }) => category === style.category));
-  const styles = [...new Set([...matches, ...relatedStyles, ...rankedStyles])];
+  // Only the pet category is too small for that, and most of its work is commercial.
+  const commercialStyles = rankedStyles.filter(({ category }) => category === 'commercial');
+  const styles = [...new Set([...matches, ...relatedStyles, ...commercialStyles])];
   const ideaCount = Math.min(Math.max(matches.length, MIN_IDEA_COUNT), MAX_IDEA_COUNT);
   return {
     ideas: styles.slice(0, ideaCount).map((style) => composeIdea(style, request.requirements, t)),
