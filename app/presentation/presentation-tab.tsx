@@ -26,7 +26,7 @@ export function PresentationTab({ projectId }: { projectId: string }) {
   function selectTemplate(template: Template) {
     createPresentation(template);
     // The new presentation is listed at the top, where the user expects it on return.
-    scrollRef.current?.scrollTo({ y: 0 });
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
   }
 
   async function confirmDeletion(presentation: PresentationWithPhotos) {

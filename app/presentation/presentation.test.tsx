@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { PRESENTATION_PALETTES } from '@/constants/presentation-palettes';
-import { listAttachments } from '@/db/attachments';
+import { insertAttachment, listAttachments } from '@/db/attachments';
 import { findPresentation, listPresentations, updatePresentation } from '@/db/presentations';
 import { insertProjectSnapshot, readProjectSnapshot } from '@/db/project-snapshot';
 import { listChecklistItems, saveRequirements } from '@/db/requirements';
@@ -142,6 +142,16 @@ describe('photos', () => {
   });
 });
 
+test('the builder of a presentation without photos opens the gallery in one tap', async () => {
+  const presentationId = insertPresentation('pet');
+  services.pickers.pickFromGallery.mockResolvedValue([await createPickedFile('a')]);
+  await renderApp(services, 'PresentationBuilder', { presentationId });
+
+  await pressControl('Add photos');
+
+  expect(await screen.findByText('1 of 4')).toBeOnTheScreen();
+});
+
 test('one tap applies a Casting DNA palette to the only presentation', async () => {
   const presentationId = insertPresentation('card');
   await renderApp(services, 'CastingDna', { projectId });
@@ -217,6 +227,16 @@ describe('attachments', () => {
     const [, attachment] = await shareVideo();
 
     expect(await readText(attachment.path)).toContain('--paper: #10141D');
+  });
+
+  test('an attachment counts towards the email size hint', async () => {
+    const values = { projectId, checklistItemId: getItem().id, path: 'cv.pdf', sizeBytes: 6_000_000 };
+    insertAttachment(services.database, { ...values, kind: 'pdf' });
+    insertTestExport(services.database, projectId, { sizeBytes: 15_000_000 });
+
+    await renderApp(services, 'RequirementCheck', { projectId });
+
+    expect(await screen.findByText(/Too large for most email/)).toBeOnTheScreen();
   });
 
   test('refuses a file that is not a PDF', async () => {

@@ -1,8 +1,10 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routes';
 import { useRootNavigation } from '@/app/navigation/stack';
 import { withPerformerName } from '@/app/presentation/performer-details';
+import { addPhotos } from '@/app/presentation/presentation-storage';
 import { usePresentation } from '@/app/presentation/use-presentations';
 import { Button, Chip, ChipRow, Header, IconButton, ListRow, RowGroup, Screen } from '@/components/ui';
 import { updatePresentation, type PresentationChanges, type PresentationWithPhotos } from '@/db/presentations';
@@ -29,6 +31,7 @@ function Builder({ presentation }: { presentation: PresentationWithPhotos }) {
   const update = useLocalMutation(({ database }, changes: PresentationChanges) =>
     updatePresentation(database, presentationId, changes),
   );
+  const photoAddition = useLocalMutation(addPhotos);
   const share = useLocalMutation(({ sharing }, file: OutgoingFile) => sharing.shareFiles([file]));
   const save = useLocalMutation(({ sharing }, file: OutgoingFile) => sharing.saveToDirectory([file]), {
     onSuccess: () => showToast({ message: t('presentation.saved') }),
@@ -57,18 +60,30 @@ function Builder({ presentation }: { presentation: PresentationWithPhotos }) {
       onPress={() => file && share.mutate(file)}
     />
   );
-  return (
-    <Screen
-      header={<Header title={title} trailing={shareButton} />}
-      footer={
+  const hasPhotos = photos.length > 0;
+  const footer = (
+    <View className="flex-row flex-wrap gap-3">
+      <Button
+        variant={hasPhotos ? 'primary' : 'secondary'}
+        label={t('presentation.savePdf')}
+        disabled={!file}
+        isLoading={save.isPending}
+        className="grow"
+        onPress={() => file && save.mutate(file)}
+      />
+      {!hasPhotos && (
         <Button
-          label={t('presentation.savePdf')}
-          disabled={!file}
-          isLoading={save.isPending}
-          onPress={() => file && save.mutate(file)}
+          icon="add"
+          label={t('presentation.photos.add')}
+          isLoading={photoAddition.isPending}
+          className="grow"
+          onPress={() => photoAddition.mutate(presentation)}
         />
-      }
-    >
+      )}
+    </View>
+  );
+  return (
+    <Screen header={<Header title={title} trailing={shareButton} />} footer={footer}>
       <ChipRow>
         {templates.map((option) => (
           <Chip
