@@ -19,7 +19,7 @@ function AddPhotosTile({ editor: { draft, addPhotos, isAddingPhotos } }: { edito
         label={t('profile.photos.add')}
         aria-busy={isAddingPhotos}
         disabled={isAddingPhotos}
-        className="min-h-[132px] grow items-center justify-center gap-2 rounded-xl border border-dashed border-accent bg-accent/10 p-2"
+        className="min-h-28 grow items-center justify-center gap-2 rounded-xl border border-dashed border-accent bg-accent/10 p-2"
         onPress={addPhotos}
       >
         {isAddingPhotos ? (

@@ -4,34 +4,32 @@ import { View } from 'react-native';
 import { Badge, Text, ThemeScope } from '@/components/ui';
 import { useI18n } from '@/hooks/use-i18n';
 import { getDraftText } from '@/lib/profile/draft';
+import { groupIntoRows, type PhotoSize } from '@/shared/photo-gallery';
 
-import { ProfilePhoto } from './profile-photo';
+import { PORTRAIT_RATIO, PORTRAIT_SIZE, ProfilePhoto } from './profile-photo';
 import type { DraftEditor } from './use-profile-draft';
-
-/** A landscape photo takes a whole row, and so does a portrait without a neighbour. */
-function GalleryPhoto({ uri }: { uri: string | undefined }) {
-  const [isLandscape, setIsLandscape] = useState(false);
-  return (
-    <View className={isLandscape ? 'w-full p-1' : 'w-1/2 grow p-1'}>
-      <ProfilePhoto
-        uri={uri}
-        className={isLandscape ? 'aspect-[8/5] rounded-xl' : 'rounded-xl'}
-        onLoad={({ source }) => setIsLandscape(source.width > source.height)}
-      />
-    </View>
-  );
-}
 
 /** The draft, laid out as the public page is on a phone. */
 export function ProfilePreview({ editor: { draft, getPhotoUri } }: { editor: DraftEditor }) {
   const { t } = useI18n();
   const { name, bio, skills } = getDraftText(draft);
-  const [cover, ...galleryPhotos] = draft.photos;
+  const [sizesById, setSizesById] = useState<Record<string, PhotoSize>>({});
+  const [cover, ...galleryPhotos] = draft.photos.map((photo) => {
+    const { width, height } = sizesById[photo.id] ?? PORTRAIT_SIZE;
+    return { id: photo.id, uri: getPhotoUri(photo), width, height, aspectRatio: width / height };
+  });
+  const saveSize = (id: string, size: PhotoSize) => setSizesById((sizes) => ({ ...sizes, [id]: size }));
   return (
     <>
       <ThemeScope colorScheme="dark">
         <View className="overflow-hidden rounded-sheet bg-featured">
-          {cover && <ProfilePhoto uri={getPhotoUri(cover)} />}
+          {cover && (
+            <ProfilePhoto
+              uri={cover.uri}
+              aspectRatio={Math.max(cover.aspectRatio, PORTRAIT_RATIO)}
+              onLoad={({ source }) => saveSize(cover.id, source)}
+            />
+          )}
           <View className="items-start gap-4 px-5 py-6">
             <Text
               role="heading"
@@ -54,9 +52,21 @@ export function ProfilePreview({ editor: { draft, getPhotoUri } }: { editor: Dra
           </View>
         </View>
       </ThemeScope>
-      <View className="-m-1 flex-row flex-wrap">
-        {galleryPhotos.map((photo) => (
-          <GalleryPhoto key={photo.id} uri={getPhotoUri(photo)} />
+      <View className="gap-2">
+        {groupIntoRows(galleryPhotos).map((row, rowIndex) => (
+          <View key={rowIndex} className="flex-row gap-2">
+            {row.map(({ id, uri, aspectRatio }) => (
+              // Widths in proportion to the ratios give a row one height. A single flex factor below 1 would not fill it.
+              <View key={id} style={{ flex: row.length > 1 ? aspectRatio : 1 }}>
+                <ProfilePhoto
+                  uri={uri}
+                  aspectRatio={aspectRatio}
+                  className="rounded-xl"
+                  onLoad={({ source }) => saveSize(id, source)}
+                />
+              </View>
+            ))}
+          </View>
         ))}
       </View>
     </>

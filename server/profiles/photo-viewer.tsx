@@ -1,7 +1,11 @@
 import type { ServerTranslate } from '@/locales/server';
 import { Icon } from '@/server/pages/icon';
+import { isLandscape } from '@/shared/photo-gallery';
 
 import type { PhotoRow } from './photo-repository';
+
+/** All photos start at this height. A row shrinks them in proportion, so it fills the page without a crop. */
+const MAX_HEIGHT_PIXELS = 640;
 
 interface PhotoLinkProps {
   photo: PhotoRow;
@@ -10,16 +14,17 @@ interface PhotoLinkProps {
   isCover: boolean;
 }
 
-/** A cropped photo that opens the viewer or, without scripts, the file. */
-export function PhotoLink({ photo: { width, height }, url, label, isCover }: PhotoLinkProps) {
+/** A photo that opens the viewer or, without scripts, the file. */
+export function PhotoLink({ photo, url, label, isCover }: PhotoLinkProps) {
+  const width = Math.round((photo.width / photo.height) * MAX_HEIGHT_PIXELS);
   return (
-    <a className="photo" href={url} data-orientation={width > height ? 'landscape' : 'portrait'}>
-      <img src={url} alt={label} width={width} height={height} loading={isCover ? 'eager' : 'lazy'} />
+    <a className="photo" href={url} data-orientation={isLandscape(photo) ? 'landscape' : 'portrait'}>
+      <img src={url} alt={label} width={width} height={MAX_HEIGHT_PIXELS} loading={isCover ? 'eager' : 'lazy'} />
     </a>
   );
 }
 
-/** Shows the page's photos uncropped. The `viewer` script fills it. */
+/** Shows the page's photos one at a time. The `viewer` script fills it. */
 export function PhotoViewer({ t }: { t: ServerTranslate }) {
   return (
     <dialog id="viewer" aria-label={t('profilePage.photos')}>

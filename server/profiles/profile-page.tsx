@@ -6,6 +6,7 @@ import { MessagePage } from '@/server/pages/message-page';
 import { Page, sendPage } from '@/server/pages/page';
 import { ReportDialog } from '@/server/reports/report-dialog';
 import type { ProfileContent } from '@/shared/api/profile';
+import { groupIntoRows, groupIntoWideRows } from '@/shared/photo-gallery';
 
 import { PhotoLink, PhotoViewer } from './photo-viewer';
 import type { PhotoRow } from './photo-repository';
@@ -33,10 +34,8 @@ function LinkPreview({ baseUrl, path, content, photos: [cover] }: PublicProfile)
 
 function Introduction({ t, content: { name, bio, skills } }: { t: ServerTranslate; content: ProfileContent }) {
   return (
-    <div className="introduction">
-      <h1>
-        <bdi>{name}</bdi>
-      </h1>
+    <div className="introduction" dir="auto">
+      <h1>{name}</h1>
       {bio && (
         <p className="bio" dir="auto">
           {bio}
@@ -56,25 +55,33 @@ function Introduction({ t, content: { name, bio, skills } }: { t: ServerTranslat
 }
 
 function Portfolio({ t, path, content, photos }: PublicProfile & { t: ServerTranslate }) {
-  const [coverLink, ...galleryLinks] = photos.map((photo, index) => (
+  const [cover, ...galleryPhotos] = photos;
+  const renderPhoto = (photo: PhotoRow) => (
     <PhotoLink
       key={photo.id}
       photo={photo}
       url={getPhotoPath(path, photo)}
-      label={t('profilePage.photo', { number: index + 1, total: photos.length })}
-      isCover={index === 0}
+      label={t('profilePage.photo', { number: photos.indexOf(photo) + 1, total: photos.length })}
+      isCover={photo === cover}
     />
-  ));
+  );
   return (
     <main>
       <div className="hero featured">
-        {coverLink}
+        {cover && renderPhoto(cover)}
         <Introduction t={t} content={content} />
       </div>
-      {galleryLinks.length > 0 && (
-        <section className="portfolio">
-          <h2>{t('profilePage.photos')}</h2>
-          <div className="gallery">{galleryLinks}</div>
+      {galleryPhotos.length > 0 && (
+        <section className="gallery" aria-label={t('profilePage.photos')}>
+          {groupIntoWideRows(groupIntoRows(galleryPhotos)).map((rows, wideRowIndex) => (
+            <div key={wideRowIndex} className="wide-row">
+              {rows.map((row, rowIndex) => (
+                <div key={rowIndex} className="narrow-row">
+                  {row.map(renderPhoto)}
+                </div>
+              ))}
+            </div>
+          ))}
         </section>
       )}
       <PhotoViewer t={t} />

@@ -1,7 +1,13 @@
 import { expectAccessible } from '@/tests/support/expect-accessible';
 import { getButton } from '@/tests/support/preview';
 import { expect, test } from '@/tests/support/server/fixture';
-import { createModerator, createPublicProfile, reportProfile, submitProfile } from '@/tests/support/server/profile';
+import {
+  createModerator,
+  createPhoto,
+  createPublicProfile,
+  reportProfile,
+  submitProfile,
+} from '@/tests/support/server/profile';
 import { enterRoom } from '@/tests/support/server/recipient';
 import { createRoomWithVideo } from '@/tests/support/server/room';
 import { createSampleProfile, signInToQueue } from '@/tests/support/server/sample-profile';
@@ -37,6 +43,19 @@ test('the photo viewer steps by key and wraps around', async ({ page, server }) 
   await getButton(page, 'Next').click();
 
   await expect(page.getByText('Photo 1 of 6')).toBeVisible();
+});
+
+test('photos of different shapes share a row at one height, uncropped', async ({ page, server }) => {
+  const photoFiles = await Promise.all([40, 30, 60].map((width) => createPhoto(width, 60).toBuffer()));
+  await page.setViewportSize({ width: 340, height: 800 });
+
+  await page.goto((await createPublicProfile(server, await createModerator(server), { photoFiles })).link);
+
+  const getBox = (name: string) => page.getByRole('img', { name }).boundingBox();
+  expect([await getBox('Photo 2 of 3'), await getBox('Photo 3 of 3')]).toMatchObject([
+    { width: 100, height: 200 },
+    { width: 200, height: 200 },
+  ]);
 });
 
 for (const colorScheme of ['light', 'dark'] as const) {

@@ -4,16 +4,21 @@ body {
   min-height: 100dvh;
 }
 
-.portfolio,
+main {
+  display: grid;
+  grid-template: 1fr auto / minmax(0, 1fr);
+}
+
+.gallery,
 footer {
   width: 100%;
   max-width: 76rem;
   margin-inline: auto;
-  padding: 24px 16px 0;
+  padding: 16px 16px 0;
 }
 
 footer {
-  padding-bottom: 24px;
+  padding-bottom: 16px;
 
   > .button {
     margin-inline-end: -16px;
@@ -21,31 +26,24 @@ footer {
 }
 
 .photo {
-  position: relative;
   display: block;
+  min-width: 0;
   overflow: hidden;
   background: var(--surfaceMuted);
   cursor: zoom-in;
 
   img {
-    position: absolute;
-    width: 100%;
-    height: 100%;
+    display: block;
+    max-width: 100%;
+    height: auto;
+    min-height: 100%;
     object-fit: cover;
-    /* Faces are usually above the centre. */
-    object-position: 50% 25%;
   }
 }
 
 .hero {
   display: grid;
-  grid-template-columns: minmax(0, 1fr);
-
-  .photo {
-    width: 100%;
-    max-height: 70vh;
-    aspect-ratio: 4 / 5;
-  }
+  grid-template: auto 1fr / minmax(0, 1fr);
 }
 
 .introduction {
@@ -56,10 +54,9 @@ footer {
   padding: 28px 20px 32px;
 
   &:only-child {
-    min-height: 70vh;
     margin-inline: auto;
     width: 100%;
-    grid-column: 1 / -1;
+    grid-area: 1 / 1 / -1 / -1;
   }
 
   h1 {
@@ -82,6 +79,7 @@ footer {
   font-size: 1.0625rem;
   line-height: 1.6;
   white-space: pre-line;
+  unicode-bidi: plaintext;
 }
 
 .skills {
@@ -99,43 +97,45 @@ footer {
   }
 }
 
-.portfolio h2 {
-  margin-bottom: 16px;
-  font: 700 var(--font-title) var(--heading);
+.gallery,
+.wide-row {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 8px;
 }
 
-/* Justified rows: widths grow in proportion to the aspect ratios, so a row fills the page at one height. */
-.gallery {
-  --portrait-width: min(36vw, 16rem);
+.narrow-row {
   display: flex;
-  flex-wrap: wrap;
-  align-items: start;
   justify-content: center;
   gap: 8px;
 
   .photo {
-    flex: 1 1 var(--portrait-width);
-    max-width: 26rem;
-    aspect-ratio: 4 / 5;
     border-radius: 12px;
   }
+}
 
-  [data-orientation='landscape'] {
-    flex: 2 1 calc(var(--portrait-width) * 2);
-    max-width: 52rem;
-    aspect-ratio: 8 / 5;
+@media (width < 48rem) {
+  /* The only crop, which keeps the name on the first screen. Faces are usually above the centre. */
+  .hero img {
+    width: 100%;
+    max-height: min(125vw, 70vh);
+    object-position: 50% 25%;
   }
 }
 
 @media (min-width: 48rem) {
   .hero {
-    grid-template-columns: minmax(0, 5fr) minmax(0, 6fr);
+    grid-template: auto / minmax(0, 5fr) minmax(0, 6fr);
     align-items: center;
     gap: 5vw;
     padding: 56px max(32px, 50% - 36rem);
 
+    &:has([data-orientation='landscape']) {
+      grid-template-columns: minmax(0, 6fr) minmax(0, 5fr);
+    }
+
     .photo {
-      max-height: none;
+      justify-self: center;
       border-radius: var(--radius-sheet);
     }
   }
@@ -145,17 +145,23 @@ footer {
     padding: 0;
   }
 
-  .portfolio,
-  footer {
-    padding: 48px 32px 0;
-  }
-
-  footer {
-    padding-bottom: 32px;
-  }
-
   .gallery {
     gap: 16px;
+    padding: 56px 32px 0;
+  }
+
+  .wide-row {
+    display: flex;
+    justify-content: center;
+    gap: 16px;
+  }
+
+  .narrow-row {
+    display: contents;
+  }
+
+  footer {
+    padding: 24px 32px;
   }
 }
 
