@@ -27,7 +27,12 @@ function PaletteOption({ name, isSelected, onPress }: { name: PaletteName; isSel
             <View key={role} className="flex-1" style={{ backgroundColor }} />
           ))}
         </View>
-        <Text variant="secondary" weight={isSelected ? 'bold' : 'medium'} className="text-center">
+        <Text
+          variant="secondary"
+          weight={isSelected ? 'bold' : 'medium'}
+          className="text-center"
+          maxFontSizeMultiplier={1.3}
+        >
           {label}
         </Text>
       </Touchable>
