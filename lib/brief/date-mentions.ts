@@ -1,20 +1,8 @@
+import { captureEach, createMention, type DateMention, type DateParts } from './date-parts';
+import { findDatesInWords } from './dates-in-words';
 import { BOUNDARY, type Lexicon } from './lexicon';
-import { findNearest, getGap, joinRanges, keepLongest, type Match, type Sentence } from './sentence';
+import { findNearest, getGap, joinRanges, keepLongest, type Sentence } from './sentence';
 import type { TextRange } from './types';
-
-export type DateParts =
-  | { kind: 'named'; year: number | null; month: number; day: number }
-  | { kind: 'numeric'; year: number | null; first: number; second: number; isDotted: boolean }
-  | { kind: 'dayOfMonth'; day: number }
-  | { kind: 'endOfMonth'; month: number | null }
-  | { kind: 'relative'; dayCount: number }
-  | { kind: 'weekday'; week: 'upcoming' | 'following' | 'ambiguous' };
-
-export interface DateMention extends TextRange {
-  parts: DateParts;
-  /** 0 is Monday. */
-  weekday: number | null;
-}
 
 const YEAR = '20\\d\\d';
 const YEAR_FIRST_DATE = /(?<!\d)(20\d\d) ?[-/.] ?(\d\d?) ?[-/.] ?(\d\d?)(?!\d)/g;
@@ -27,19 +15,12 @@ function parseYear(text: string | undefined): number | null {
   return text === undefined ? null : 2000 + (Number(text) % 100);
 }
 
-function createMention({ start, end }: TextRange, parts: DateParts): DateMention {
-  return { start, end, parts, weekday: null };
-}
-
-function captureEach(sources: string[]): string {
-  return `(?:${sources.map((source) => `(${source})`).join('|')})`;
-}
-
 function getDaySource(lexicon: Lexicon): string {
   return `(?<!\\d[:.]?)(\\d\\d?)(?!\\d|:\\d)${lexicon.getSource('ordinalSuffix')}?`;
 }
 
 function findNamedDates(sentence: Sentence): DateMention[] {
+  if (!sentence.hasDigit) return [];
   const { lexicon } = sentence;
   const connector = () => `[ -]?(?:${lexicon.getSource('dateConnector')} )?`;
   const month = () => `${captureEach(lexicon.monthSources)}${BOUNDARY}`;
@@ -93,47 +74,6 @@ function findSuffixedDates(sentence: Sentence): DateMention[] {
     );
 }
 
-function matchMonths(sentence: Sentence): Match[] {
-  const { lexicon } = sentence;
-  return sentence.matchSource(
-    'month',
-    () => `${captureEach(lexicon.monthSources)}|(\\d\\d?) ?${lexicon.getSource('monthSuffix')}`,
-  );
-}
-
-const getMatchedMonth = ({ groups }: Match) => Number(groups[12] ?? groups.findIndex(Boolean) + 1);
-
-/** Finds dates such as "the third of March". */
-function findSpelledDates(sentence: Sentence): DateMention[] {
-  const { lexicon } = sentence;
-  if (lexicon.spelledDaySources.length === 0) return [];
-  // Without "of", English "the second may be shorter" would be a date.
-  const connector = () => `(?: ${lexicon.getSource('dateConnector')})${lexicon.language === 'en' ? '' : '?'}`;
-  return matchMonths(sentence).flatMap((month) => {
-    if (/\d/.test(sentence.text.slice(Math.max(0, month.start - 6), month.start))) return [];
-    const day = sentence
-      .matchSource(
-        'spelledDay',
-        () => `${captureEach(lexicon.spelledDaySources)}${connector()}(?= (?:${lexicon.monthSources.join('|')}))`,
-      )
-      .find(({ end }) => end === month.start - 1);
-    if (!day) return [];
-    const parts = { year: null, month: getMatchedMonth(month), day: day.groups.findIndex(Boolean) + 1 };
-    return createMention(joinRanges(day, month), { kind: 'named', ...parts });
-  });
-}
-
-function findMonthEnds(sentence: Sentence): DateMention[] {
-  if (!sentence.has('endOfMonth')) return [];
-  return [
-    ...sentence.find('thisMonth').map((range) => ({ range, month: null })),
-    ...matchMonths(sentence).map((range) => ({ range, month: getMatchedMonth(range) })),
-  ].flatMap(({ range, month }) => {
-    const term = sentence.findNear('endOfMonth', range, 1);
-    return term ? createMention(joinRanges(range, term), { kind: 'endOfMonth', month }) : [];
-  });
-}
-
 function isQuantity(sentence: Sentence, range: TextRange): boolean {
   return (['hourSuffix', 'am', 'pm', 'noon', 'midnight', 'minute', 'gigabyte', 'megabyte'] as const).some((concept) =>
     sentence.find(concept).some(({ start }) => start >= range.end && start <= range.end + 1),
@@ -148,6 +88,7 @@ function isDottedDate(sentence: Sentence, range: TextRange): boolean {
 }
 
 function findNumericDates(sentence: Sentence): DateMention[] {
+  if (!sentence.hasDigit) return [];
   const yearFirstDates = sentence
     .matchRegExp(YEAR_FIRST_DATE)
     .map(({ groups: [year, month, day], ...range }) =>
@@ -253,9 +194,8 @@ export function findDateMentions(sentence: Sentence): DateMention[] {
   const explicitDates = keepLongest([
     ...findNamedDates(sentence),
     ...findSuffixedDates(sentence),
-    ...findSpelledDates(sentence),
     ...findNumericDates(sentence),
-    ...findMonthEnds(sentence),
+    ...findDatesInWords(sentence),
   ]);
   const relativeDates = findRelativeDates(sentence).filter(
     (date) => !explicitDates.some((other) => getGap(date, other) === 0),

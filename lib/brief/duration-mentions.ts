@@ -13,18 +13,17 @@ export interface DurationMention extends TextRange {
 const CLOCK_DURATION = /(?<![\d:])(\d\d?)?:([0-5]\d|(?<!\d:)[6-9]\d)(?![\d:]| ?[ap]\.?m\b)/g;
 const PRIME_DURATION = /(?<![\d'"])(\d\d?)['′](?:([0-5]\d)(?:"|''|′′)?)?(?![\da-z])|(?<![\d'"])(\d{2,3})(?:''|′′)/g;
 
-function createDurationSource(lexicon: Lexicon): string {
-  const number = `(${lexicon.numberSource})`;
+function createUnitSource(lexicon: Lexicon): string {
   const half = `( ?${lexicon.getSource('half')})?`;
   const second = lexicon.getSource('second');
   const extraSeconds = `(?:\\.? ?(?:${lexicon.getSource('and')} ?)?(${lexicon.smallNumberSource}) ?${second}| ?([0-5]\\d)(?![\\d/:]|[.,]\\d| ?[mg][bo]))?`;
-  return `${number}${half}[ -]?(?:(${lexicon.getSource('minute')})${half}${extraSeconds}|${second})`;
+  return `${half}[ -]?(?:(${lexicon.getSource('minute')})${half}${extraSeconds}|${second})`;
 }
 
 function findUnitDurations(sentence: Sentence): DurationMention[] {
   const { lexicon } = sentence;
   return sentence
-    .matchSource('duration', () => createDurationSource(lexicon))
+    .matchAfterNumber('duration', () => createUnitSource(lexicon))
     .flatMap(({ start, end, groups }) => {
       const [numberText = '', halfBefore, minuteUnit, halfAfter, namedSeconds, bareSeconds] = groups;
       const count = lexicon.parseNumber(numberText) + (halfBefore || halfAfter ? 0.5 : 0);
@@ -46,10 +45,10 @@ function findUnitDurations(sentence: Sentence): DurationMention[] {
 function findLowerNumber(sentence: Sentence, mention: DurationMention) {
   const { lexicon } = sentence;
   return sentence
-    .matchSource(
+    .matchAfterNumber(
       'rangeStart',
       () =>
-        `(${lexicon.smallNumberSource})[ -]?(?:[-~]|${lexicon.getSource('rangeConnector')}|${lexicon.getSource('and')}|${lexicon.getSource('or')})`,
+        `[ -]?(?:[-~]|${lexicon.getSource('rangeConnector')}|${lexicon.getSource('and')}|${lexicon.getSource('or')})`,
     )
     .find(({ end }) => end <= mention.start && mention.start - end <= 1);
 }
@@ -89,11 +88,14 @@ function findElidedDuration(sentence: Sentence, previous: DurationMention | unde
   const { lexicon } = sentence;
   const rest = { start: previous?.end ?? 0, end: sentence.text.length };
   if (!previous || !sentence.has('max', rest)) return [];
-  const [match] = sentence.matchSource(
-    'finalNumber',
-    () => `(?<= )(${lexicon.smallNumberSource})( ${lexicon.getSource('half')})?\\.?$`,
-  );
-  if (!match || !contains(rest, match) || getGap(previous, match) > 28 || !sentence.findNear('max', match, 6))
+  const [match] = sentence.matchAfterNumber('finalNumber', () => `( ${lexicon.getSource('half')})?\\.?$`);
+  if (
+    !match ||
+    sentence.text[match.start - 1] !== ' ' ||
+    !contains(rest, match) ||
+    getGap(previous, match) > 28 ||
+    !sentence.findNear('max', match, 6)
+  )
     return [];
   const between = { start: previous.end, end: match.start };
   if (!sentence.getText(between).includes(',') && !sentence.has('negation', between)) return [];

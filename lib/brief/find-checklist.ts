@@ -1,7 +1,7 @@
 import { CHECKLIST_TOPICS, type ChecklistTopic } from '@/lib/requirements/requirements';
 
 import { isNegated } from './negation';
-import type { Sentence } from './sentence';
+import { contains, getGap, type Sentence } from './sentence';
 import { readSource } from './source-text';
 import type { ChecklistSuggestion, RequiredFileValue, Suggestion, TextRange } from './types';
 
@@ -21,9 +21,21 @@ function findSlateDetail(source: string, sentence: Sentence, term: TextRange): s
   return detail && isList ? readSource(source, sentence, range).value : null;
 }
 
+/** True when the brief puts the slate at `term` before the scene. In "scene first, then slate" the clause decides. */
+function isOpening(sentence: Sentence, term: TextRange): boolean {
+  const clause = sentence.getClause(term);
+  return sentence.find('opening').some((opening) => {
+    const ownClause = sentence.getClause(opening);
+    const isLeadIn = opening.start === 0 && ownClause.end === opening.end && getGap(opening, clause) <= 2;
+    const between = { start: Math.min(opening.end, term.end), end: Math.max(opening.start, term.start) };
+    const isOwn = contains(clause, opening) && !(opening.end <= term.start && sentence.has('and', between));
+    return (isOwn || isLeadIn) && !isNegated(sentence, opening);
+  });
+}
+
 /** Returns the text that implies `topic` without naming it: a list of personal details, or Surname_Role. */
 function findImplicitTerms(sentence: Sentence, topic: ChecklistTopic): TextRange[] {
-  if (topic !== 'slate' && topic !== 'fileName') return [];
+  if (topic !== 'slate' && (topic !== 'fileName' || !sentence.text.includes('_'))) return [];
   const terms = topic === 'slate' ? sentence.find('personalDetails') : sentence.matchRegExp(UNDERSCORED_NAME);
   return terms.length === 0 || sentence.has('message') || (topic === 'slate' && sentence.has('fileName')) ? [] : terms;
 }
@@ -47,9 +59,10 @@ export function findChecklistTopics(
         const value = isNegated(sentence, term, deliveryTerms) ? OPPOSITE_TOPICS[topic] : topic;
         if (!value) continue;
         const detail = value === 'slate' ? findSlateDetail(source, sentence, term) : null;
-        const known = suggestions.get(value);
-        if (known) known.detail ??= detail;
-        else suggestions.set(value, { ...sentence.suggest(value, term), detail });
+        const suggestion = suggestions.get(value) ?? { ...sentence.suggest(value, term), detail };
+        suggestion.detail ??= detail;
+        if (value === 'slate' && isOpening(sentence, term)) suggestion.isFirst = true;
+        suggestions.set(value, suggestion);
       }
     }
   }
@@ -86,9 +99,9 @@ export function findRequiredFiles(
       if (!labels.has(sentence.getText(match)))
         labels.set(sentence.getText(match), readSource(source, sentence, match));
     }
-    for (const match of sentence.matchSource(
+    for (const match of sentence.matchAfterNumber(
       'countedPieces',
-      () => `(${lexicon.numberSource}) ?(?:[a-zа-я]{6,12} )?${lexicon.getSource('piece')}`,
+      () => ` ?(?:[a-zа-я]{6,12} )?${lexicon.getSource('piece')}`,
     )) {
       const count = lexicon.parseNumber(match.groups[0] ?? '0');
       if (count >= 2 && count <= MAX_REQUIRED_FILE_COUNT) counted ??= sentence.suggest(count, match);

@@ -1,5 +1,6 @@
-import { countDaysBetween } from './calendar';
-import { findDateMentions, type DateMention } from './date-mentions';
+import { addDays, countDaysBetween } from './calendar';
+import { findDateMentions } from './date-mentions';
+import type { DateMention } from './date-parts';
 import { inferDateOrder, resolveDate, type DateOrder, type ResolvedDate } from './resolve-date';
 import { mergeDateRanges, MIN_DEADLINE_SCORE, scoreDeadline } from './score-deadline';
 import { contains, findBest, findNearest, getGap, joinRanges, type Sentence } from './sentence';
@@ -164,10 +165,11 @@ export function findDeadline(
   const timed = [best, ...restatements.slice(0, 20)].map(findTime).find(Boolean) ?? findSameDayTime(sentences);
   const zoned = findZone(sentences, timed?.sentence ?? best.sentence, timed?.time ?? best.mention);
   const range = timed?.sentence === best.sentence ? joinRanges(best.mention, timed.time) : best.mention;
+  const date = timed?.time.isNextDay ? addDays(best.date, 1) : best.date;
   const deadline = {
-    date: best.date,
+    date,
     time: timed?.time.time ?? null,
-    utcOffsetMinutes: zoned?.zone.getOffsetMinutes(best.date) ?? null,
+    utcOffsetMinutes: zoned?.zone.getOffsetMinutes(date) ?? null,
   };
   return {
     ...best.sentence.suggest(deadline, range),

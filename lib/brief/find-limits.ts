@@ -96,10 +96,9 @@ export function findDurations(
 export function findMaxFileSize(sentences: Sentence[]): Suggestion<number> | null {
   const candidates = sentences.flatMap((sentence, index) => {
     const { lexicon } = sentence;
-    const matches = sentence.matchSource(
+    const matches = sentence.matchAfterNumber(
       'fileSize',
-      () =>
-        `(${lexicon.numberSource})[ -]?(?:(${lexicon.getSource('gigabyte')})|${lexicon.getSource('megabyte')})(?!\\/s)`,
+      () => `[ -]?(?:(${lexicon.getSource('gigabyte')})|${lexicon.getSource('megabyte')})(?!\\/s)`,
     );
     return matches.flatMap((match) => {
       const sizeMB = Math.round(lexicon.parseNumber(match.groups[0] ?? '0') * (match.groups[1] ? 1000 : 1) * 10) / 10;

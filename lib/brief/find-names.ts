@@ -133,6 +133,7 @@ export function findFileNameRule(source: string, sentences: Sentence[]): Suggest
 /** Returns the address or link to deliver to. Those of email headers and for questions do not count. */
 export function findSubmitTo(source: string, sentences: Sentence[]): Suggestion<string> | null {
   const candidates = sentences.flatMap((sentence) => {
+    if (!/@|\/\/|www/.test(sentence.text)) return [];
     const matches = [...sentence.matchRegExp(EMAIL_ADDRESS), ...sentence.matchRegExp(URL)];
     if (matches.length === 0 || ADDRESS_HEADER.test(sentence.text)) return [];
     const isDelivery =

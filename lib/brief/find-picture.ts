@@ -14,6 +14,7 @@ const MAX_GLOSS_GAP = 14;
 type RatioMention = TextRange & { ratio: Ratio };
 
 function findNumericRatios(sentence: Sentence): RatioMention[] {
+  if (!sentence.hasDigit) return [];
   // With a slash, only the French "16/9" is a ratio; elsewhere it is a date.
   const ratios = sentence
     .matchRegExp(NUMERIC_RATIO)
@@ -90,8 +91,11 @@ function isExtraShot(sentence: Sentence, term: Term<Framing>): boolean {
           getGap(subject, term) <= 20 &&
           !sentence.has('and', { start: Math.min(subject.end, term.end), end: Math.max(subject.start, term.start) })))
     );
+  const clause = sentence.getClause(term);
+  // Beside an orientation, the framing describes the whole video.
+  const hasOrientation = sentence.has('landscape', clause) || sentence.has('portrait', clause);
   return (
-    isOtherSubject || sentence.has('also', sentence.getClause(term)) || (subject === null && sentence.has('slate'))
+    isOtherSubject || sentence.has('also', clause) || (subject === null && !hasOrientation && sentence.has('slate'))
   );
 }
 

@@ -31,6 +31,7 @@ const REPLACEMENTS: [RegExp, string][] = [
 const foldedCharacters = new Map<string, string>();
 
 function computeFoldedCharacter(character: string): string {
+  if (/[ -_a-~]/.test(character)) return character.toLowerCase();
   const codePoint = character.charCodeAt(0);
   const zero = ZERO_CODE_POINTS.find((candidate) => codePoint >= candidate && codePoint <= candidate + 9);
   if (zero !== undefined) return String(codePoint - zero);

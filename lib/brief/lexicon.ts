@@ -32,10 +32,11 @@ const BORROWED_CONCEPTS: Concept[] = [
 ];
 
 function expandPattern(pattern: string): string {
-  return foldPattern(pattern.replace(/…/g, '@'))
-    .replace(/ /g, '[ -]?')
-    .replace(/~/g, `${LETTER}{0,12}`)
-    .replace(/@/g, '[^,;]{0,32}?');
+  // Folding would turn the ellipsis into three full stops, so the pattern is split at it first.
+  return pattern
+    .split('…')
+    .map((part) => foldPattern(part).replace(/ /g, '[ -]?').replace(/~/g, `${LETTER}{0,12}`))
+    .join('[^,;]{0,32}?');
 }
 
 function joinPatterns(patterns: (string | undefined)[]): string {
@@ -46,7 +47,7 @@ function joinPatterns(patterns: (string | undefined)[]): string {
 export class Lexicon {
   readonly numberValues = new Map<string, number>();
   /** The source of a number in digits or words. */
-  readonly numberSource: string;
+  private readonly numberSource: string;
   /** Like `numberSource`, with at most three words. It compiles several times faster. */
   readonly smallNumberSource: string;
   readonly monthSources: string[];
@@ -99,12 +100,24 @@ export class Lexicon {
 
   /** Returns a global regular expression for whole words. `createSource` runs once for each `key`. */
   getRegExp(key: string, createSource: () => string): RegExp {
-    let regExp = this.regExps.get(key);
-    if (!regExp) {
-      regExp = new RegExp(`${BOUNDARY}${this.vocabulary.wordPrefix ?? ''}(?:${createSource()})${BOUNDARY}`, 'g');
-      this.regExps.set(key, regExp);
-    }
-    return regExp;
+    return (
+      this.regExps.get(key) ??
+      this.compile(key, 'g', () => `${BOUNDARY}${this.vocabulary.wordPrefix ?? ''}(?:${createSource()})${BOUNDARY}`)
+    );
+  }
+
+  getConceptRegExp(concept: Concept): RegExp {
+    return this.regExps.get(concept) ?? this.getRegExp(concept, () => this.getSource(concept));
+  }
+
+  /** Returns the global regular expression of a number, which may have its unit attached. */
+  getNumberRegExp(): RegExp {
+    return this.compile('number', 'g', () => `${BOUNDARY}${this.vocabulary.wordPrefix ?? ''}(${this.numberSource})`);
+  }
+
+  /** Returns a regular expression that matches only at its `lastIndex`, up to the end of a word. */
+  getSuffixRegExp(key: string, createSource: () => string): RegExp {
+    return this.compile(key, 'y', () => `(?:${createSource()})${BOUNDARY}`);
   }
 
   /** Returns the value of text that `numberSource` matched. */
@@ -112,12 +125,18 @@ export class Lexicon {
     if (/^\d+[.,]\d{3}$/.test(text)) return Number(text.replace(/[.,]/, ''));
     if (/^\d/.test(text)) return Number(text.replace(',', '.'));
     let total = 0;
-    for (const word of text.match(new RegExp(this.getNumberWordSource(), 'g')) ?? []) {
+    for (const word of text.match(this.compile('numberWord', 'g', () => this.getNumberWordSource())) ?? []) {
       const value = this.numberValues.get(word) ?? 0;
       const multiplier = [10, 100, 1000].includes(value) ? total % value : 0;
       total += multiplier > 0 ? multiplier * value - multiplier : value;
     }
     return total;
+  }
+
+  private compile(key: string, flags: string, createSource: () => string): RegExp {
+    const regExp = this.regExps.get(key) ?? new RegExp(createSource(), flags);
+    this.regExps.set(key, regExp);
+    return regExp;
   }
 
   /** "And" joins tens to units and hundreds to the rest; "two and three" is two numbers. */

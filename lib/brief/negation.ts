@@ -29,14 +29,22 @@ function isIdiom(sentence: Sentence, negation: TextRange): boolean {
 /** "Don't:" negates the rest of its line, or the lines under it. */
 function isListOfProhibitions(sentence: Sentence): boolean {
   return [sentence, sentence.heading].some((line) => {
-    const label = line?.getLabel();
+    const label = line?.getLabel() ?? (line && line !== sentence ? { start: 0, end: line.text.length } : null);
     return label && line?.find('negation', label).some(({ start, end }) => start <= 3 && end >= label.end - 2);
   });
 }
 
+/** "Can I film in portrait? No." negates the question. */
+function isAnsweredWithNo({ answer }: Sentence): boolean {
+  return (
+    answer?.find('negation').some(({ start, end }) => start <= 3 && !/^ ?[^ .,!-]/.test(answer.text.slice(end))) ??
+    false
+  );
+}
+
 /** Returns whether the term at `range` is forbidden or optional. A negation stops at a competing term in `rivals`. */
 export function isNegated(sentence: Sentence, range: TextRange, rivals: TextRange[] = []): boolean {
-  if (isListOfProhibitions(sentence)) return true;
+  if (isListOfProhibitions(sentence) || isAnsweredWithNo(sentence)) return true;
   const scope = getScope(sentence, range);
   // "No music, titles or subtitles" is one negated list.
   const endsList = sentence.has('or', { start: Math.max(scope.start, range.start - 8), end: range.start });

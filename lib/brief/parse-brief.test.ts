@@ -173,6 +173,71 @@ test('suggests nothing for empty text', () => {
   expect(Object.values(parse('')).flat().filter(Boolean)).toEqual([]);
 });
 
+describe('clock time', () => {
+  test.each([
+    ['Tapes are due Friday at half past five.', '17:30'],
+    ['Tapes are due Friday at quarter to twelve.', '11:45'],
+    ['Bitte schick uns das Video bis Freitag um halb eins.', '12:30'],
+  ])('reads the fraction of an hour in %s', (text, expectedTime) => {
+    expect(parse(text).deadline?.value.time).toBe(expectedTime);
+  });
+
+  test('reads an hour after an at sign', () => {
+    expect(parse('Tapes are due March 12 @ 5').deadline?.value.time).toBe('17:00');
+  });
+
+  test('moves a Japanese hour past 24 to the next day', () => {
+    expect(parse('応募の締切は3月31日25時です。').deadline?.value).toMatchObject({ date: '2027-04-01', time: '01:00' });
+  });
+});
+
+test('reads no date in "may first" before a verb', () => {
+  expect(parse('Before you send it you may first rehearse with a friend.').deadline).toBeNull();
+});
+
+test('proposes no deadline from third-person narration', () => {
+  const text = 'A retired locksmith has to find the owner of a stolen violin by Friday or lose the shop.';
+
+  expect(parse(text).deadline).toBeNull();
+});
+
+test('gives the cell as the source of a deadline under a column heading', () => {
+  const text = 'Shoot\tTapes due\tCallback\nApril 2\tMarch 12\tMarch 20';
+
+  expect(slice(text, parse(text).deadline?.range)).toBe('March 12');
+});
+
+describe('slate order', () => {
+  const isSlateFirst = (text: string) => parse(text).checklistTopics.find(({ value }) => value === 'slate')?.isFirst;
+
+  test.each([
+    'Please start with a slate, then do the scene.',
+    'First, introduce yourself to the camera.',
+    'Antes de la escena, preséntate a la cámara.',
+    'Commencez par une présentation de vous.',
+    'Bitte stell dich am Anfang kurz vor und spiel dann die Szene.',
+    "All'inizio del video fai una presentazione.",
+    'Comece com uma apresentação para a câmera.',
+    '请先做自我介绍，再表演。',
+    '冒頭で自己紹介をしてください。',
+    '먼저 자기소개를 해 주세요.',
+    'शुरू में अपना परिचय दें।',
+    'Сначала представьтесь.',
+    'في البداية عرف بنفسك.',
+  ])('puts the slate first for %s', (text) => {
+    expect(isSlateFirst(text)).toBe(true);
+  });
+
+  test.each([
+    'Please include a slate.',
+    'Do the scene first, then the slate.',
+    'Do the scene first and slate at the end.',
+    'Slate with your first name and height.',
+  ])('leaves the order open for %s', (text) => {
+    expect(isSlateFirst(text)).toBeUndefined();
+  });
+});
+
 test('refuses text past the character limit', () => {
   expect(() => parse('a'.repeat(500_001))).toThrow('text.length (500001) must be at most 500000');
 });

@@ -1,5 +1,5 @@
 import { addDays, countDaysBetween, getWeekday, isValidDate, toIsoDate } from './calendar';
-import type { DateMention } from './date-mentions';
+import type { DateMention } from './date-parts';
 import type { BriefLanguage } from './types';
 
 export interface DateOrder {

@@ -1,4 +1,6 @@
-import type { DateMention } from './date-mentions';
+import { resemblesSpeech } from '@/lib/script/text-features';
+
+import type { DateMention } from './date-parts';
 import { isNegated } from './negation';
 import { contains, findBest, getGap, joinRanges, type Sentence, type Term } from './sentence';
 import type { TextRange } from './types';
@@ -13,6 +15,8 @@ const EXTENSION_SCORE = 7;
 /** The largest gap between "by" and its date, which leaves room for a time and a zone. */
 const MAX_UNTIL_GAP = 28;
 const OTHER_CLAUSE_DISTANCE = 60;
+/** A request without a verb of delivery is terse: "by Friday at the latest". */
+const MAX_TERSE_REQUEST_LENGTH = 70;
 
 type EventTerm = Term<keyof typeof EVENT_SCORES>;
 
@@ -130,6 +134,24 @@ function hasUntilTerm(sentence: Sentence, date: TextRange, window: TextRange): b
   ].some((term) => getGap(term, date) <= (contains(clause, term) ? MAX_UNTIL_GAP : MAX_UNTIL_GAP / 2));
 }
 
+function isSynopsis(sentence: Sentence): boolean {
+  const label = sentence.getLabel();
+  const hasLabel = label !== null && sentence.has('synopsis', label);
+  // A heading can outlast its section, so under one a deadline term still counts.
+  const hasHeading = sentence.heading?.has('synopsis') === true && !sentence.has('deadline');
+  return (hasLabel || hasHeading) && !sentence.has('video');
+}
+
+/** True for a long sentence in the third person that says nothing about the video, as in an unlabelled plot summary. */
+function isNarration(sentence: Sentence): boolean {
+  return (
+    sentence.text.length > MAX_TERSE_REQUEST_LENGTH &&
+    !sentence.hasDigit &&
+    !sentence.has('video') &&
+    !resemblesSpeech(sentence.text)
+  );
+}
+
 /** Returns the evidence that `dates[index]` is the deadline. A negative score is evidence of another event. */
 export function scoreDeadline(
   sentence: Sentence,
@@ -140,6 +162,7 @@ export function scoreDeadline(
   if (!date) return 0;
   const window = { start: dates[index - 1]?.end ?? 0, end: dates[index + 1]?.start ?? sentence.text.length };
   if (isSuperseded(sentence, date, window)) return -1;
+  if (isSynopsis(sentence)) return EVENT_SCORES.otherEvent;
 
   const hasUntil = hasUntilTerm(sentence, date, window);
   const allEvents = findEvents(sentence);
@@ -172,6 +195,7 @@ export function scoreDeadline(
   if (isExtension) return EXTENSION_SCORE + (eventScore > 0 ? 1 : 0) + Math.min(index, 1) * 2;
   // "Within 14 days" is as often the sender's promise.
   if (eventScore === 0 && date.parts.kind === 'relative' && date.parts.dayCount > 2) return 0;
+  if (eventScore === 0 && isNarration(sentence)) return 0;
   const isPeriodEnd = date.isRange && eventScore > 0;
   const score = eventScore + (hasUntil || isPeriodEnd ? UNTIL_SCORE : 0) - (isCasual ? 1 : 0);
   // Of a schedule's several deliveries, the video's is the deadline.

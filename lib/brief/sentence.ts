@@ -41,6 +41,7 @@ export function findNearest<Item extends TextRange>(items: Item[], range: TextRa
 
 /** Returns `items` in text order, without those that a longer or earlier-listed item overlaps. */
 export function keepLongest<Item extends TextRange>(items: Item[]): Item[] {
+  if (items.length < 2) return items;
   const keptItems: Item[] = [];
   for (const item of [...items].sort((first, second) => second.end - second.start - (first.end - first.start))) {
     if (!keptItems.some((keptItem) => overlaps(keptItem, item))) keptItems.push(item);
@@ -48,13 +49,18 @@ export function keepLongest<Item extends TextRange>(items: Item[]): Item[] {
   return keptItems.sort((first, second) => first.start - second.start);
 }
 
+const LABEL = /^[^:|】\t]{1,32}?(?:(?<!\d):|:(?!\d)|[|】])/;
 const CLAUSE_PUNCTUATION = /\([^()]*\)|(?<!\d),|,(?!\d)|;| [-/+•·] /g;
 
 /** One sentence or list item of folded text, with memoized vocabulary matches. */
 export class Sentence {
   /** The heading or label line that this sentence stands under. */
   heading: Sentence | null = null;
+  /** The sentence that follows this one, if this one is a question. */
+  answer: Sentence | null = null;
   private readonly termsByConcept = new Map<Concept, TextRange[]>();
+  private numbers: Match[] | undefined;
+  private labelLength: number | undefined;
   private clauseBreaks: TextRange[] | undefined;
 
   constructor(
@@ -62,6 +68,10 @@ export class Sentence {
     private readonly offsets: number[],
     readonly lexicon: Lexicon,
   ) {}
+
+  get hasDigit(): boolean {
+    return /\d/.test(this.text);
+  }
 
   matchRegExp(regExp: RegExp): Match[] {
     const matches: Match[] = [];
@@ -78,11 +88,28 @@ export class Sentence {
     return this.matchRegExp(this.lexicon.getRegExp(key, createSource));
   }
 
+  /**
+   * Matches a number, which is the first group, and the source that follows it. Number words are slow to compile,
+   * so all callers share one pattern of them.
+   */
+  matchAfterNumber(key: string, createSource: () => string): Match[] {
+    this.numbers ??= this.matchRegExp(this.lexicon.getNumberRegExp());
+    const suffixRegExp = this.lexicon.getSuffixRegExp(key, createSource);
+    const matches: Match[] = [];
+    for (const { start, end, groups } of this.numbers) {
+      if (start < (matches[matches.length - 1]?.end ?? 0)) continue;
+      suffixRegExp.lastIndex = end;
+      const suffix = suffixRegExp.exec(this.text);
+      if (suffix) matches.push({ start, end: end + suffix[0].length, groups: [...groups, ...suffix.slice(1)] });
+    }
+    return matches;
+  }
+
   /** Returns the occurrences of `concept`, or only those inside `range`. */
   find(concept: Concept, range?: TextRange): TextRange[] {
     let terms = this.termsByConcept.get(concept);
     if (!terms) {
-      terms = this.matchSource(concept, () => this.lexicon.getSource(concept));
+      terms = this.matchRegExp(this.lexicon.getConceptRegExp(concept));
       this.termsByConcept.set(concept, terms);
     }
     return range ? terms.filter((term) => contains(range, term)) : terms;
@@ -94,9 +121,11 @@ export class Sentence {
 
   /** Returns the occurrences of competing `concepts`. Where two overlap, the longer one wins. */
   findAny<Name extends Concept>(concepts: readonly Name[]): Term<Name>[] {
-    return keepLongest(
-      concepts.flatMap((concept) => this.find(concept).map(({ start, end }) => ({ start, end, concept }))),
-    );
+    const terms: Term<Name>[] = [];
+    for (const concept of concepts) {
+      for (const { start, end } of this.find(concept)) terms.push({ start, end, concept });
+    }
+    return keepLongest(terms);
   }
 
   /** Returns the nearest `concept` that is at most `maxGap` characters from `range`. */
@@ -123,8 +152,8 @@ export class Sentence {
 
   /** Returns the range of a leading label, such as "Deadline:" or a table row's first cell. */
   getLabel(): TextRange | null {
-    const label = /^[^:|】\t]{1,32}?(?:(?<!\d):|:(?!\d)|[|】])/.exec(this.text);
-    return label && { start: 0, end: label[0].length };
+    this.labelLength ??= LABEL.exec(this.text)?.[0].length ?? 0;
+    return this.labelLength > 0 ? { start: 0, end: this.labelLength } : null;
   }
 
   getText({ start, end }: TextRange): string {

@@ -10,7 +10,7 @@ import { unwrapText } from './unwrap-text';
 
 /** Text between two speeches is stage action, unless it is longer than this. */
 const MAX_ACTION_LENGTH = 400;
-const SCENE_HEADING = /^[ \t\d]{0,20}(?:INT|EXT)[. ]/im;
+const SCENE_HEADING = /^[ \t\d>]{0,20}(?:INT|EXT)[. ]/im;
 
 const TECHNICAL_CONCEPTS = [
   'landscape',

@@ -25,7 +25,7 @@ const INNER_FULL_STOP = new RegExp(
   ].join('|'),
   'g',
 );
-const SENTENCE_END = new RegExp(`\\n+|[。।]|[.!?]["')]? |[!?](?=[\\u3000-\\u9fff])|${TIMESTAMP}`, 'g');
+const SENTENCE_END = new RegExp(`\\n+|[。।]|(?<!\\.{3})[.!?]["')]? |[!?](?=[\\u3000-\\u9fff])|${TIMESTAMP}`, 'g');
 
 function findInnerFullStops(text: string): Set<number> {
   const indexes = new Set<number>();
@@ -60,6 +60,8 @@ export function splitSentences({ text, offsets }: FoldedText, lexicon: Lexicon):
       const partEnd = Math.min(end, start + MAX_SENTENCE_LENGTH);
       const sentence = new Sentence(text.slice(start, partEnd), offsets.slice(start, partEnd), lexicon);
       sentence.heading = heading;
+      const previousSentence = sentences[sentences.length - 1];
+      if (previousSentence?.text.endsWith('?')) previousSentence.answer = sentence;
       sentences.push(sentence);
     }
     const lastSentence = sentences[sentences.length - 1];

@@ -5,6 +5,8 @@ import type { TextRange } from './types';
 export interface TimeMention extends TextRange {
   /** HH:mm. */
   time: string;
+  /** True past 24:00, as in Japanese "25時". */
+  isNextDay: boolean;
 }
 
 export interface ZoneMention extends TextRange {
@@ -12,10 +14,14 @@ export interface ZoneMention extends TextRange {
 }
 
 const END_OF_DAY = '23:59';
+const MINUTES_PER_DAY = 24 * 60;
+/** Japanese schedules count the hours after midnight on, up to this one. */
+const MAX_JAPANESE_HOUR = 29;
+const FRACTION_MINUTES = { halfPast: 30, halfTo: -30, quarterPast: 15, quarterTo: -15 };
 const NUMERIC_ZONE = /\b(?:utc|gmt) ?([+-]) ?(\d\d?)(?::?(\d\d))?(?!\d)/g;
 
-function formatTime(hour: number, minute: number): string {
-  return hour === 24 ? END_OF_DAY : `${String(hour).padStart(2, '0')}:${String(minute).padStart(2, '0')}`;
+function formatTime(minuteOfDay: number): string {
+  return [Math.floor(minuteOfDay / 60) % 24, minuteOfDay % 60].map((part) => String(part).padStart(2, '0')).join(':');
 }
 
 function toDayHour(hour: number, period: string | undefined): number {
@@ -43,14 +49,19 @@ function createClockTime(sentence: Sentence, match: Match): TimeMention | null {
   const periods = sentence.findAny(['am', 'pm', 'noon', 'night', 'midnight']);
   // Korean "정오" (noon) ends in the word for five.
   if (!suffix && !/\d/.test(hourText) && periods.some((term) => overlaps(term, match))) return null;
+  const fraction = sentence
+    .findAny(['halfPast', 'halfTo', 'quarterPast', 'quarterTo'])
+    .find(({ end }) => end === match.start - 1);
+  const range = joinRanges(match, fraction ?? match);
   const period = findNearest(
-    periods.filter((term) => getGap(term, match) <= (minuteText || suffix ? 4 : 1)),
+    periods.filter((term) => getGap(term, range) <= (minuteText || suffix ? 4 : 1)),
     match,
   );
   const hasPrefix = sentence.find('hourPrefix').some(({ end }) => end <= match.start && end >= match.start - 1);
   const isInDigits = /\d/.test(hourText);
   const isTime =
     suffix !== undefined ||
+    fraction !== undefined ||
     (isInDigits
       ? minuteText !== undefined || period || hasPrefix
       : period && (hasPrefix || sentence.lexicon.parseNumber(hourText) > 1));
@@ -64,8 +75,12 @@ function createClockTime(sentence: Sentence, match: Match): TimeMention | null {
   const isAfternoon = !period && writtenHour >= 1 && writtenHour <= 6 && !hourText.startsWith('0');
   const hour = toDayHour(writtenHour, isAfternoon ? 'pm' : period?.concept);
   const minute = half ? 30 : Number(minuteText ?? 0);
-  if (!Number.isInteger(hour) || hour > 24 || minute > 59) return null;
-  return { ...joinRanges(match, period ?? match), time: formatTime(hour, minute) };
+  const maxHour = sentence.lexicon.language === 'ja' ? MAX_JAPANESE_HOUR : 24;
+  const minuteOfDay = hour * 60 + minute + (fraction ? FRACTION_MINUTES[fraction.concept] : 0);
+  if (!Number.isInteger(hour) || hour > maxHour || minute > 59 || minuteOfDay < 0) return null;
+  const isNextDay = writtenHour >= 24 && minuteOfDay > MINUTES_PER_DAY;
+  const time = minuteOfDay >= MINUTES_PER_DAY && !isNextDay ? END_OF_DAY : formatTime(minuteOfDay);
+  return { ...joinRanges(range, period ?? range), time, isNextDay };
 }
 
 /** Returns the clock times outside `dates`, in text order. Midnight is 23:59 of its day. */
@@ -81,7 +96,12 @@ export function findTimeMentions(sentence: Sentence, dates: TextRange[]): TimeMe
   const namedTimes = sentence
     .findAny(['noon', 'midnight', 'pm'])
     .filter((term) => term.concept !== 'pm' && !clockTimes.some((time) => getGap(time, term) <= 2))
-    .map(({ start, end, concept }) => ({ start, end, time: concept === 'noon' ? '12:00' : END_OF_DAY }));
+    .map(({ start, end, concept }) => ({
+      start,
+      end,
+      time: concept === 'noon' ? '12:00' : END_OF_DAY,
+      isNextDay: false,
+    }));
   return keepLongest([...clockTimes, ...namedTimes]);
 }
 

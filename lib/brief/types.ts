@@ -25,6 +25,8 @@ export interface DeadlineSuggestion extends Suggestion<Deadline> {
 export interface ChecklistSuggestion extends Suggestion<ChecklistTopic> {
   /** For `slate`: what to state, as the brief writes it, such as "name, height, city". */
   detail: string | null;
+  /** For `slate`: true where the brief puts it before the scene. */
+  isFirst?: boolean;
 }
 
 export interface RequiredFileValue {

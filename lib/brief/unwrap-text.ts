@@ -1,11 +1,15 @@
 import { foldPattern, foldText, type FoldedText } from './fold-text';
+import { isHeadingRow, isRuleRow, joinCells, listUnusedHeadings, splitCells } from './table-rows';
 import type { TextRange } from './types';
 import { VOCABULARIES } from './vocabulary';
 
 interface Line extends FoldedText {
   /** Columns in the source, without the quote markers. */
   width: number;
+  isQuoted: boolean;
   isTableRow: boolean;
+  /** Empty unless the line is a table row. */
+  cells: FoldedText[];
 }
 
 const MIN_WRAP_WIDTH = 36;
@@ -31,10 +35,13 @@ function createLine(source: string, sourceOffset: number): Line {
   const prefixLength = QUOTE_PREFIX.exec(source)?.[0].length ?? 0;
   const content = source.slice(prefixLength).trimEnd();
   const wideCount = content.match(WIDE_CHARACTERS)?.length ?? 0;
+  const isTableRow = /\t|\s{3}|\.{4}|\s\|\s|^\|.*\|$/.test(content);
   return {
     ...foldText(content, sourceOffset + prefixLength),
     width: content.length + wideCount,
-    isTableRow: /\t|\s{3}|\s\|\s/.test(content),
+    isQuoted: source.slice(0, prefixLength).includes('>'),
+    isTableRow,
+    cells: isTableRow ? splitCells(content, sourceOffset + prefixLength) : [],
   };
 }
 
@@ -44,6 +51,19 @@ function splitLines(source: string, ranges: TextRange[]): Line[] {
       createLine(match[1] ?? '', start + match.index),
     ),
   );
+}
+
+/** Moves the column headings of each table into its rows, where they stand beside the values that they name. */
+function inlineColumnHeadings(allLines: Line[]): Line[] {
+  const lines = allLines.filter(({ cells }) => !isRuleRow(cells));
+  let headings: FoldedText[] = [];
+  return lines.flatMap((line, index) => {
+    if (isHeadingRow(headings, line.cells)) return { ...line, ...joinCells(line.cells, headings) };
+    headings = isHeadingRow(line.cells, lines[index + 1]?.cells ?? []) ? line.cells : [];
+    if (headings.length === 0) return line;
+    const unusedHeadings = listUnusedHeadings(headings, lines[index + 1]?.cells ?? []);
+    return unusedHeadings.length > 0 ? { ...line, ...joinCells(unusedHeadings, []) } : [];
+  });
 }
 
 /** Groups lines into paragraphs. A page break inside a paragraph does not end it. */
@@ -56,7 +76,8 @@ function splitParagraphs(lines: Line[]): Line[][] {
     else if (PAGE_NUMBER.test(line.text) && line.text.length < MAX_WRAP_WIDTH) hasPageBreak = true;
     else {
       const paragraph = paragraphs[paragraphs.length - 1];
-      if (paragraph && (!hasBlankLine || hasPageBreak)) paragraph.push(line);
+      if (paragraph && (!hasBlankLine || (hasPageBreak && paragraph[0]?.isQuoted === line.isQuoted)))
+        paragraph.push(line);
       else paragraphs.push([line]);
       hasBlankLine = false;
       hasPageBreak = false;
@@ -123,7 +144,7 @@ function getSeparator(line: Line, nextLine: Line | undefined, isWrapped: boolean
 export function unwrapText(source: string, ranges: TextRange[]): FoldedText {
   const parts: string[] = [];
   const offsets: number[] = [];
-  const paragraphs = splitParagraphs(splitLines(source, ranges));
+  const paragraphs = splitParagraphs(inlineColumnHeadings(splitLines(source, ranges)));
   const documentWidth = getMaxWidth(paragraphs.flat());
   const itemNumbers = new Set(paragraphs.flat().map(parseItemNumber).filter(Number.isInteger));
   for (const lines of paragraphs) {

@@ -38,7 +38,7 @@ const BRACKET_CUE = new RegExp(`^${HEAD} {0,8}([「『][^」』]*(?:[」』](?:.
 const STAGE_CUE = new RegExp(
   `^((?:(?:DRA?|MRS?|MS|SRA?|M|D|Dr|Mrs?)\\. )?[^.:：,()–—]{1,28}?)( ?\\([^()]{0,80}\\)|, [^.]{1,40})?(?:\\. ?[-–—] *|\\. +| [-–—] +)(\\S.*)$`,
 );
-const WIDE_SPACED_CUE = new RegExp(`^${HEAD} {2,}(\\S.*)$`);
+const WIDE_SPACED_CUE = new RegExp(`^${HEAD} {2,}([^\\s「『].*)$`);
 const ENCLOSED_CUE = new RegExp(`^【${HEAD}】[:：]? *(\\S.*)$`);
 const HANGUL_SPACED_CUE = /^([\uac00-\ud7af]{1,4}\d?)(\([^()]{0,40}\))? (\S.*)$/;
 
@@ -65,6 +65,13 @@ function matchCue(pattern: RegExp, text: string, isAmbiguous: (name: string) => 
   return { speaker, speech: `${keepDirections(parentheticals)} ${speech}`.trim(), isAmbiguous: isAmbiguous(speaker) };
 }
 
+/** A wrapped line of prose also starts in lower case, so such a name is always ambiguous. */
+function matchLowerCaseCue(pattern: RegExp, text: string): CueMatch | undefined {
+  if (!startsLowerCase(text)) return undefined;
+  const cue = matchCue(pattern, text.charAt(0).toUpperCase() + text.slice(1), () => true);
+  return cue && { ...cue, speaker: cue.speaker.toLowerCase() };
+}
+
 /** Accepts "McCOY" as well. */
 const isCapitalName = (name: string) => isUpperCase(name.replace(/\b(?:Ma?c|De|La)(?=[A-Z])/g, ''));
 const isMixedCaseName = (name: string) => !isCapitalName(name);
@@ -81,6 +88,8 @@ export const CUE_FORMATS: CueFormat[] = [
       text.endsWith('.') && isUpperCase(text) ? matchCue(BLOCK_CUE, text.slice(0, -1), () => true) : undefined,
   },
   { name: 'colon', match: (text) => (/[:：]/.test(text) ? matchCue(COLON_CUE, text, () => false) : undefined) },
+  { name: 'colon', match: (text) => (text.includes(':') ? matchLowerCaseCue(COLON_CUE, text) : undefined) },
+  { name: 'block', match: (text) => matchLowerCaseCue(BLOCK_CUE, text) },
   { name: 'bracket', match: (text) => (/[「『]/.test(text) ? matchCue(BRACKET_CUE, text, () => false) : undefined) },
   { name: 'enclosed', match: (text) => matchCue(ENCLOSED_CUE, text, () => false) },
   {

@@ -26,7 +26,8 @@ function listCandidates(lines: ClassifiedLine[], format: CueFormat): Cue[] {
     if (previous?.lineIndex === cue.lineIndex - 1 && isRepeated(previous) && !isRepeated(cue)) return false;
     if (next?.lineIndex === cue.lineIndex + 1 && (isRepeated(next) || !isRepeated(cue))) return false;
     const nextLine = lines[cue.lineIndex + 1];
-    return nextLine !== undefined && (isRepeated(cue) || (nextLine.kind === 'text' && !startsLowerCase(nextLine.text)));
+    const continuesName = startsLowerCase(nextLine?.text ?? '') && !startsLowerCase(cue.speaker);
+    return nextLine !== undefined && (isRepeated(cue) || (nextLine.kind === 'text' && !continuesName));
   });
 }
 

@@ -23,7 +23,7 @@ const MAX_TITLE_WORD_COUNT = 5;
 const MAX_CJK_TITLE_LENGTH = 14;
 
 const SLUG_LINE =
-  /^(?:(?:\d+[A-Z]?[.)]?|[-–]) +)*(?:INT|EXT|EST|I\/E|INNEN|AUSSEN|INTERIOR|EXTERIOR|INTERNO|ESTERNO|ИНТ|НАТ|ЭКСТ)[./ ]/;
+  /^(?:(?:\d+[A-Z]?[.)]?|[-–]) +)*(?:INT|EXT|EST|I\/E|INNEN|AUSSEN|INTERIOR|EXTERIOR|INTERNO|ESTERNO|ИНТ|НАТ|ЭКСТ)[./ ]|^(?:[Ii]nt|[Ee]xt)\. \D/;
 const NUMBERED_SCENE = new RegExp(
   `^[[(【]?(?:(?:${SCENE_WORDS.join('|')})\\.? ?[#№]?(?:[\\d०-९٠-٩０-９]|(?:[ivx]+|one|two|three)\\b)|s ?# ?\\d|#\\d+\\.|第.{1,4}[场場幕]|[○〇◯])`,
   'i',

@@ -20,7 +20,8 @@ const isTitleWithPageNumber = (text: string) =>
 
 const isPageMark = ({ text }: SourceLine) =>
   text.length <= MAX_MARGIN_LENGTH &&
-  (PAGE_NUMBER.test(text) || CONTINUATION.test(text) || REVISION_HEADER.test(text) || isTitleWithPageNumber(text));
+  (CONTINUATION.test(text) ||
+    (/\d/.test(text) && (PAGE_NUMBER.test(text) || REVISION_HEADER.test(text) || isTitleWithPageNumber(text))));
 
 const isWatermark = ({ text }: SourceLine) =>
   text.length <= MAX_MARGIN_LENGTH && WATERMARK.test(text) && (!endsSentence(text) || isUpperCase(text));

@@ -10,6 +10,7 @@ import {
   isInstruction,
   isUpperCase,
   resemblesSpeech,
+  startsLowerCase,
 } from './text-features';
 
 /** Consecutive cues with no heading or header line between them. */
@@ -36,6 +37,7 @@ const MAX_EXCERPT_LENGTH = 400;
 const MAX_INDENT_VARIATION = 10;
 /** Japanese and Korean dialogue often has no full stop, and ends in a quotation mark, hiragana or a verb ending. */
 const UNPUNCTUATED_SENTENCE_END = /[」』\u3041-\u309f요야어아지까네]/;
+const CONTRACTION = /\b(?:it|that|he|she|there)['’]s\b|n['’]t\b/i;
 /** "35-45, any ethnicity" or "Female, 30s" after a name describes the role. */
 const ROLE_DESCRIPTION =
   /^[^.?!。]{0,24}?(?:\b\d\d ?(?:[-–~〜]|to|a|à|bis) ?\d\d|\b[1-8]0['’]?s\b|\d\d ?(?:años|ans|anni|anos|Jahre|лет|岁|歲|歳|代|세|대|साल))[^?!]*$/;
@@ -48,7 +50,10 @@ function describeCue(lines: ClassifiedLine[], cue: Cue, nextCue?: Cue): Candidat
     texts.push(line.text);
   }
   const excerpt = texts.join(' ').slice(0, MAX_EXCERPT_LENGTH);
-  const isSentence = texts.some((text) => endsSentence(text) || UNPUNCTUATED_SENTENCE_END.test(text.slice(-1)));
+  // Who types names in lower case omits full stops too.
+  const isSentence =
+    (startsLowerCase(cue.speaker) && resemblesSpeech(excerpt)) ||
+    texts.some((text) => endsSentence(text) || UNPUNCTUATED_SENTENCE_END.test(text.slice(-1)));
   const headsHeaderLines =
     cue.format === 'block' && getLabel(texts[0] ?? '') !== undefined && !endsSentence(texts[0] ?? '');
   const isPlausible = isSentence && !headsHeaderLines && !isInstruction(excerpt) && !containsHeaderLabel(cue.speaker);
@@ -84,9 +89,15 @@ function dropCastList(lines: ClassifiedLine[], candidates: Candidate[]): Candida
 function isExchange(candidates: Candidate[], run: Run): boolean {
   const replyCount = countReplies(candidates);
   if (run.isAnnounced) return replyCount >= 1;
-  if (replyCount < (candidates.every((cue) => cue.isAmbiguous) ? 2 : 1)) return false;
+  const hasScreenplayLayout = candidates.every((cue) => cue.format === 'block' && cue.followsBlank && cue.isPlausible);
+  if (replyCount < (candidates.every((cue) => cue.isAmbiguous) && !hasScreenplayLayout ? 2 : 1)) return false;
   if (!run.opensText && candidates.filter((cue) => cue.isPlausible).length * 2 < candidates.length) return false;
-  return candidates.some((cue) => isUpperCase(cue.speaker) || resemblesSpeech(cue.excerpt));
+  // Two speakers who take turns need no question or pronoun to be a dialogue.
+  const isDuologue = replyCount >= 2 && new Set(candidates.map(getSpeakerKey)).size === 2;
+  return candidates.some(
+    ({ speaker, excerpt }) =>
+      isUpperCase(speaker) || resemblesSpeech(excerpt) || (isDuologue && CONTRACTION.test(excerpt)),
+  );
 }
 
 /** True for a monologue or two single lines, which have no replies to go by. */
@@ -106,9 +117,11 @@ function resemblesShortScene(candidates: Candidate[], run: Run): boolean {
 /** A name that appears once at the edge of an exchange may be a header line, so it has to look like the others. */
 function trimExchange(candidates: Candidate[], run: Run, knownSpeakers: ReadonlySet<string>): Candidate[] {
   const bySpeaker = groupBy(candidates, getSpeakerKey);
-  const isEstablished = candidates
-    .map(getSpeakerKey)
-    .map((key) => knownSpeakers.has(key) || (bySpeaker.get(key)?.length ?? 0) > 1);
+  const bySpelling = groupBy(candidates, (cue) => cue.speaker);
+  // Prose that wraps before "Nuala." is no cue of NUALA.
+  const countRepeats = (cue: Candidate) =>
+    (cue.isAmbiguous ? bySpelling.get(cue.speaker) : bySpeaker.get(getSpeakerKey(cue)))?.length ?? 0;
+  const isEstablished = candidates.map((cue) => knownSpeakers.has(getSpeakerKey(cue)) || countRepeats(cue) > 1);
   const [firstIndex, lastIndex] = [isEstablished.indexOf(true), isEstablished.lastIndexOf(true)];
   const usesCapitals = isUpperCase(candidates[firstIndex]?.speaker ?? '');
   const minIndent = Math.min(candidates[firstIndex]?.indent ?? 0, candidates[lastIndex]?.indent ?? 0);

@@ -65,6 +65,8 @@ function continuesSpeech(previous: ClassifiedLine, line: ClassifiedLine, cue: Cu
   const isMidSentence = !endsSentence(previous.text);
   // A wrapped sentence can begin its next line with a word such as "time:" or "scene".
   if (line.kind !== 'text') return isMidSentence && !line.followsBlank && startsLowerCase(line.text);
+  // In sides without capitals, a lower-case line says nothing about the sentence before it.
+  if (startsLowerCase(cue.speaker)) return !line.followsBlank && !resemblesAction(line.text, layout.speakerWords);
   if (line.followsPageBreak) return isMidSentence || continuesWithoutLayout(previous.text, line.text, layout);
   if (line.followsBlank) return isMidSentence && startsLowerCase(line.text);
   if (cue.format === 'block' && line.indent < previous.indent - 6 && !isParenthetical(previous.text)) return false;

@@ -85,6 +85,8 @@ export const ar: Vocabulary = {
     endOfMonth: 'نهاية(?: شهر)?',
     message: 'بريد|رسالة|استمارة',
     personalDetails: 'اسم~,? و?(?:ال)?(?:عمر|سن|طول)~',
+    synopsis: 'قصة|ملخص',
+    opening: 'أولا|في البداية|في بداية|قبل المشهد|ابدأ~',
   },
   months: [
     'يناير|كانون الثاني|جانفي',

@@ -97,6 +97,11 @@ export const de: Vocabulary = {
     endOfMonth: 'ende',
     message: '(?:e )?mail|betreff|formular|instagram',
     danglingWords: 'der|die|das|und|im|von|bis|zum|mit',
+    synopsis: 'synopsis|inhalt|handlung|geschichte',
+    opening: 'zuerst|zunächst|vorab|(?:am|zu) (?:anfang|beginn)|vor der szene|beginn~ mit',
+    halfTo: 'halb',
+    quarterPast: 'viertel nach',
+    quarterTo: 'viertel vor|drei viertel',
   },
   months: [
     'jan(?:uar)?|jänner',
@@ -124,7 +129,7 @@ export const de: Vocabulary = {
   spelledDays:
     'erste[nr]?,zweite[nr]?,dritte[nr]?,vierte[nr]?,fünfte[nr]?,sechste[nr]?,siebte[nr]?,achte[nr]?,neunte[nr]?,zehnte[nr]?,elfte[nr]?,zwölfte[nr]?,dreizehnte[nr]?,vierzehnte[nr]?,fünfzehnte[nr]?,sechzehnte[nr]?,siebzehnte[nr]?,achtzehnte[nr]?,neunzehnte[nr]?,zwanzigste[nr]?,einundzwanzigste[nr]?,zweiundzwanzigste[nr]?,dreiundzwanzigste[nr]?,vierundzwanzigste[nr]?,fünfundzwanzigste[nr]?,sechsundzwanzigste[nr]?,siebenundzwanzigste[nr]?,achtundzwanzigste[nr]?,neunundzwanzigste[nr]?,dreißigste[nr]?,einunddreißigste[nr]?',
   numbers: {
-    1: 'ein|eine|einer|einen',
+    1: 'eins|ein|eine|einer|einen',
     1.5: 'anderthalb|eineinhalb',
     2: 'zwei',
     3: 'drei',

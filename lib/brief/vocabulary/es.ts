@@ -101,6 +101,9 @@ export const es: Vocabulary = {
     endOfMonth: 'fin(?:al|ales)? de',
     message: 'correo|e?mail|asunto|formulario|mensaje|instagram',
     danglingWords: 'el|la|los|las|del|de|y|en|con|un|una',
+    synopsis: 'sinopsis|historia|argumento|trama',
+    opening:
+      'primero|al (?:principio|inicio|comienzo)|antes de (?:la escena|empezar|comenzar)|(?:empieza|comienza|empezar|comenzar) (?:con|por)',
   },
   months: [
     'ene(?:ro)?',

@@ -97,6 +97,8 @@ export const fr: Vocabulary = {
     endOfMonth: 'fin',
     message: 'e?mail|courriel|objet|formulaire|instagram',
     danglingWords: 'le|les|du|des|et|au|une',
+    synopsis: 'synopsis|pitch|résumé|histoire|intrigue',
+    opening: "d'abord|(?:au|en) début|en premier|avant (?:la scène|de commencer)|commence[rz]? par",
   },
   months: [
     'janv(?:ier)?',

@@ -3,7 +3,7 @@ import type { Vocabulary } from './types';
 export const it: Vocabulary = {
   terms: {
     commonWords:
-      'il|lo|la|le|di|e|in|con|per|un|una|del|della|che|entro|non|ore|alle|da|al|dal|ciao|provino|riprese|sfondo|tuo|si|ti|massimo|gli',
+      'il|lo|la|le|di|e|in|con|per|un|una|del|della|che|entro|non|ore|alle|da|al|dal|ciao|provino|riprese|sfondo|tuo|si|ti|massimo|gli|fai|nel|dell|sono|anche',
     deadline:
       'scad~|termine|entro e non oltre|al più tardi|data (?:limite|ultima)|chiu(?:sura|dono|de)|dead line|consegna(?=:)',
     submit:
@@ -96,6 +96,8 @@ export const it: Vocabulary = {
     endOfMonth: 'fine',
     message: 'e?mail|oggetto|modulo|instagram',
     danglingWords: 'il|di|della|entro|per',
+    synopsis: 'sinossi|trama|storia',
+    opening: "all'inizio|prima della scena|per prima cosa|(?:inizia|comincia)~ con",
   },
   months: [
     'gen(?:naio)?',

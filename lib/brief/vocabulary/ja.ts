@@ -78,6 +78,8 @@ export const ja: Vocabulary = {
     endOfMonth: '末日?',
     message: 'メール|件名|本文|フォーム',
     personalDetails: '(?:名前|氏名)[,・と](?:年齢|身長|所属)|(?:最初|冒頭|はじめ)[にで]お?名前|お名前[とを]',
+    synopsis: 'あらすじ|ストーリー',
+    opening: '冒頭|最初に|はじめに|初めに|まず|演技の前',
   },
   months: [],
   weekdays: [

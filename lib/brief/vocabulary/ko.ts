@@ -80,6 +80,8 @@ export const ko: Vocabulary = {
     endOfMonth: '말일?',
     message: '메일|문자|양식|지원서',
     personalDetails: '이름[,/과·] (?:나이|키)',
+    synopsis: '시놉시스|줄거리',
+    opening: '먼저|처음에|앞부분|첫머리|연기 전에|시작할 때',
   },
   months: [],
   weekdays: [

@@ -95,6 +95,8 @@ export const pt: Vocabulary = {
     endOfMonth: '(?:fim|final) d[eo]',
     message: '(?:e )?mail|assunto|formulário|instagram',
     danglingWords: 'os|da|em|com|uma|até',
+    synopsis: 'sinopse|história|enredo|trama',
+    opening: 'primeiro|no (?:início|começo)|antes da cena|(?:comece|começar|inicie) (?:com|por)',
   },
   months: [
     'jan(?:eiro)?',

@@ -10,6 +10,7 @@ type DeadlineConcept =
   | 'replyHeader' // Introduces a quoted, older message: "wrote:".
   | 'shoot' // Filming, which can also be the performer's own.
   | 'otherEvent' // Any other dated event: callbacks, results, payment.
+  | 'synopsis' // Labels the story, whose dates are fiction.
   | 'extension'
   | 'superseded' // Precedes a date that no longer applies: "instead of".
   | 'supersededAfter'
@@ -38,7 +39,18 @@ type CalendarConcept =
   | 'daySuffix'
   | 'rangeConnector';
 
-type ClockConcept = 'hourPrefix' | 'hourSuffix' | 'am' | 'pm' | 'night' | 'noon' | 'midnight';
+type ClockConcept =
+  | 'hourPrefix'
+  | 'hourSuffix'
+  | 'am'
+  | 'pm'
+  | 'night'
+  | 'noon'
+  | 'midnight'
+  | 'halfPast' // The fractions precede their hour.
+  | 'halfTo' // German "halb sechs" is 5:30.
+  | 'quarterPast'
+  | 'quarterTo';
 
 type QuantityConcept =
   | 'minute'
@@ -76,6 +88,7 @@ type RequestConcept =
   | 'titleLabel'
   | 'roleLabel'
   | 'piece'
+  | 'opening' // Puts something at the start of the video: "begin with".
   | 'inquiry'
   | 'personalDetails' // "Name, age": a slate, unless they go into a `message`.
   | 'message';

@@ -86,6 +86,8 @@ export const zh: Vocabulary = {
     endOfMonth: '底|末',
     message: '[邮郵]件|主[题題旨]|微信',
     personalDetails: '(?:姓名|名字)[,/和]?(?:年[龄齡]|身高)',
+    synopsis: '梗概|[剧劇]情|故事',
+    opening: '[开開][头頭]|先|片[头頭]',
   },
   months: [],
   weekdays: [

@@ -1,0 +1,73 @@
+import { captureEach, createMention, type DateMention } from './date-parts';
+import { BOUNDARY } from './lexicon';
+import { joinRanges, type Match, type Sentence } from './sentence';
+
+function matchMonths(sentence: Sentence): Match[] {
+  const { lexicon } = sentence;
+  return sentence.matchSource(
+    'month',
+    () => `${captureEach(lexicon.monthSources)}|(\\d\\d?) ?${lexicon.getSource('monthSuffix')}`,
+  );
+}
+
+const getMatchedMonth = ({ groups }: Match) => Number(groups[12] ?? groups.findIndex(Boolean) + 1);
+
+function createSpelledMention(day: Match, month: Match): DateMention {
+  const parts = { year: null, month: getMatchedMonth(month), day: day.groups.findIndex(Boolean) + 1 };
+  return createMention(joinRanges(day, month), { kind: 'named', ...parts });
+}
+
+/** Finds dates such as "the third of March". */
+function findSpelledDates(sentence: Sentence, months: Match[]): DateMention[] {
+  const { lexicon } = sentence;
+  if (lexicon.spelledDaySources.length === 0) return [];
+  // Without "of", English "the second may be shorter" would be a date.
+  const connector = () => `(?: ${lexicon.getSource('dateConnector')})${lexicon.language === 'en' ? '' : '?'}`;
+  return months.flatMap((month) => {
+    if (/\d/.test(sentence.text.slice(Math.max(0, month.start - 6), month.start))) return [];
+    const day = sentence
+      .matchSource(
+        'spelledDay',
+        () => `${captureEach(lexicon.spelledDaySources)}${connector()}(?= (?:${lexicon.monthSources.join('|')}))`,
+      )
+      .find(({ end }) => end === month.start - 1);
+    return day ? createSpelledMention(day, month) : [];
+  });
+}
+
+/** Finds dates such as "March third". A word after the day makes it an adverb or adjective: "you may first read". */
+function findMonthFirstSpelledDates(sentence: Sentence, months: Match[]): DateMention[] {
+  const { lexicon } = sentence;
+  if (lexicon.language !== 'en') return [];
+  return months.flatMap((month) => {
+    if (!/^ [a-z]/.test(sentence.text.slice(month.end))) return [];
+    const day = sentence
+      .matchSource('trailingSpelledDay', () => {
+        const nextTerms = (['hourPrefix', 'untilAfter', 'clauseBreak'] as const).map((term) => lexicon.getSource(term));
+        return `(?:the )?${captureEach(lexicon.spelledDaySources)}(?=[ -]?(?:$|[^a-z -]|(?:${nextTerms.join('|')})${BOUNDARY}))`;
+      })
+      .find(({ start }) => start === month.end + 1);
+    return day ? createSpelledMention(day, month) : [];
+  });
+}
+
+function findMonthEnds(sentence: Sentence, months: Match[]): DateMention[] {
+  if (!sentence.has('endOfMonth')) return [];
+  return [
+    ...sentence.find('thisMonth').map((range) => ({ range, month: null })),
+    ...months.map((range) => ({ range, month: getMatchedMonth(range) })),
+  ].flatMap(({ range, month }) => {
+    const term = sentence.findNear('endOfMonth', range, 1);
+    return term ? createMention(joinRanges(range, term), { kind: 'endOfMonth', month }) : [];
+  });
+}
+
+/** Finds the dates whose day is not written in digits. */
+export function findDatesInWords(sentence: Sentence): DateMention[] {
+  const months = matchMonths(sentence);
+  return [
+    ...findSpelledDates(sentence, months),
+    ...findMonthFirstSpelledDates(sentence, months),
+    ...findMonthEnds(sentence, months),
+  ];
+}
