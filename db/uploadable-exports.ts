@@ -1,6 +1,7 @@
 import { desc, eq, ne } from 'drizzle-orm';
 
 import { ROOM_VIDEO_LIMITS } from '@/shared/cloud-limits';
+import type { Ratio } from '@/shared/ratio';
 import { SECOND_MS } from '@/shared/units';
 
 import type { Database } from './database';
@@ -18,6 +19,7 @@ export function listUploadableExports(database: Database) {
     .all()
     .map(({ file, project, requiredLabel }) => ({
       ...file,
+      ratio: file.ratio as Ratio,
       label: (requiredLabel || project.title).slice(0, ROOM_VIDEO_LIMITS.maxLabelLength),
       durationSec: file.durationMs / SECOND_MS,
       projectTitle: project.title,

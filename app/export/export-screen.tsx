@@ -11,7 +11,7 @@ import type { OpenSheet } from './setup/setup-sheets';
 import { useExportForm } from './setup/use-export-form';
 
 export function ExportScreen({ route, navigation }: ScreenProps<'Export'>) {
-  const { projectId, fitTo, sheet, requiredFileId } = route.params;
+  const { projectId, roomCopy, sheet, requiredFileId } = route.params;
   const { t } = useI18n();
   const form = useExportForm(route.params);
   const job = useExportJob();
@@ -21,7 +21,7 @@ export function ExportScreen({ route, navigation }: ScreenProps<'Export'>) {
     return (
       <JobView
         state={job.state}
-        isForRoom={fitTo === 'room'}
+        roomId={roomCopy?.roomId}
         onCancel={job.cancel}
         onRetry={job.retry}
         onDismiss={job.dismiss}

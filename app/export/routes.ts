@@ -1,11 +1,16 @@
+import type { RoomCopySource } from '@/lib/export-job/export-options';
+
+/** A request to export a video again within a room's limits, and then offer it to the room `roomId`. */
+type RoomCopy = RoomCopySource & { roomId: string };
+
 export type ExportSheetName = 'cover' | 'fit' | 'name' | 'framing' | 'trim' | 'subtitles';
 
 export type ExportRoutes = {
-  /** `fitTo: 'room'` preselects a room's size limit. `sheet` opens at once, for the required file `requiredFileId`. */
+  /** `sheet` opens at once, for the required file `requiredFileId`. */
   Export: {
     projectId: string;
     draftId?: string;
-    fitTo?: 'room';
+    roomCopy?: RoomCopy;
     sheet?: ExportSheetName | 'file';
     requiredFileId?: string | null;
   };

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routes';
 import { ApiQueryPlaceholder } from '@/components/api-query-state';
@@ -18,17 +18,22 @@ import { useSendingBytes, useSendingCount } from './upload-store';
 import { useUploadStarter } from './use-upload-starter';
 import { useUploadableExports } from './use-uploadable-exports';
 
+/** With large text, the notice would otherwise cover the list in which the user has to change the selection. */
+const MAX_NOTICE_HEIGHT_FRACTION = 0.35;
+
 /** Lists the phone's exports and checks the selection against the room's and the account's limits before sending. */
 export function ChooseVideosScreen({ navigation, route }: ScreenProps<'ChooseVideos'>) {
   const { t } = useI18n();
-  const { roomId, exportIds = [] } = route.params;
+  const { roomId, exportIds: selectedIds = [] } = route.params;
+  const window = useWindowDimensions();
   const allSources = useUploadableExports();
   const roomQuery = useApiQuery('getRoom', { params: { roomId } });
   const quotaQuery = useApiQuery('getQuota', {});
   const sendingBytes = useSendingBytes();
   const sendingCount = useSendingCount(roomId);
   const startUpload = useUploadStarter();
-  const [selectedIds, setSelectedIds] = useState(exportIds);
+  // The selection is a route parameter, so that the Export screen can return with a room-sized copy selected.
+  const [initialIds] = useState(selectedIds);
   const room = roomQuery.data;
   const quota = quotaQuery.data;
   const header = <Header title={room?.title ?? t('rooms.room')} leading="close" />;
@@ -55,8 +60,8 @@ export function ChooseVideosScreen({ navigation, route }: ScreenProps<'ChooseVid
   }
 
   const sources = [
-    ...allSources.filter((source) => exportIds.includes(source.id)),
-    ...allSources.filter((source) => !exportIds.includes(source.id)),
+    ...allSources.filter((source) => initialIds.includes(source.id)),
+    ...allSources.filter((source) => !initialIds.includes(source.id)),
   ];
   const selection = sources.filter((source) => selectedIds.includes(source.id));
   const selectedBytes = sumSizes(selection);
@@ -77,11 +82,14 @@ export function ChooseVideosScreen({ navigation, route }: ScreenProps<'ChooseVid
       footer={
         <>
           {refusal && refusedSource && (
-            <UploadRefusalNotice
-              refusal={{ code: refusal.code, remainingBytes }}
-              source={refusedSource}
-              totalBytes={selectedBytes}
-            />
+            <ScrollView style={{ maxHeight: window.height * MAX_NOTICE_HEIGHT_FRACTION }}>
+              <UploadRefusalNotice
+                refusal={{ code: refusal.code, remainingBytes }}
+                roomId={roomId}
+                source={refusedSource}
+                totalBytes={selectedBytes}
+              />
+            </ScrollView>
           )}
           <Button
             icon="cloud-upload-outline"
@@ -101,7 +109,7 @@ export function ChooseVideosScreen({ navigation, route }: ScreenProps<'ChooseVid
           <ExportChoice
             source={item}
             isSelected={selectedIds.includes(item.id)}
-            onPress={() => setSelectedIds(toggleItem(selectedIds, item.id))}
+            onPress={() => navigation.setParams({ exportIds: toggleItem(selectedIds, item.id) })}
           />
         )}
         ListHeaderComponent={

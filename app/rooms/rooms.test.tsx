@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { VideoView } from 'expo-video';
 
@@ -55,6 +55,19 @@ describe('uploads', () => {
     expect(findProject(services.database, source.projectId).sharedAt).toEqual(expect.any(Date));
   });
 
+  test('a double tap starts one upload', async () => {
+    services.fakeServer.stallsUploads = true;
+    await openWithSelection(await insertVideoExport());
+    const button = screen.getByRole('button', { name: 'Upload 1 video' });
+
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+
+    expect(await screen.findByText('Videos · 1 of 3')).toBeOnTheScreen();
+  });
+
   test('cancelling an upload frees its slot', async () => {
     services.fakeServer.stallsUploads = true;
     await openWithSelection(await insertVideoExport());
@@ -89,8 +102,16 @@ describe('uploads', () => {
 
     expect(navigationRef.getCurrentRoute()).toMatchObject({
       name: 'Export',
-      params: { projectId: source.projectId, fitTo: 'room' },
+      params: { projectId: source.projectId, roomCopy: { roomId: room.id, ratio: '16:9' } },
     });
+  });
+
+  test('an export over five minutes offers a trimmed copy', async () => {
+    const { navigationRef } = await openWithSelection(await insertVideoExport({ durationMs: 301_000 }));
+
+    await pressControl('Make a room-sized copy');
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'Export', params: { sheet: 'trim' } });
   });
 
   test('a lapse during an upload shows "VIP required"', async () => {
@@ -100,6 +121,21 @@ describe('uploads', () => {
     await pressControl('Upload 1 video');
 
     expect(await screen.findByText('VIP required')).toBeOnTheScreen();
+  });
+});
+
+describe('the PIN field', () => {
+  test.each([
+    ['converts Arabic-Indic digits', '٤٨٢٩١٣', '482913'],
+    ['replaces typed digits with a pasted PIN', '12PIN: 482 913', '482913'],
+    ['ignores a seventh digit', '1234567', '123456'],
+  ])('%s', async (_title, text, expectedPin) => {
+    await renderApp(services, 'NewRoom');
+    await typeText('PIN', '12');
+
+    await typeText('PIN', text);
+
+    expect(screen.getByLabelText('PIN')).toHaveDisplayValue(expectedPin);
   });
 });
 

@@ -8,6 +8,7 @@ import { formatTimecode } from '@/shared/format';
 
 interface UploadRefusalNoticeProps {
   refusal: { code: UploadRefusalCode; remainingBytes: number };
+  roomId: string;
   /** The video at fault. */
   source: UploadableExport;
   /** The size of everything that was to be sent. */
@@ -15,10 +16,11 @@ interface UploadRefusalNoticeProps {
 }
 
 /** Explains a refusal by the server or by the check before sending, and offers the way out. */
-export function UploadRefusalNotice({ refusal, source, totalBytes }: UploadRefusalNoticeProps) {
+export function UploadRefusalNotice({ refusal, roomId, source, totalBytes }: UploadRefusalNoticeProps) {
   const { t, formatError, formatSize } = useI18n();
   const navigation = useRootNavigation();
-  const { label, projectId, draftId } = source;
+  const { label, projectId, draftId, ratio, requiredFileId } = source;
+  const copyParams = { projectId, draftId: draftId ?? undefined, roomCopy: { roomId, ratio, requiredFileId } };
   const formatProblem = { message: t('rooms.upload.formatMessage') };
   const contents = {
     quota_exceeded: {
@@ -32,11 +34,15 @@ export function UploadRefusalNotice({ refusal, source, totalBytes }: UploadRefus
       message: t('rooms.upload.tooLargeMessage', { label, size: formatSize(source.sizeBytes) }),
       action: {
         label: t('rooms.upload.makeCopy'),
-        onPress: () => navigation.navigate('Export', { projectId, draftId: draftId ?? undefined, fitTo: 'room' }),
+        onPress: () => navigation.navigate('Export', copyParams),
       },
     },
     video_too_long: {
       message: t('rooms.upload.tooLongMessage', { label, duration: formatTimecode(source.durationMs) }),
+      action: {
+        label: t('rooms.upload.makeCopy'),
+        onPress: () => navigation.navigate('Export', { ...copyParams, sheet: 'trim', requiredFileId }),
+      },
     },
     room_full: { message: t('rooms.upload.roomFullMessage') },
     not_mp4: formatProblem,

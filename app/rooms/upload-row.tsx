@@ -60,7 +60,7 @@ export function UploadRow({ upload }: { upload: Upload }) {
       </View>
       {refusal && (
         <View className="px-2.5 pb-2.5">
-          <UploadRefusalNotice refusal={refusal} source={source} totalBytes={source.sizeBytes} />
+          <UploadRefusalNotice refusal={refusal} roomId={upload.roomId} source={source} totalBytes={source.sizeBytes} />
         </View>
       )}
     </View>

@@ -44,6 +44,11 @@ export function cancelRoomUploads(roomId: string): void {
 
 export const isSending = (upload: Upload) => !upload.videoId && !upload.error;
 
+export const isSendingExport = (roomId: string, exportId: string) =>
+  useUploadStore
+    .getState()
+    .uploads.some((upload) => upload.roomId === roomId && upload.source.id === exportId && isSending(upload));
+
 /** Returns the quota that the uploads in progress will use. */
 export const useSendingBytes = () =>
   useUploadStore(({ uploads }) => sumSizes(uploads.filter(isSending).map((upload) => upload.source)));

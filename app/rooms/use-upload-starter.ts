@@ -10,7 +10,7 @@ import { findUploadRefusal } from '@/lib/rooms/upload-check';
 import { CancelledError } from '@/lib/user-error';
 import { RefusalError } from '@/services/cloud/api-errors';
 
-import { addUpload, removeUpload, updateUpload, type Upload } from './upload-store';
+import { addUpload, isSendingExport, removeUpload, updateUpload, type Upload } from './upload-store';
 
 /** Returns a function that uploads an export to a room. Its progress and failure appear in the upload store. */
 export function useUploadStarter(): (roomId: string, source: UploadableExport) => Promise<void> {
@@ -51,6 +51,8 @@ export function useUploadStarter(): (roomId: string, source: UploadableExport) =
   }
 
   return async (roomId, source) => {
+    // A double tap must not use the quota twice.
+    if (isSendingExport(roomId, source.id)) return;
     const upload: Upload = { id: createId(), roomId, source, controller: new AbortController(), fraction: 0 };
     addUpload(upload);
     // iOS suspends a foreground upload when the screen locks.

@@ -69,6 +69,27 @@ test('the server’s refusal of an upload that passed the check shows the remain
   await expect(page.getByText('This upload is 20 MB and you have 10 MB left.')).toBeVisible();
 });
 
+test('a room-sized copy returns to the same room’s upload with only the copy selected', async ({ page, server }) => {
+  const account = await server.createAccount();
+  const room = await server.createRoom(account);
+  await openCloudApp(page, server, { account, hasSampleData: true });
+  await page.evaluate(() => {
+    const { services, schema, updateSettings, refreshQueries } = window.sidelight;
+    services.database.update(schema.exportedFiles).set({ sizeBytes: 84_000_000 }).run();
+    return Promise.all([updateSettings({ performerName: 'Ana Reyes' }), refreshQueries()]);
+  });
+  await openRoute(page, 'Room', { roomId: room.id });
+  await getButton(page, /^Add videos/).click();
+  await page.getByRole('checkbox').first().click();
+
+  await getButton(page, 'Make a room-sized copy').click();
+  await getButton(page, /^Export 1 /).click();
+  await getButton(page, 'Add to a room').click({ timeout: 60_000 });
+  await getButton(page, 'Upload 1 video').click();
+
+  await expect(page.getByText('is in the room')).toBeVisible();
+});
+
 test('acceptance 9: five wrong PINs lock the link, and revoking makes it unavailable', async ({ page, server }) => {
   const account = await server.createAccount();
   const room = await server.createRoom(account, { expiryDays: 1 });

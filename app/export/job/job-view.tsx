@@ -52,13 +52,14 @@ function JobSummary({ state: { status, error, files, finishedFiles } }: { state:
 
 interface JobViewProps {
   state: JobState;
-  isForRoom: boolean;
+  /** The room that the export is made for, if any. */
+  roomId?: string;
   onCancel(): void;
   onRetry(): void;
   onDismiss(): void;
 }
 
-function JobActions({ state, isForRoom, onCancel, onRetry, onDismiss }: JobViewProps) {
+function JobActions({ state, roomId, onCancel, onRetry, onDismiss }: JobViewProps) {
   const { t } = useI18n();
   const navigation = useRootNavigation();
   const { projectId } = state.job;
@@ -76,8 +77,11 @@ function JobActions({ state, isForRoom, onCancel, onRetry, onDismiss }: JobViewP
   const exportIds = state.finishedFiles.filter(isVideo).map((file) => file.id);
   return (
     <>
-      {isForRoom ? (
-        <Button label={t('exporting.check.addToRoom')} onPress={() => navigation.popTo('AddToRoom', { exportIds })} />
+      {roomId ? (
+        <Button
+          label={t('exporting.check.addToRoom')}
+          onPress={() => navigation.popTo('ChooseVideos', { roomId, exportIds })}
+        />
       ) : (
         <Button label={t('exporting.check.open')} onPress={() => navigation.popTo('RequirementCheck', { projectId })} />
       )}

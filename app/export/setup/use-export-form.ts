@@ -14,6 +14,7 @@ import type { Clip } from '@/lib/export-job/clips';
 import { createExportJob } from '@/lib/export-job/export-job';
 import {
   createDefaultOptions,
+  createRoomCopyOptions,
   getMaxDurationSec,
   listIncludedFiles,
   type ExportOptions,
@@ -26,7 +27,7 @@ interface DraftEdit {
 }
 
 /** Holds what the Export screen shows and changes: the project's files, this visit's options and the resulting job. */
-export function useExportForm({ projectId, draftId, fitTo }: ExportRoutes['Export']) {
+export function useExportForm({ projectId, draftId, roomCopy }: ExportRoutes['Export']) {
   const { t } = useI18n();
   const services = useServices();
   const performerName = useSettings((settings) => settings.performerName);
@@ -35,7 +36,7 @@ export function useExportForm({ projectId, draftId, fitTo }: ExportRoutes['Expor
     getExportSetup(database, projectId, openedDraftId),
   );
   const [changedOptions, setChangedOptions] = useState<Partial<ExportOptions>>(
-    fitTo ? { sizeTarget: { kind: fitTo } } : {},
+    roomCopy ? createRoomCopyOptions(setup, roomCopy) : {},
   );
   const options = { ...createDefaultOptions(setup), ...changedOptions };
   const includedFiles = listIncludedFiles(setup, options);
