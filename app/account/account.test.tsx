@@ -110,6 +110,15 @@ describe('subscription', () => {
     expect(user.account.subscription).toMatchObject({ plan: 'annual', state: 'active' });
   });
 
+  test('shows the selected price beside the purchase button', async () => {
+    signInFakeUser(services);
+    await renderApp(services, 'Subscription');
+
+    await pressControl('Annual, $59.99, per year', 'radio');
+
+    expect(screen.getByText('$59.99 per year')).toBeOnTheScreen();
+  });
+
   test('a declined payment changes nothing', async () => {
     const user = signInFakeUser(services);
     services.billing.purchaseOutcome = 'declined';

@@ -58,3 +58,13 @@ export function PlanPicker({ plans, selectedPlan, currentPlan, onSelect }: PlanP
     </View>
   );
 }
+
+/** Repeats the price beside the purchase button: on a small screen or with large text, the picker is out of view. */
+export function PlanSummary({ formattedPrice, period }: StorePlan) {
+  const { t } = useI18n();
+  return (
+    <Text variant="secondary" weight="semibold" className="text-center">
+      {`${formattedPrice} ${t(`account.subscription.period.${period}`)}`}
+    </Text>
+  );
+}

@@ -8,7 +8,7 @@ import { useNow } from '@/hooks/use-now';
 import { useAccount } from '@/hooks/use-session';
 import { getSubscriptionState, type SubscriptionPlan } from '@/shared/hosting';
 
-import { PlanPicker } from './plan-picker';
+import { PlanPicker, PlanSummary } from './plan-picker';
 import { SubscriptionCard } from './subscription-card';
 import { useBilling } from './use-billing';
 
@@ -36,13 +36,17 @@ export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>) 
       return <Button label={t('account.subscription.updatePayment')} onPress={() => management.mutate()} />;
     }
     if (isPlanUnchanged) return <Button label={t('common.action.done')} onPress={() => navigation.goBack()} />;
+    const storePlan = plans?.find(({ plan }) => plan === selectedPlan);
     return (
-      <Button
-        label={t(`account.subscription.${PURCHASE_LABELS[state]}`)}
-        disabled={!plans || account.ageSignal === 'minor'}
-        isLoading={purchase.isPending}
-        onPress={() => purchase.mutate({ plan: selectedPlan, userId: account.userId })}
-      />
+      <>
+        {storePlan && <PlanSummary {...storePlan} />}
+        <Button
+          label={t(`account.subscription.${PURCHASE_LABELS[state]}`)}
+          disabled={!plans || account.ageSignal === 'minor'}
+          isLoading={purchase.isPending}
+          onPress={() => purchase.mutate({ plan: selectedPlan, userId: account.userId })}
+        />
+      </>
     );
   }
 

@@ -40,7 +40,7 @@ test('account and subscription', async ({ page, server }) => {
   await getButton(page, 'Close').click();
 
   await openRoute(page, 'Subscription');
-  await expect(page.getByText('$7.99')).toBeVisible();
+  await expect(page.getByText('$7.99', { exact: true })).toBeVisible();
   await captureScreen(page, 'subscription-none');
 
   for (const state of ['active', 'grace', 'expired'] as const) {
