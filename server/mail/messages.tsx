@@ -18,12 +18,13 @@ interface Message {
 
 const colors = COLORS.light;
 
-// Mail clients load no style sheets, so the styles are inline.
+// Mail clients load no style sheets and webmail drops the root element, so the styles and the direction are inline.
 function renderMail(language: Language, { subject, body, code, footer }: Message): MailContent {
   const html = renderToStaticMarkup(
-    <html lang={language} dir={getTextDirection(language)}>
+    <html lang={language}>
       <body style={{ padding: 16, background: colors.background, color: colors.text, font: '15px/1.5 sans-serif' }}>
         <div
+          dir={getTextDirection(language)}
           style={{ maxWidth: 420, margin: 'auto', padding: 32, borderRadius: RADII.sheet, background: colors.surface }}
         >
           <strong style={{ color: colors.accentText }}>Sidelight</strong>
