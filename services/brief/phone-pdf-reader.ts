@@ -1,7 +1,10 @@
+import PdfPageImage from '@dariyd/react-native-pdf-page-image';
 import { extractTextFromPage, getPageCount } from 'expo-pdf-text-extract';
-import PdfPageImage from 'react-native-pdf-page-image';
 
 import { PDF_RENDER_SCALE, type PdfReader } from '@/lib/recognition/types';
+
+/** A scanner may declare a page in pixels, whose image at PDF_RENDER_SCALE would not fit in memory. */
+const RENDER_OPTIONS = { quality: 95, maxDimension: 3000 };
 
 const isPasswordError = (error: unknown) =>
   error instanceof Error &&
@@ -18,7 +21,7 @@ export const phonePdfReader: PdfReader = {
         async renderPage(pageIndex) {
           // Only closing deletes rendered images, and those of a long scan would fill the storage.
           await PdfPageImage.close(uri);
-          return (await PdfPageImage.generate(uri, pageIndex, PDF_RENDER_SCALE)).uri;
+          return (await PdfPageImage.generate(uri, pageIndex, PDF_RENDER_SCALE, RENDER_OPTIONS)).uri;
         },
         close: () => PdfPageImage.close(uri),
       };
