@@ -1,9 +1,10 @@
 import { useLocales } from 'expo-localization';
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
 
 import { ThemeScope } from '@/components/ui';
 import { createI18n, I18nContext } from '@/hooks/use-i18n';
+import { useServices } from '@/hooks/use-services';
 import { useSettings } from '@/hooks/use-settings';
 import { getLanguageCode, matchLanguage } from '@/locales/languages';
 
@@ -20,9 +21,11 @@ function useDeviceI18n() {
 
 /** Applies the theme and the language from the settings, or else from the device. */
 export function AppearanceProvider({ children }: { children: ReactNode }) {
+  const { system } = useServices();
   const i18n = useDeviceI18n();
   const theme = useSettings((settings) => settings.theme);
   const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  useEffect(() => system.setTheme(theme), [system, theme]);
   return (
     <I18nContext value={i18n}>
       <ThemeScope colorScheme={theme === 'system' ? systemColorScheme : theme} className="flex-1">

@@ -37,6 +37,14 @@ test('stores the chosen theme', async () => {
   expect((await readStoredSettings()).theme).toBe('dark');
 });
 
+test('applies the chosen theme to the native controls', async () => {
+  await renderSettings();
+
+  await pressControl('Dark', 'radio');
+
+  expect(services.system.setTheme).toHaveBeenLastCalledWith('dark');
+});
+
 test('stores the name of the performer', async () => {
   await renderSettings();
 

@@ -1,16 +1,14 @@
-import { drizzle } from 'drizzle-orm/expo-sqlite';
 import { reloadAppAsync } from 'expo';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { openSettings, openURL } from 'expo-linking';
 import { getLocales } from 'expo-localization';
-import { openDatabaseSync } from 'expo-sqlite';
 import { openBrowserAsync } from 'expo-web-browser';
-import { I18nManager, Share } from 'react-native';
+import { Appearance, I18nManager, Share } from 'react-native';
 
-import { DRIZZLE_OPTIONS } from '@/db/database';
 import { createId } from '@/lib/id';
 
 import { createFileStore } from './file-store';
+import { openPhoneDatabase } from './phone-database';
 import { PhoneDateTimePicker } from './phone-date-time-picker';
 import { phoneFileSystem } from './phone-file-system';
 import { phonePickers } from './phone-pickers';
@@ -31,6 +29,7 @@ const phoneSystemActions: SystemActions = {
     I18nManager.forceRTL(direction === 'rtl');
     if (isRtl !== I18nManager.isRTL) await reloadAppAsync();
   },
+  setTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   keepScreenAwake() {
     const tag = createId();
     // Both calls reject on Android while the activity is destroyed, when there is no screen to keep on.
@@ -41,7 +40,7 @@ const phoneSystemActions: SystemActions = {
 
 export function createPhoneCoreServices(): CoreServices {
   return {
-    database: drizzle(openDatabaseSync('sidelight.db'), DRIZZLE_OPTIONS),
+    database: openPhoneDatabase(),
     files: createFileStore(phoneFileSystem),
     pickers: phonePickers,
     photos: photoConverter,

@@ -38,6 +38,8 @@ export interface SystemActions {
   shareText(text: string): Promise<void>;
   /** Mirrors the native views or stops doing so. A change restarts the phone app, so settings are saved first. */
   setLayoutDirection(direction: 'ltr' | 'rtl' | 'system'): Promise<void>;
+  /** Applies `theme` to what the system draws for the app: pickers, share sheets and Android's navigation bar. */
+  setTheme(theme: 'light' | 'dark' | 'system'): void;
   /** Keeps the screen on until the returned function is called. */
   keepScreenAwake(): () => void;
 }

@@ -29,6 +29,7 @@ export async function createTestCoreServices() {
       openUrl: jest.fn().mockResolvedValue(undefined),
       shareText: jest.fn().mockResolvedValue(undefined),
       setLayoutDirection: jest.fn().mockResolvedValue(undefined),
+      setTheme: jest.fn(),
       keepScreenAwake: jest.fn(() => jest.fn()),
     },
     DateTimePicker: jest.fn(() => null),

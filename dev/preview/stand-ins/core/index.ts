@@ -13,6 +13,7 @@ const browserSystemActions: SystemActions = {
   shareText: async (text) => window.alert(text),
   // A browser mirrors the layout from the root view's `direction` style alone.
   setLayoutDirection: async () => {},
+  setTheme: () => {},
   keepScreenAwake: () => () => {},
 };
 
