@@ -31,7 +31,8 @@ function recreateCacheDirectory(name: string): Directory {
 export function createPhoneSharingServices({ files }: CoreServices): SharingServices {
   /** Copies `file` under its outgoing name. `directory` is in the cache, all that react-native-share serves on Android. */
   async function createNamedCopy({ path, name }: OutgoingFile, directory: Directory): Promise<File> {
-    const copy = new File(directory, name);
+    // As a separate argument, `name` would keep its square brackets unescaped, and Android rejects such a URI.
+    const copy = new File(directory.uri + encodeURIComponent(name));
     await new File(files.getUri(path)).copy(copy);
     return copy;
   }
