@@ -34,7 +34,7 @@ export function ThresholdSlider({ monitor, isListening, silenceDb, onChange }: T
         <Animated.View style={[{ flex: 1, backgroundColor: colors.success, transformOrigin: 'left' }, levelStyle]} />
       </View>
       <Slider
-        aria-label={t('rehearsal.detector.threshold')}
+        accessibilityLabel={t('rehearsal.detector.threshold')}
         aria-valuenow={silenceDb}
         value={silenceDb}
         minimumValue={SILENCE_DB_RANGE.min}

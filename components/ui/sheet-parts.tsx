@@ -4,7 +4,8 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { View } from 'react-native';
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 const BACKDROP_PROPS = {
   appearsOnIndex: 0,
@@ -14,6 +15,17 @@ const BACKDROP_PROPS = {
   accessibilityLabel: '',
   accessibilityHint: '',
 } as const;
+
+const styles = StyleSheet.create({ container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' } });
+
+/** Keeps VoiceOver inside the sheet. iOS hides only the siblings of a modal view, and this one is the navigator's. */
+export function SheetContainer({ children }: PropsWithChildren) {
+  return (
+    <View accessibilityViewIsModal style={styles.container}>
+      {children}
+    </View>
+  );
+}
 
 export function DismissibleBackdrop(props: BottomSheetBackdropProps) {
   return <BottomSheetBackdrop {...props} {...BACKDROP_PROPS} />;

@@ -10,7 +10,7 @@ import { useI18n } from '@/hooks/use-i18n';
 import { useTheme } from '@/hooks/use-theme';
 
 import { IconButton } from './icon-button';
-import { DismissibleBackdrop, FixedBackdrop, SheetBackground, SheetHandle } from './sheet-parts';
+import { DismissibleBackdrop, FixedBackdrop, SheetBackground, SheetContainer, SheetHandle } from './sheet-parts';
 import { Text } from './text';
 import { ThemeScope } from './theme-scope';
 
@@ -39,10 +39,13 @@ export function Sheet({ title, onClose, isDismissible = true, children }: SheetP
   const isMountedRef = useRef(false);
 
   useEffect(() => {
+    const modal = modalRef.current;
     isMountedRef.current = true;
-    modalRef.current?.present();
+    modal?.present();
     return () => {
       isMountedRef.current = false;
+      // The library leaves a sheet on the screen if it unmounts before its opening animation has started.
+      modal?.dismiss();
     };
   }, []);
 
@@ -61,6 +64,7 @@ export function Sheet({ title, onClose, isDismissible = true, children }: SheetP
       enablePanDownToClose={isDismissible}
       // A pan on the content would take the drags of sliders and trim handles.
       enableContentPanningGesture={false}
+      containerComponent={SheetContainer}
       backdropComponent={isDismissible ? DismissibleBackdrop : FixedBackdrop}
       backgroundComponent={SheetBackground}
       backgroundStyle={{ backgroundColor: colors.background, borderRadius: RADII.sheet }}
@@ -74,6 +78,7 @@ export function Sheet({ title, onClose, isDismissible = true, children }: SheetP
             role="dialog"
             aria-modal
             aria-label={title}
+            onAccessibilityEscape={onClose}
             className="gap-3 px-4"
             style={{ paddingBottom: Math.max(keyboardHeight, insets.bottom) + SCREEN_MARGIN }}
           >

@@ -31,7 +31,9 @@ export function SliderField({ label, value, formattedValue, min, max, step, onCh
         </Text>
       </View>
       <Slider
-        aria-label={label}
+        // The native slider ignores aria-* props.
+        accessibilityLabel={label}
+        accessibilityValue={{ text: formattedValue }}
         aria-valuenow={value}
         aria-valuetext={formattedValue}
         value={value}
