@@ -1,4 +1,4 @@
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, Platform, ScrollView, View } from 'react-native';
 
 import { answerConfirmation, useConfirmation } from '@/hooks/use-confirmation';
 import { useI18n } from '@/hooks/use-i18n';
@@ -7,6 +7,9 @@ import { useTheme } from '@/hooks/use-theme';
 import { Button } from './button';
 import { Text } from './text';
 import { ThemeScope } from './theme-scope';
+
+/** While a modal fades out, iOS refuses to present what the answer opens, such as a share sheet or another dialog. */
+const ANIMATION_TYPE = Platform.OS === 'ios' ? 'none' : 'fade';
 
 /** Shows the dialog that requestConfirmation asks for. The app's root renders it once. */
 export function ConfirmDialog() {
@@ -20,7 +23,7 @@ export function ConfirmDialog() {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={ANIMATION_TYPE}
       aria-label={pending.title}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={cancel}

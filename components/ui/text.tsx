@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { FONT_FAMILIES, type ColorName } from '@/constants/design-tokens';
 import { useI18n } from '@/hooks/use-i18n';
@@ -36,11 +36,14 @@ function getFontStyle(language: Language, weight: keyof typeof FONT_FAMILIES) {
 
 export function Text({ variant = 'body', weight, color = 'text', isTabular, className, style, ...props }: TextProps) {
   const { colors } = useTheme();
-  const fontStyle = getFontStyle(useI18n().language, weight ?? VARIANTS[variant].weight);
+  const { language, direction } = useI18n();
+  const fontStyle = getFontStyle(language, weight ?? VARIANTS[variant].weight);
+  // iOS mirrors an explicit alignment, while its default one ignores the direction of the layout.
+  const alignmentClassName = Platform.OS === 'ios' && direction === 'rtl' && 'text-left';
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      className={mergeClassNames(VARIANTS[variant].className, className)}
+      className={mergeClassNames(VARIANTS[variant].className, alignmentClassName, className)}
       style={[fontStyle, { color: colors[color] }, isTabular && { fontVariant: ['tabular-nums'] }, style]}
       {...props}
     />
