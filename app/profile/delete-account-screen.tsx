@@ -64,9 +64,19 @@ export function DeleteAccountScreen({ account }: AccountProps) {
     return isPasswordWrong ? t('profile.deletion.wrongPassword') : undefined;
   }
 
+  // The field is in the footer, because on a small phone the summary would push it and its error out of view.
   const footer = (
     <>
       {deletion.error && !isPasswordWrong && <Notice tone="danger" message={formatError(deletion.error)} />}
+      <PasswordField
+        label={t('account.password')}
+        value={password}
+        maxLength={PASSWORD_LIMITS.maxLength}
+        editable={!deletion.isPending}
+        error={getPasswordError()}
+        onChangeText={changePassword}
+        onSubmitEditing={confirmDeletion}
+      />
       <Button
         variant="danger"
         icon="trash-outline"
@@ -79,15 +89,6 @@ export function DeleteAccountScreen({ account }: AccountProps) {
   return (
     <Screen header={<Header title={t('account.deleteAccount')} />} footer={footer}>
       <DeletionSummary email={account.email} />
-      <PasswordField
-        label={t('account.password')}
-        value={password}
-        maxLength={PASSWORD_LIMITS.maxLength}
-        editable={!deletion.isPending}
-        error={getPasswordError()}
-        onChangeText={changePassword}
-        onSubmitEditing={confirmDeletion}
-      />
       <SubscriptionReminder />
     </Screen>
   );

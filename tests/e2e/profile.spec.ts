@@ -45,6 +45,16 @@ test('acceptance 12: a subscriber’s deletion leaves no cloud data and shows th
   await expect(page.getByText('Night Ferry').first()).toBeVisible();
 });
 
+test('a small phone shows the password that a deletion lacks', async ({ page, server }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openCloudApp(page, server, { account: await server.createAccount() });
+  await openRoute(page, 'DeleteAccount');
+
+  await getButton(page, 'Delete account').click();
+
+  await expect(page.getByLabel('Password', { exact: true })).toBeInViewport();
+});
+
 test('a submitted profile is approved and becomes public with its photos in order', async ({
   page,
   context,
