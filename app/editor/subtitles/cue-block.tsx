@@ -31,6 +31,8 @@ export function CueBlock({ cue, isCurrent, bounds, pointsPerMs, onPress, onRetim
   const warning = getCueWarning(cue);
   const range = useSharedValue<TimeRange>({ startMs, endMs });
   const draggedPart = useSharedValue<CuePart>('whole');
+  /** A drag that ends over the cue can also count as a press. */
+  const hasDragged = useSharedValue(false);
   useEffect(() => range.set({ startMs, endMs }), [range, startMs, endMs]);
 
   const pan = createHorizontalPan()
@@ -43,6 +45,7 @@ export function CueBlock({ cue, isCurrent, bounds, pointsPerMs, onPress, onRetim
     })
     .onUpdate(({ translationX }) => {
       'worklet';
+      hasDragged.set(true);
       range.set(retimeRange({ startMs, endMs }, draggedPart.get(), translationX / pointsPerMs, bounds));
     })
     .onEnd(() => {
@@ -64,7 +67,9 @@ export function CueBlock({ cue, isCurrent, bounds, pointsPerMs, onPress, onRetim
             'mx-px flex-1 flex-row items-center gap-1.5 overflow-hidden rounded-[10px] border-2 px-1.5',
             isCurrent ? 'border-info bg-info/25' : 'border-transparent bg-surfaceMuted',
           )}
-          onPress={onPress}
+          onTouchStart={() => hasDragged.set(false)}
+          onPointerDown={() => hasDragged.set(false)}
+          onPress={() => hasDragged.get() || onPress()}
         >
           {grip}
           {warning && <Icon name="warning" size={14} color="warning" />}
