@@ -8,10 +8,6 @@ export function listTakes(database: Database, projectId: string): Take[] {
   return database.select().from(takes).where(eq(takes.projectId, projectId)).orderBy(desc(takes.createdAt)).all();
 }
 
-export function findTake(database: Database, takeId: string): Take | null {
-  return database.select().from(takes).where(eq(takes.id, takeId)).get() ?? null;
-}
-
 export function insertTake(database: Database, values: typeof takes.$inferInsert): Take {
   return database.insert(takes).values(values).returning().get();
 }

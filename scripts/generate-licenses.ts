@@ -8,7 +8,7 @@ import { dependencies } from '@/package.json';
 
 const OUTPUT_PATH = 'app/settings/generated/licenses.json';
 const SERVER_PACKAGES =
-  /^(argon2|cookie-parser|express|helmet|multer|nodemailer|pg|pino.*|rate-limiter-flexible|react-dom|sharp)$/;
+  /^(argon2|busboy|compression|cookie-parser|damerau-levenshtein|diff|express|helmet|ipaddr.js|jose|nodemailer|pg|pino|rate-limiter-flexible|react-dom|sharp)$/;
 
 const manifestSchema = z.object({ license: z.string().default('') });
 

@@ -14,13 +14,13 @@ export function createPhoneServices(): Services {
   const core = createPhoneCoreServices();
   return {
     ...core,
-    ...createPhoneBriefServices(core),
-    ...createPhoneVoiceServices(core),
+    ...createPhoneBriefServices(),
+    ...createPhoneVoiceServices(),
     ...createPhoneMediaServices(core),
     ...createPhoneSharingServices(core),
     ...createPhoneCaptureServices(core),
     ...createPhoneLanguageServices(),
-    ...createPhoneCloudServices(core),
+    ...createPhoneCloudServices(),
     ...createPhonePrintingServices(core),
     ...createPhoneCipherServices(),
   };

@@ -68,5 +68,3 @@ export function createDraftSession(initialContent: DraftContent, writeContent: (
     },
   };
 }
-
-export type DraftSession = ReturnType<typeof createDraftSession>;

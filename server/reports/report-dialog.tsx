@@ -5,7 +5,7 @@ import { REPORT_LIMITS } from '@/shared/cloud-limits';
 
 import { REPORT_REASONS } from './report-form';
 
-/** The Report button and its dialog, which posts a `ReportForm` to `action`. The page must load the `report` script. */
+/** The Report button and its dialog, which posts a body of `reportFormSchema` to `action`. The page must load the `report` script. */
 export function ReportDialog({ t, action }: { t: ServerTranslate; action: string }) {
   return (
     <>

@@ -10,4 +10,3 @@ export const reportFormSchema = z.object({
   reason: z.enum(REPORT_REASONS),
   details: createTextSchema(REPORT_LIMITS.maxDetailsLength).default(''),
 });
-export type ReportForm = z.output<typeof reportFormSchema>;

@@ -1,7 +1,5 @@
 import TextRecognition, { TextRecognitionScript } from '@react-native-ml-kit/text-recognition';
 
-import type { CoreServices } from '@/services/core/types';
-
 import { phoneIncomingShares } from './phone-incoming-shares';
 import { phonePdfReader } from './phone-pdf-reader';
 import { createPhoneReminders } from './phone-reminders';
@@ -15,7 +13,7 @@ const ML_KIT_SCRIPTS = {
   devanagari: TextRecognitionScript.DEVANAGARI,
 };
 
-export function createPhoneBriefServices(_core: CoreServices): BriefServices {
+export function createPhoneBriefServices(): BriefServices {
   return {
     textRecognizer: {
       recognize: (imageUri, writingSystem) => TextRecognition.recognize(imageUri, ML_KIT_SCRIPTS[writingSystem]),

@@ -1,7 +1,5 @@
 import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, deleteItemAsync, getItem, setItem } from 'expo-secure-store';
 
-import type { CoreServices } from '@/services/core/types';
-
 import { createApiClient, parseApiUrl } from './api-client';
 import { requestPhoneAgeSignal } from './phone-age-signal';
 import { phoneBillingService } from './phone-billing';
@@ -17,7 +15,7 @@ const phoneSecureStore: SecureStore = {
   deleteItem: (key) => deleteItemAsync(key, KEYCHAIN_OPTIONS),
 };
 
-export function createPhoneCloudServices(_core: CoreServices): CloudServices {
+export function createPhoneCloudServices(): CloudServices {
   return {
     api: createApiClient({ baseUrl: parseApiUrl(process.env.EXPO_PUBLIC_API_URL), transport: phoneTransport }),
     secureStore: phoneSecureStore,

@@ -13,13 +13,13 @@ export async function createBrowserServices() {
   const core = await createBrowserCoreServices();
   return {
     ...core,
-    ...createBrowserBriefServices(core),
-    ...createBrowserVoiceServices(core),
+    ...createBrowserBriefServices(),
+    ...createBrowserVoiceServices(),
     ...createBrowserMediaServices(core),
     ...createBrowserSharingServices(core),
     ...createBrowserCaptureServices(core),
     ...createBrowserLanguageServices(),
-    ...createBrowserCloudServices(core),
+    ...createBrowserCloudServices(),
     ...createBrowserPrintingServices(core),
     ...createBrowserCipherServices(),
   };

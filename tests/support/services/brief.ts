@@ -1,7 +1,6 @@
 import type { BriefServices } from '@/services/brief/types';
-import type { CoreServices } from '@/services/core/types';
 
-export function createTestBriefServices(_core: CoreServices): BriefServices {
+export function createTestBriefServices(): BriefServices {
   return {
     textRecognizer: { recognize: jest.fn().mockResolvedValue({ blocks: [] }) },
     pdfReader: { open: jest.fn().mockRejectedValue(new Error('The file is not a PDF')) },

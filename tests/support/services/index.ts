@@ -13,10 +13,10 @@ export async function createTestServices() {
   const core = await createTestCoreServices();
   return {
     ...core,
-    ...createTestBriefServices(core),
-    ...createTestVoiceServices(core),
+    ...createTestBriefServices(),
+    ...createTestVoiceServices(),
     ...createTestMediaServices(core),
-    ...createTestSharingServices(core),
+    ...createTestSharingServices(),
     ...createTestCaptureServices(core),
     ...createTestLanguageServices(),
     ...createTestCloudServices(core),

@@ -1,6 +1,4 @@
-import type { CoreServices } from '@/services/core/types';
-
-export function createTestSharingServices(_core: CoreServices) {
+export function createTestSharingServices() {
   return {
     sharing: {
       shareFiles: jest.fn().mockResolvedValue(undefined),

@@ -35,7 +35,7 @@ function createTestMicrophone() {
   };
 }
 
-export function createTestVoiceServices(_core) {
+export function createTestVoiceServices() {
   return {
     speech: createTestSpeech(),
     microphone: createTestMicrophone(),

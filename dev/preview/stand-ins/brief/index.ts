@@ -1,7 +1,6 @@
 import { createBlobUri } from '@/dev/preview/stand-ins/core/browser-blobs';
 import type { BriefSource } from '@/lib/recognition/types';
 import type { BriefServices, IncomingShares, Reminders } from '@/services/brief/types';
-import type { CoreServices } from '@/services/core/types';
 
 import { browserPdfReader } from './browser-pdf-reader';
 import { createBrowserTextRecognizer } from './browser-text-recognizer';
@@ -37,7 +36,7 @@ const browserReminders: Reminders = {
   subscribeToTaps: () => () => {},
 };
 
-export function createBrowserBriefServices(_core: CoreServices): BriefServices {
+export function createBrowserBriefServices(): BriefServices {
   return {
     textRecognizer: createBrowserTextRecognizer(),
     pdfReader: browserPdfReader,

@@ -2,7 +2,6 @@ import { FakeBillingService } from '@/dev/billing/fake-billing-service';
 import { signPurchaseToken } from '@/dev/billing/sign-purchase-token';
 import { createApiClient } from '@/services/cloud/api-client';
 import type { CloudServices, SecureStore } from '@/services/cloud/types';
-import type { CoreServices } from '@/services/core/types';
 import type { AgeSignal } from '@/shared/hosting';
 
 import { browserTransport } from './browser-transport';
@@ -22,7 +21,7 @@ const browserSecureStore: SecureStore = {
   deleteItem: async (key) => localStorage.removeItem(`secure.${key}`),
 };
 
-export function createBrowserCloudServices(_core: CoreServices) {
+export function createBrowserCloudServices() {
   return {
     api: createApiClient({ baseUrl: window.sidelightApiUrl ?? DEV_SERVER_URL, transport: browserTransport }),
     secureStore: browserSecureStore,
