@@ -30,7 +30,7 @@ const CELL_STYLE = {
 } as const;
 
 /** iOS sends no touch to a fully transparent view. The tiny font makes every tap put the caret after the last digit. */
-const INPUT_STYLE = { opacity: 0.02, fontSize: 1, direction: 'ltr' } as const;
+const INPUT_STYLE = { opacity: 0.02, color: 'transparent', fontSize: 1, direction: 'ltr' } as const;
 
 /**
  * A PIN or code with one cell per digit. It is uncontrolled: a new `key` resets it to `defaultValue`.
