@@ -871,7 +871,6 @@ export const catalog: Translation<AppCatalog> = {
     forgotPassword: 'نسيت كلمة المرور؟',
     code: 'الرمز',
     codeIncomplete: 'يُرجى إدخال الأرقام الستة.',
-    digitsHint: 'رقم واحد في كل خانة',
     resend: 'إرسال رمز جديد',
     resendIn: 'رمز جديد بعد {{time}}',
     resent: 'رمز جديد في طريقه إليك',

@@ -792,7 +792,6 @@ export const catalog: Translation<AppCatalog> = {
     forgotPassword: 'Glemt adgangskoden?',
     code: 'Kode',
     codeIncomplete: 'Indtast alle seks cifre.',
-    digitsHint: 'Ét ciffer i hvert felt',
     resend: 'Send en ny kode',
     resendIn: 'Ny kode om {{time}}',
     resent: 'En ny kode er på vej',

@@ -798,7 +798,6 @@ export const catalog: Translation<AppCatalog> = {
     forgotPassword: 'Passwort vergessen?',
     code: 'Code',
     codeIncomplete: 'Gib alle sechs Ziffern ein.',
-    digitsHint: 'Eine Ziffer pro Feld',
     resend: 'Neuen Code senden',
     resendIn: 'Neuer Code in {{time}}',
     resent: 'Ein neuer Code ist unterwegs',

@@ -554,7 +554,7 @@ export const catalog: Translation<AppCatalog> = {
     models: {
       title: 'Modelos de idioma',
       download: 'Descargar modelo',
-      start: 'Download',
+      start: 'Descargar',
       changeLanguage: 'Cambiar idioma',
       kind: { transcribe: 'Transcripción', translate: 'Traducción' },
       state: {
@@ -804,7 +804,6 @@ export const catalog: Translation<AppCatalog> = {
     forgotPassword: '¿Has olvidado la contraseña?',
     code: 'Código',
     codeIncomplete: 'Escribe los seis dígitos.',
-    digitsHint: 'Un dígito en cada casilla',
     resend: 'Enviar otro código',
     resendIn: 'Nuevo código en {{time}}',
     resent: 'Hay un nuevo código en camino',
@@ -1062,7 +1061,7 @@ export const catalog: Translation<AppCatalog> = {
     submitted: 'Enviado a revisión',
     unsent: 'Tus cambios están guardados en este teléfono. Envíalos a revisión para publicarlos.',
     hide: 'Ocultar perfil',
-    hideHint: 'Turns the link off',
+    hideHint: 'Desactiva el enlace',
     status: {
       draft: {
         title: 'Borrador',

@@ -788,7 +788,6 @@ export const catalog: Translation<AppCatalog> = {
     forgotPassword: 'Unohditko salasanasi?',
     code: 'Koodi',
     codeIncomplete: 'Anna kaikki kuusi numeroa.',
-    digitsHint: 'Yksi numero kuhunkin kenttään',
     resend: 'Lähetä uusi koodi',
     resendIn: 'Uusi koodi: {{time}}',
     resent: 'Uusi koodi on tulossa',

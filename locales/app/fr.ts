@@ -556,7 +556,7 @@ export const catalog: Translation<AppCatalog> = {
     models: {
       title: 'Modèles de langue',
       download: 'Télécharger le modèle',
-      start: 'Download',
+      start: 'Télécharger',
       changeLanguage: 'Changer de langue',
       kind: { transcribe: 'Transcription', translate: 'Traduction' },
       state: {
@@ -801,7 +801,6 @@ export const catalog: Translation<AppCatalog> = {
     forgotPassword: 'Mot de passe oublié ?',
     code: 'Code',
     codeIncomplete: 'Saisissez les six chiffres.',
-    digitsHint: 'Un chiffre par case',
     resend: 'Envoyer un nouveau code',
     resendIn: 'Nouveau code dans {{time}}',
     resent: 'Un nouveau code arrive',
@@ -1069,7 +1068,7 @@ export const catalog: Translation<AppCatalog> = {
     submitted: 'Envoyé pour examen',
     unsent: 'Vos modifications sont enregistrées sur ce téléphone. Envoyez-les pour examen afin de les publier.',
     hide: 'Masquer le profil',
-    hideHint: 'Turns the link off',
+    hideHint: 'Désactive le lien',
     status: {
       draft: {
         title: 'Brouillon',

@@ -767,7 +767,6 @@ export const catalog: Translation<AppCatalog> = {
     forgotPassword: 'שכחת את הסיסמה?',
     code: 'קוד',
     codeIncomplete: 'יש להזין את כל שש הספרות.',
-    digitsHint: 'ספרה אחת בכל שדה',
     resend: 'שליחת קוד חדש',
     resendIn: 'קוד חדש בעוד {{time}}',
     resent: 'קוד חדש בדרך',

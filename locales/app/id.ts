@@ -546,7 +546,7 @@ export const catalog: Translation<AppCatalog> = {
     models: {
       title: 'Model bahasa',
       download: 'Unduh model',
-      start: 'Download',
+      start: 'Unduh',
       changeLanguage: 'Ganti bahasa',
       kind: { transcribe: 'Transkripsi', translate: 'Terjemahan' },
       state: {
@@ -779,7 +779,6 @@ export const catalog: Translation<AppCatalog> = {
     forgotPassword: 'Lupa kata sandi?',
     code: 'Kode',
     codeIncomplete: 'Masukkan keenam digit.',
-    digitsHint: 'Satu digit di tiap kolom',
     resend: 'Kirim kode baru',
     resendIn: 'Kode baru dalam {{time}}',
     resent: 'Kode baru sedang dikirim',
@@ -1028,7 +1027,7 @@ export const catalog: Translation<AppCatalog> = {
     submitted: 'Dikirim untuk ditinjau',
     unsent: 'Perubahan tersimpan di ponsel ini. Kirim untuk ditinjau agar bisa tayang.',
     hide: 'Sembunyikan profil',
-    hideHint: 'Turns the link off',
+    hideHint: 'Menonaktifkan tautan',
     status: {
       draft: {
         title: 'Draf',

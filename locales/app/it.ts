@@ -558,7 +558,7 @@ export const catalog: Translation<AppCatalog> = {
     models: {
       title: 'Modelli linguistici',
       download: 'Scarica modello',
-      start: 'Download',
+      start: 'Scarica',
       changeLanguage: 'Cambia lingua',
       kind: { transcribe: 'Trascrizione', translate: 'Traduzione' },
       state: {
@@ -804,7 +804,6 @@ export const catalog: Translation<AppCatalog> = {
     forgotPassword: 'Password dimenticata?',
     code: 'Codice',
     codeIncomplete: 'Inserisci tutte e sei le cifre.',
-    digitsHint: 'Una cifra per casella',
     resend: 'Invia un nuovo codice',
     resendIn: 'Nuovo codice tra {{time}}',
     resent: 'Un nuovo codice è in arrivo',
@@ -1057,7 +1056,7 @@ export const catalog: Translation<AppCatalog> = {
     submitted: 'Inviato in revisione',
     unsent: 'Le modifiche sono salvate su questo telefono. Inviale in revisione per pubblicarle.',
     hide: 'Nascondi profilo',
-    hideHint: 'Turns the link off',
+    hideHint: 'Disattiva il link',
     status: {
       draft: {
         title: 'Bozza',

@@ -768,7 +768,6 @@ export const catalog: Translation<AppCatalog> = {
     forgotPassword: 'パスワードをお忘れですか？',
     code: 'コード',
     codeIncomplete: '6桁すべて入力してください。',
-    digitsHint: '各欄に1桁ずつ入力',
     resend: 'コードを再送信',
     resendIn: '{{time}}後に再送信できます',
     resent: '新しいコードを送信しました',

@@ -760,7 +760,6 @@ export const catalog: Translation<AppCatalog> = {
     forgotPassword: '비밀번호를 잊으셨나요?',
     code: '인증 코드',
     codeIncomplete: '6자리를 모두 입력하세요.',
-    digitsHint: '한 칸에 한 자리씩',
     resend: '새 코드 보내기',
     resendIn: '{{time}} 후 재전송 가능',
     resent: '새 코드를 보냈어요',

@@ -786,7 +786,6 @@ export const catalog: Translation<AppCatalog> = {
     forgotPassword: 'Glemt passordet?',
     code: 'Kode',
     codeIncomplete: 'Skriv inn alle seks sifrene.',
-    digitsHint: 'Ett siffer i hvert felt',
     resend: 'Send en ny kode',
     resendIn: 'Ny kode om {{time}}',
     resent: 'En ny kode er på vei',

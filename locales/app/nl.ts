@@ -800,7 +800,6 @@ export const catalog: Translation<AppCatalog> = {
     forgotPassword: 'Wachtwoord vergeten?',
     code: 'Code',
     codeIncomplete: 'Voer alle zes cijfers in.',
-    digitsHint: 'Eén cijfer per vakje',
     resend: 'Nieuwe code sturen',
     resendIn: 'Nieuwe code over {{time}}',
     resent: 'Er is een nieuwe code onderweg',

@@ -559,7 +559,7 @@ export const catalog: Translation<AppCatalog> = {
     models: {
       title: 'Modelos de idioma',
       download: 'Baixar modelo',
-      start: 'Download',
+      start: 'Baixar',
       changeLanguage: 'Mudar idioma',
       kind: { transcribe: 'Transcrição', translate: 'Tradução' },
       state: {
@@ -797,7 +797,6 @@ export const catalog: Translation<AppCatalog> = {
     forgotPassword: 'Esqueceu a senha?',
     code: 'Código',
     codeIncomplete: 'Digite os seis dígitos.',
-    digitsHint: 'Um dígito em cada campo',
     resend: 'Enviar novo código',
     resendIn: 'Novo código em {{time}}',
     resent: 'Um novo código está a caminho',
@@ -1047,7 +1046,7 @@ export const catalog: Translation<AppCatalog> = {
     submitted: 'Enviado para análise',
     unsent: 'Suas alterações estão salvas neste celular. Envie para análise para publicá-las.',
     hide: 'Ocultar perfil',
-    hideHint: 'Turns the link off',
+    hideHint: 'Desativa o link',
     status: {
       draft: { title: 'Rascunho', message: 'Uma página sua, acessível só pelo link. A moderação analisa antes.' },
       pending: { title: 'Em análise', message: 'A moderação confere antes que alguém possa ver.' },

@@ -557,7 +557,7 @@ export const catalog: Translation<AppCatalog> = {
     models: {
       title: 'Modele de limbă',
       download: 'Descarcă modelul',
-      start: 'Download',
+      start: 'Descarcă',
       changeLanguage: 'Schimbă limba',
       kind: { transcribe: 'Transcriere', translate: 'Traducere' },
       state: {
@@ -812,7 +812,6 @@ export const catalog: Translation<AppCatalog> = {
     forgotPassword: 'Ai uitat parola?',
     code: 'Cod',
     codeIncomplete: 'Introdu toate cele șase cifre.',
-    digitsHint: 'Câte o cifră în fiecare câmp',
     resend: 'Trimite un cod nou',
     resendIn: 'Cod nou în {{time}}',
     resent: 'Un cod nou e pe drum',
@@ -1060,7 +1059,7 @@ export const catalog: Translation<AppCatalog> = {
     submitted: 'Trimis spre verificare',
     unsent: 'Modificările sunt salvate pe acest telefon. Trimite-le spre verificare ca să le publici.',
     hide: 'Ascunde profilul',
-    hideHint: 'Turns the link off',
+    hideHint: 'Dezactivează linkul',
     status: {
       draft: {
         title: 'Ciornă',

@@ -789,7 +789,6 @@ export const catalog: Translation<AppCatalog> = {
     forgotPassword: 'Glömt lösenordet?',
     code: 'Kod',
     codeIncomplete: 'Ange alla sex siffror.',
-    digitsHint: 'En siffra i varje fält',
     resend: 'Skicka en ny kod',
     resendIn: 'Ny kod om {{time}}',
     resent: 'En ny kod är på väg',

@@ -742,7 +742,6 @@ export const catalog: Translation<AppCatalog> = {
     forgotPassword: '忘记密码？',
     code: '验证码',
     codeIncomplete: '请输入完整的六位数字。',
-    digitsHint: '每格输入一位数字',
     resend: '重新发送验证码',
     resendIn: '{{time}} 后可重新发送',
     resent: '新验证码已发送',

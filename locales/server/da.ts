@@ -317,6 +317,13 @@ export const catalog: Translation<ServerCatalog> = {
         wardrobe: 'Et enkelt halsbånd til dyret og rolige farver til føreren.',
         palette: 'Enggrøn og margeritehvid.',
       },
+      petSet: {
+        title: 'Klar til optagelse',
+        keywords: 'lydig, kommandoer, trænet, fører, pålidelig, reklame',
+        mood: 'En ensfarvet væg og ét ubrudt skud: sit, bliv og kom på tegn.',
+        wardrobe: 'Ingen snor i billedet, og føreren uden for billedet.',
+        palette: 'Hvid, skifer og dyb blå.',
+      },
       petStudio: {
         title: 'Studieven',
         keywords: 'killing, hyggelig, blid, sød, rolig, portræt, sofa, indendørs',

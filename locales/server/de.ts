@@ -320,6 +320,13 @@ export const catalog: Translation<ServerCatalog> = {
         wardrobe: 'Ein schlichtes Halsband fürs Tier und ruhige Farben für den Menschen.',
         palette: 'Wiesengrün und Gänseblümchenweiß.',
       },
+      petSet: {
+        title: 'Bereit fürs Set',
+        keywords: 'gehorsam, kommandos, trainiert, tiertrainer, zuverlässig, werbung',
+        mood: 'Eine schlichte Wand und eine Einstellung ohne Schnitt: Sitz, Bleib und Hier auf Zeichen.',
+        wardrobe: 'Keine Leine im Bild, und die Begleitperson bleibt außerhalb.',
+        palette: 'Weiß, Schiefer und Tiefblau.',
+      },
       petStudio: {
         title: 'Studioliebling',
         keywords: 'kätzchen, gemütlich, sanft, süß, ruhig, porträt, sofa, drinnen',

@@ -317,6 +317,13 @@ export const catalog: Translation<ServerCatalog> = {
         wardrobe: 'Un collar liso para el animal y colores discretos para quien lo guía.',
         palette: 'Verde prado y blanco margarita.',
       },
+      petSet: {
+        title: 'Listo para rodar',
+        keywords: 'obediente, órdenes, adiestrado, guía, fiable, anuncio',
+        mood: 'Una pared lisa y una sola toma: sentado, quieto y ven a la señal.',
+        wardrobe: 'Sin correa a la vista y con el guía fuera de plano.',
+        palette: 'Blanco, pizarra y azul profundo.',
+      },
       petStudio: {
         title: 'Compañía de estudio',
         keywords: 'gatito, acogedor, dócil, adorable, tranquilo, retrato, sofá, interior',

@@ -318,6 +318,13 @@ export const catalog: Translation<ServerCatalog> = {
         wardrobe: 'Eläimelle yksinkertainen panta ja ohjaajalle hillityt värit.',
         palette: 'Niitynvihreä ja päivänkakkaranvalkoinen.',
       },
+      petSet: {
+        title: 'Valmiina kuvauksiin',
+        keywords: 'tottelevainen, käskyt, koulutettu, ohjaaja, luotettava, mainos',
+        mood: 'Yksivärinen seinä ja yksi yhtenäinen otos: istu, paikka ja tänne merkistä.',
+        wardrobe: 'Talutinta ei näy, ja ohjaaja on kuvan ulkopuolella.',
+        palette: 'Valkoinen, liuskeenharmaa ja syvänsininen.',
+      },
       petStudio: {
         title: 'Studiokaveri',
         keywords: 'kissanpentu, kodikas, lempeä, söpö, rauhallinen, muotokuva, sohva, sisällä',

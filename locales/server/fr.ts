@@ -322,6 +322,13 @@ export const catalog: Translation<ServerCatalog> = {
         wardrobe: 'Un collier uni pour l’animal, des couleurs discrètes pour qui le guide.',
         palette: 'Vert prairie et blanc pâquerette.',
       },
+      petSet: {
+        title: 'Prêt à tourner',
+        keywords: 'obéissant, ordres, dressé, dresseur, fiable, publicité',
+        mood: 'Un mur uni et un seul plan : assis, pas bouger et rappel au signal.',
+        wardrobe: 'Pas de laisse visible, et le maître hors champ.',
+        palette: 'Blanc, ardoise et bleu profond.',
+      },
       petStudio: {
         title: 'Compagnon de studio',
         keywords: 'chaton, douillet, doux, mignon, calme, portrait, canapé, intérieur',

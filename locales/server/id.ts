@@ -308,6 +308,13 @@ export const catalog: Translation<ServerCatalog> = {
         wardrobe: 'Kalung polos untuk hewan dan warna kalem untuk pendampingnya.',
         palette: 'Hijau padang dan putih aster.',
       },
+      petSet: {
+        title: 'Siap syuting',
+        keywords: 'patuh, perintah, terlatih, pawang, andal, iklan',
+        mood: 'Dinding polos dan satu shot tanpa jeda: duduk, diam, dan datang sesuai aba-aba.',
+        wardrobe: 'Tali tidak terlihat dan pawang di luar bingkai.',
+        palette: 'Putih, abu-abu batu, dan biru tua.',
+      },
       petStudio: {
         title: 'Teman studio',
         keywords: 'anak kucing, nyaman, jinak, imut, gemas, tenang, potret, sofa, dalam ruangan',

@@ -317,6 +317,13 @@ export const catalog: Translation<ServerCatalog> = {
         wardrobe: 'Un collare semplice per l’animale e colori sobri per chi lo conduce.',
         palette: 'Verde prato e bianco margherita.',
       },
+      petSet: {
+        title: 'Pronto per il set',
+        keywords: 'obbediente, comandi, addestrato, conduttore, affidabile, spot',
+        mood: 'Una parete neutra e un’unica ripresa: seduto, resta e vieni al segnale.',
+        wardrobe: 'Nessun guinzaglio in vista e chi conduce fuori campo.',
+        palette: 'Bianco, ardesia e blu profondo.',
+      },
       petStudio: {
         title: 'Compagno di studio',
         keywords: 'gattino, accogliente, docile, tenero, calmo, ritratto, divano, interni',

@@ -311,6 +311,13 @@ export const catalog: Translation<ServerCatalog> = {
         wardrobe: '動物には無地の首輪、ハンドラーは控えめな色で。',
         palette: '草原の緑とデイジーの白。',
       },
+      petSet: {
+        title: '撮影準備OK',
+        keywords: '従順, コマンド, しつけ, トレーナー, 訓練, 広告',
+        mood: '無地の壁の前でワンカット。合図で「おすわり」「待て」「おいで」を見せます。',
+        wardrobe: 'リードは映さず、ハンドラーはフレームの外に。',
+        palette: '白、スレートグレー、深い青。',
+      },
       petStudio: {
         title: 'スタジオの相棒',
         keywords: '子猫, ほっこり, おとなしい, かわいい, 穏やか, ポートレート, ソファ, 室内',

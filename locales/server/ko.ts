@@ -308,6 +308,13 @@ export const catalog: Translation<ServerCatalog> = {
         wardrobe: '동물은 무지 목걸이, 핸들러는 차분한 색으로.',
         palette: '풀밭의 초록과 데이지의 흰색.',
       },
+      petSet: {
+        title: '촬영 준비 완료',
+        keywords: '순종, 명령, 훈련, 핸들러, 믿음직, 광고',
+        mood: '단색 벽 앞에서 끊지 않고 한 번에 찍어요. 신호에 맞춰 앉아, 기다려, 이리 와.',
+        wardrobe: '목줄은 보이지 않게, 핸들러는 화면 밖에 있어요.',
+        palette: '흰색, 슬레이트 그레이, 짙은 파랑.',
+      },
       petStudio: {
         title: '스튜디오 친구',
         keywords: '아기 고양이, 포근한, 순한, 귀여운, 차분한, 초상, 소파, 실내',

@@ -318,6 +318,13 @@ export const catalog: Translation<ServerCatalog> = {
         wardrobe: 'Et enkelt halsbånd til dyret og rolige farger til føreren.',
         palette: 'Enggrønt og prestekragehvitt.',
       },
+      petSet: {
+        title: 'Klar for opptak',
+        keywords: 'lydig, kommandoer, trent, fører, pålitelig, reklame',
+        mood: 'En ensfarget vegg og én sammenhengende tagning: sitt, bli og kom på signal.',
+        wardrobe: 'Ikke noe bånd i bildet, og føreren utenfor bildet.',
+        palette: 'Hvitt, skifer og dyp blå.',
+      },
       petStudio: {
         title: 'Studiovenn',
         keywords: 'kattunge, koselig, snill, søt, rolig, portrett, sofa, innendørs',

@@ -317,6 +317,13 @@ export const catalog: Translation<ServerCatalog> = {
         wardrobe: 'Een effen halsband voor het dier en rustige kleuren voor de begeleider.',
         palette: 'Weidegroen en madeliefjeswit.',
       },
+      petSet: {
+        title: 'Klaar voor de set',
+        keywords: 'gehoorzaam, commando, getraind, begeleider, betrouwbaar, reclame',
+        mood: 'Een effen muur en één doorlopend shot: zit, blijf en kom op teken.',
+        wardrobe: 'Geen riem in beeld en de begeleider buiten beeld.',
+        palette: 'Wit, leigrijs en diepblauw.',
+      },
       petStudio: {
         title: 'Studiomaatje',
         keywords: 'kitten, knus, lief, schattig, rustig, portret, bank, binnen',

@@ -314,6 +314,13 @@ export const catalog: Translation<ServerCatalog> = {
         wardrobe: 'Uma coleira lisa para o animal e cores discretas para quem o conduz.',
         palette: 'Verde-campo e branco-margarida.',
       },
+      petSet: {
+        title: 'Pronto para o set',
+        keywords: 'obediente, comandos, adestrado, adestrador, confiável, comercial',
+        mood: 'Uma parede lisa e um só plano: senta, fica e vem ao sinal.',
+        wardrobe: 'Sem guia à vista e com quem conduz fora de quadro.',
+        palette: 'Branco, ardósia e azul profundo.',
+      },
       petStudio: {
         title: 'Companhia de estúdio',
         keywords: 'gatinho, aconchegante, dócil, fofo, calmo, retrato, sofá, interno',

@@ -323,6 +323,13 @@ export const catalog: Translation<ServerCatalog> = {
         wardrobe: 'O zgardă simplă pentru animal și culori discrete pentru însoțitor.',
         palette: 'Verde de pajiște și alb de margaretă.',
       },
+      petSet: {
+        title: 'Gata de filmare',
+        keywords: 'ascultător, comenzi, dresat, dresor, de încredere, reclamă',
+        mood: 'Un perete simplu și un singur cadru: șezi, stai și vino la semnal.',
+        wardrobe: 'Fără lesă la vedere, cu însoțitorul în afara cadrului.',
+        palette: 'Alb, ardezie și albastru intens.',
+      },
       petStudio: {
         title: 'Companion de studio',
         keywords: 'pisoi, confortabil, blând, drăguț, calm, portret, canapea, interior',

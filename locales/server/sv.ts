@@ -314,6 +314,13 @@ export const catalog: Translation<ServerCatalog> = {
         wardrobe: 'Ett enkelt halsband för djuret och lugna färger för föraren.',
         palette: 'Ängsgrönt och prästkragevitt.',
       },
+      petSet: {
+        title: 'Redo för inspelning',
+        keywords: 'lydig, kommandon, tränad, förare, pålitlig, reklam',
+        mood: 'En slät vägg och en enda tagning: sitt, stanna och kom på signal.',
+        wardrobe: 'Inget koppel syns och föraren är utanför bild.',
+        palette: 'Vitt, skiffer och djupblått.',
+      },
       petStudio: {
         title: 'Studiokompis',
         keywords: 'kattunge, mysig, snäll, söt, lugn, porträtt, soffa, inomhus',

@@ -300,6 +300,13 @@ export const catalog: Translation<ServerCatalog> = {
         wardrobe: '动物戴素色项圈，带宠人穿低调的颜色。',
         palette: '草地绿和雏菊白。',
       },
+      petSet: {
+        title: '随时开拍',
+        keywords: '听话, 口令, 训练, 训导员, 可靠, 广告',
+        mood: '纯色墙面，一镜到底：听指令坐下、等待、过来。',
+        wardrobe: '画面中不露牵引绳，训导员留在镜头外。',
+        palette: '白色、石板灰和深蓝。',
+      },
       petStudio: {
         title: '影棚伙伴',
         keywords: '小猫, 温馨, 温顺, 可爱, 安静, 肖像, 沙发, 室内',

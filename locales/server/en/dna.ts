@@ -199,6 +199,13 @@ export const dna = {
       wardrobe: 'A plain collar for the animal and quiet colours for the handler.',
       palette: 'Meadow green and daisy white.',
     },
+    petSet: {
+      title: 'Ready for set',
+      keywords: 'obedient, commands, working, handler, reliable, commercial',
+      mood: 'A plain wall and one unbroken shot: sit, stay and come on cue.',
+      wardrobe: 'No lead in view, and the handler out of frame.',
+      palette: 'White, slate and deep blue.',
+    },
     petStudio: {
       title: 'Studio companion',
       keywords: 'kitten, cosy, gentle, cute, calm, portrait, sofa, indoor',
