@@ -23,5 +23,6 @@ export const DNA_PALETTES = {
   neon: { paper: '#150F2B', tint: '#2A1F52', accent: '#FF7AC6', ink: '#F1ECFF' },
   travel: { paper: '#FBF7EE', tint: '#D9ECEC', accent: '#116A73', ink: '#1F2D30' },
   petPlay: { paper: '#FBFDF5', tint: '#E3F0CB', accent: '#3F6F1C', ink: '#232B1A' },
+  petSet: { paper: '#FCFDFE', tint: '#DCE3EA', accent: '#24527F', ink: '#1A2430' },
   petStudio: { paper: '#F5F0EA', tint: '#E2D5C5', accent: '#8A4A25', ink: '#2C221B' },
 };

@@ -36,4 +36,5 @@ export const STYLES: Style[] = [
   { id: 'travel', category: 'creator', layout: 'thirds', framings: ['threeQuarter', 'fullBody'] },
   { id: 'petPlay', category: 'pet', layout: 'grid', framings: ['fullBody', 'threeQuarter'] },
   { id: 'petStudio', category: 'pet', layout: 'centered', framings: ['closeUp', 'mediumCloseUp'] },
+  { id: 'petSet', category: 'pet', layout: 'banner', framings: ['fullBody', 'medium'] },
 ];
