@@ -29,15 +29,10 @@ export function CleanUpRow() {
       cleanUp.mutate();
   }
 
+  if (removableExports.length === 0) return null;
   return (
     <RowGroup>
-      <ListRow
-        icon="sparkles-outline"
-        title={title}
-        subtitle={message}
-        disabled={removableExports.length === 0}
-        onPress={confirmCleanUp}
-      />
+      <ListRow icon="sparkles-outline" title={title} subtitle={message} onPress={confirmCleanUp} />
     </RowGroup>
   );
 }
