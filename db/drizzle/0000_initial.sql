@@ -76,6 +76,7 @@ CREATE TABLE `exported_files` (
 	`height` integer NOT NULL,
 	`has_burnt_in_subtitles` integer DEFAULT false NOT NULL,
 	`has_slate` integer DEFAULT false NOT NULL,
+	`is_room_copy` integer DEFAULT false NOT NULL,
 	`created_at` integer NOT NULL,
 	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`required_file_id`) REFERENCES `required_files`(`id`) ON UPDATE no action ON DELETE set null,

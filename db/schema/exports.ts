@@ -60,6 +60,8 @@ export const exportedFiles = sqliteTable(
     height: integer().notNull(),
     hasBurntInSubtitles: flagColumn(),
     hasSlate: flagColumn(),
+    /** A smaller copy that was made because a room refused the original. */
+    isRoomCopy: flagColumn(),
     createdAt: createdAtColumn(),
   },
   (table) => [index('exported_files_project').on(table.projectId)],

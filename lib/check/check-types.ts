@@ -13,6 +13,7 @@ export interface CheckedExport {
   subtitlePath: string | null;
   hasBurntInSubtitles: boolean;
   hasSlate: boolean;
+  isRoomCopy: boolean;
 }
 
 /** `id` is null for the one scene that a project without required files needs. */

@@ -23,7 +23,7 @@ export function groupByRequiredFile<Export extends CheckedExport>(
 
 /**
  * Returns what to send for each required file: its newest video in each ratio, and only in `briefRatios` if it has any.
- * `exports` is sorted newest first.
+ * A room copy counts only where its ratio has no other video. `exports` is sorted newest first.
  */
 export function selectSubmissions<Export extends CheckedExport>(
   requiredFiles: readonly CheckedFile[],
@@ -31,7 +31,8 @@ export function selectSubmissions<Export extends CheckedExport>(
   briefRatios: readonly Ratio[],
 ): Submission<Export>[] {
   return groupByRequiredFile(requiredFiles, exports).map(({ file, videos }) => {
-    const newestVideos = videos.filter((video) => videos.find(({ ratio }) => ratio === video.ratio) === video);
+    const ranked = [...videos.filter((video) => !video.isRoomCopy), ...videos.filter((video) => video.isRoomCopy)];
+    const newestVideos = ranked.filter((video) => ranked.find(({ ratio }) => ratio === video.ratio) === video);
     const requestedVideos = newestVideos.filter((video) => briefRatios.some((ratio) => ratio === video.ratio));
     return { file, videos: requestedVideos.length > 0 ? requestedVideos : newestVideos };
   });

@@ -28,7 +28,7 @@ export interface CoverTask {
 }
 
 /** Everything that one export writes. Its file names differ, so a name identifies a file. */
-export interface ExportJob extends Pick<ExportOptions, 'burnsInSubtitles' | 'writesSubtitleFile'> {
+export interface ExportJob extends Pick<ExportOptions, 'burnsInSubtitles' | 'writesSubtitleFile' | 'isRoomCopy'> {
   projectId: string;
   maxSizeBytes: number | null;
   videos: VideoTask[];
@@ -81,6 +81,7 @@ export function createExportJob(setup: ExportSetup, options: ExportOptions, labe
     maxSizeBytes: getTargetSizeBytes(options.sizeTarget, requirements),
     burnsInSubtitles: options.burnsInSubtitles,
     writesSubtitleFile: options.writesSubtitleFile,
+    isRoomCopy: options.isRoomCopy,
     videos: options.ratios.length > 0 ? files.map(createVideoTask) : [],
     cover: coverClip ? createCoverTask(coverClip) : null,
   };

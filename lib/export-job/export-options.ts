@@ -20,6 +20,7 @@ export interface ExportOptions {
   /** Source time. Null is the middle of the trimmed clip. */
   coverAtMs: number | null;
   coverShowsName: boolean;
+  isRoomCopy?: boolean;
 }
 
 /** Returns the brief's ratios, else the one nearest the source's, and the brief's size limit if it has one. */
@@ -55,6 +56,7 @@ export function createRoomCopyOptions({ files }: ExportSetup, source: RoomCopySo
     sizeTarget: { kind: 'room' },
     skippedFileIds: hasSourceFile ? otherFileIds : [],
     hasCover: false,
+    isRoomCopy: true,
   };
 }
 

@@ -81,6 +81,7 @@ function saveVideo(context: JobContext, task: VideoTask, video: ExportedVideo, f
       // The container rounds up to a whole frame, which must not fail a take trimmed to exactly the limit.
       durationMs: Math.round(Math.min(video.durationMs, getClipsDurationMs(task.clips))),
       hasBurntInSubtitles: job.burnsInSubtitles && cues.length > 0,
+      isRoomCopy: job.isRoomCopy,
       hasSlate: task.clips.some((clip) => clip.take.kind === 'slate'),
     });
   });
