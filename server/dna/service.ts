@@ -66,9 +66,7 @@ export function suggestIdeas(request: DnaRequest, language: Language): { ideas: 
   const relatedStyles = matches[0]
     ? rankedStyles.filter(({ category }) => category === matches[0]?.category)
     : rankedStyles.filter((style) => style === rankedStyles.find(({ category }) => category === style.category));
-  // Only the pet category is too small for that, and most of its work is commercial.
-  const commercialStyles = rankedStyles.filter(({ category }) => category === 'commercial');
-  const styles = [...new Set([...matches, ...relatedStyles, ...commercialStyles])];
+  const styles = [...new Set([...matches, ...relatedStyles])];
   const ideaCount = Math.min(Math.max(matches.length, MIN_IDEA_COUNT), MAX_IDEA_COUNT);
   return {
     ideas: styles.slice(0, ideaCount).map((style) => composeIdea(style, request.requirements, t)),
