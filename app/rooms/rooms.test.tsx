@@ -9,6 +9,8 @@ import { signInFakeVip } from '@/tests/support/fake-account';
 import { insertTestProject } from '@/tests/support/records';
 import { createTestServices, pressControl, renderApp, typeText } from '@/tests/support/render-app';
 
+import { cancelRoomUploads } from './upload-store';
+
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn().mockResolvedValue(true) }));
 
 let services;
@@ -20,6 +22,9 @@ beforeEach(async () => {
   user = signInFakeVip(services);
   room = insertRoom(user);
 });
+
+// An upload outlives its screen, and a stalled one would time out during another test file.
+afterEach(() => act(async () => cancelRoomUploads(room.id)));
 
 async function insertVideoExport(values = {}) {
   const project = insertTestProject(services.database, { title: 'Callback' });

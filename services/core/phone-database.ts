@@ -5,7 +5,7 @@ import { DRIZZLE_OPTIONS, type Database } from '@/db/database';
 
 /**
  * Opens the database with one prepared statement per SQL text. Drizzle prepares a statement for each query and never
- * finalizes it (drizzle-orm issue 4519), which would leak its native memory and its bound values.
+ * finalizes it, which would leak its native memory and its bound values.
  */
 export function openPhoneDatabase(): Database {
   const connection = openDatabaseSync('sidelight.db');
