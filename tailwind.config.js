@@ -5,7 +5,7 @@ const mapValues = (object, mapValue) =>
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  content: { relative: true, files: ['./{app,components,services}/**/*.{ts,tsx}', './dev/preview/stand-ins/**/*.tsx'] },
+  content: [`${__dirname}/{app,components,services}/**/*.{ts,tsx}`, `${__dirname}/dev/preview/stand-ins/**/*.tsx`],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {
