@@ -1,4 +1,3 @@
-import { intlFormat } from 'date-fns/intlFormat';
 import { isSameYear } from 'date-fns/isSameYear';
 
 import { MEGABYTE, SECOND_MS } from './units';
@@ -14,24 +13,29 @@ export function formatTimecode(durationMs: number): string {
   return hours > 0 ? `${hours}:${padTwoDigits(minutes)}:${seconds}` : `${minutes}:${seconds}`;
 }
 
+const DATE_OPTIONS = { weekday: 'short', day: 'numeric', month: 'short' } as const;
 const TIME_OPTIONS = { hour: 'numeric', minute: '2-digit' } as const;
 
-function getDateOptions(date: Date) {
-  const year = isSameYear(date, new Date()) ? undefined : 'numeric';
-  return { weekday: 'short', day: 'numeric', month: 'short', year } as const;
+/** Returns a function that formats a date with `options`, adding the year unless it is the current one. */
+function createDateFormatter(locale: string, options: Intl.DateTimeFormatOptions) {
+  // Creating a format costs far more than using one, so list rows share these.
+  const currentYearFormat = new Intl.DateTimeFormat(locale, options);
+  const otherYearFormat = new Intl.DateTimeFormat(locale, { ...options, year: 'numeric' });
+  return (date: Date) => (isSameYear(date, new Date()) ? currentYearFormat : otherYearFormat).format(date);
 }
 
 /** Returns the date and number formatters for the BCP 47 tag `locale`. Dates omit the current year. */
 export function createFormatter(locale: string) {
   const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
+  const timeFormat = new Intl.DateTimeFormat(locale, TIME_OPTIONS);
   return {
     locale,
     formatNumber: (value: number) => numberFormat.format(value),
     /** Returns the number of megabytes without its unit. A non-zero size is at least 0.1. */
     formatMegabytes: (sizeBytes: number) =>
       numberFormat.format(sizeBytes > 0 ? Math.max(sizeBytes / MEGABYTE, 0.1) : 0),
-    formatDate: (date: Date) => intlFormat(date, getDateOptions(date), { locale }),
-    formatTime: (date: Date) => intlFormat(date, TIME_OPTIONS, { locale }),
-    formatDateTime: (date: Date) => intlFormat(date, { ...getDateOptions(date), ...TIME_OPTIONS }, { locale }),
+    formatDate: createDateFormatter(locale, DATE_OPTIONS),
+    formatTime: (date: Date) => timeFormat.format(date),
+    formatDateTime: createDateFormatter(locale, { ...DATE_OPTIONS, ...TIME_OPTIONS }),
   };
 }
