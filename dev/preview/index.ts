@@ -19,6 +19,12 @@ function disableScrollOnFocus(): void {
   };
 }
 
+/** A phone keeps a covered screen laid out. Under `display: none`, FlashList measures rows as empty and mounts them all. */
+function keepCoveredScreensLaidOut(): void {
+  const textContent = '[aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }';
+  document.head.append(Object.assign(document.createElement('style'), { textContent }));
+}
+
 async function startPreview(): Promise<void> {
   const props = {
     services: await createBrowserServices(),
@@ -30,4 +36,5 @@ async function startPreview(): Promise<void> {
 }
 
 disableScrollOnFocus();
+keepCoveredScreensLaidOut();
 void startPreview();
