@@ -37,7 +37,7 @@ function PresetTile({ preset, isSelected, onPress }: PresetTileProps) {
       )}
       onPress={onPress}
     >
-      <Image alt="" source={image?.uri} contentFit="contain" style={{ height: 26 }} />
+      <Image accessibilityLabel="" source={image?.uri} contentFit="contain" style={{ height: 26 }} />
     </Touchable>
   );
 }
