@@ -8,6 +8,7 @@ import { assertBriefSize } from '@/lib/recognition/brief-limits';
 import type { BriefSource } from '@/lib/recognition/types';
 import { UserError } from '@/lib/user-error';
 
+import { briefFiles } from './phone-brief-files';
 import type { IncomingShares } from './types';
 
 const FILE_URL_PATTERN = /^(file|content):\/\//;
@@ -15,7 +16,8 @@ const FILE_URL_PATTERN = /^(file|content):\/\//;
 /** Copies the file, because the sender's grant and the share extension's copy both end with the share. */
 async function receiveFile(uri: string, declaredMimeType?: string): Promise<BriefSource> {
   const original = new File(uri);
-  const { name, size: sizeBytes } = original;
+  const name = await briefFiles.getDisplayName(uri);
+  const sizeBytes = original.size;
   const mimeType = original.type || declaredMimeType || '';
   assertBriefSize({ name, sizeBytes });
   if (mimeType === 'text/plain') return { type: 'text', text: await original.text() };
@@ -36,11 +38,14 @@ async function receiveSharedPayloads(): Promise<BriefSource[]> {
 }
 
 async function receiveOpenedFile(uri: string): Promise<BriefSource[]> {
+  const file = new File(uri);
+  // A restart repeats the launch URL, whose file has been deleted or whose grant has ended.
+  if (!file.exists) return [];
   try {
     return [await receiveFile(uri)];
   } finally {
     // "Open in" on iOS leaves its own copy in the app's inbox.
-    if (uri.includes('/Documents/Inbox/')) new File(uri).delete();
+    if (uri.includes('/Documents/Inbox/')) file.delete();
   }
 }
 

@@ -1,10 +1,13 @@
-import PdfPageImage from '@dariyd/react-native-pdf-page-image';
+import { File, Paths } from 'expo-file-system';
 import { extractTextFromPage, getPageCount } from 'expo-pdf-text-extract';
 
+import { createId } from '@/lib/id';
 import { PDF_RENDER_SCALE, type PdfReader } from '@/lib/recognition/types';
 
+import { briefFiles } from './phone-brief-files';
+
 /** A scanner may declare a page in pixels, whose image at PDF_RENDER_SCALE would not fit in memory. */
-const RENDER_OPTIONS = { quality: 95, maxDimension: 3000 };
+const MAX_IMAGE_SIDE = 3000;
 
 const isPasswordError = (error: unknown) =>
   error instanceof Error &&
@@ -13,17 +16,19 @@ const isPasswordError = (error: unknown) =>
 
 export const phonePdfReader: PdfReader = {
   async open(uri, password) {
+    const pageImage = new File(Paths.cache, `${createId()}.jpg`);
     try {
       return {
         pageCount: await getPageCount(uri, password),
         // The text extractor counts pages from 1 and the renderer from 0.
         readPageText: (pageIndex) => extractTextFromPage(uri, pageIndex + 1, password),
         async renderPage(pageIndex) {
-          // Only closing deletes rendered images, and those of a long scan would fill the storage.
-          await PdfPageImage.close(uri);
-          return (await PdfPageImage.generate(uri, pageIndex, PDF_RENDER_SCALE, RENDER_OPTIONS)).uri;
+          await briefFiles.renderPdfPage(uri, pageIndex, PDF_RENDER_SCALE, MAX_IMAGE_SIDE, pageImage.uri);
+          return pageImage.uri;
         },
-        close: () => PdfPageImage.close(uri),
+        async close() {
+          if (pageImage.exists) pageImage.delete();
+        },
       };
     } catch (error) {
       if (isPasswordError(error)) return null;
