@@ -1,11 +1,13 @@
-import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { createAudioPlayer } from 'expo-audio';
 
+import { releasePlayer, setPlaybackMode, subscribeToInterruptions } from './phone-audio-session';
 import type { AudioOutput } from './types';
 
 let finishPlayback: (() => void) | undefined;
 
 export const phoneAudioOutput: AudioOutput = {
-  activate: () => setAudioModeAsync({ playsInSilentMode: true }),
+  activate: setPlaybackMode,
+  subscribeToInterruptions,
 
   play: (uri) =>
     new Promise((resolve, reject) => {
@@ -19,8 +21,7 @@ export const phoneAudioOutput: AudioOutput = {
       finishPlayback = () => {
         finishPlayback = undefined;
         subscription.remove();
-        player.pause();
-        player.remove();
+        releasePlayer(player);
         resolve();
       };
       player.play();

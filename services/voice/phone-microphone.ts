@@ -1,12 +1,8 @@
-import {
-  AudioModule,
-  requestRecordingPermissionsAsync,
-  getRecordingPermissionsAsync,
-  setAudioModeAsync,
-} from 'expo-audio';
+import { AudioModule, requestRecordingPermissionsAsync, getRecordingPermissionsAsync } from 'expo-audio';
 
 import { PermissionDeniedError } from '@/lib/user-error';
 
+import { setPlaybackMode } from './phone-audio-session';
 import type { Microphone } from './types';
 
 const STREAM_OPTIONS = { sampleRate: 48_000, channels: 1, encoding: 'float32' };
@@ -30,7 +26,7 @@ export const phoneMicrophone: Microphone = {
       stream.stop();
       stream.release();
       // On iOS the stream leaves a record-only audio session, in which nothing is audible.
-      await setAudioModeAsync({ playsInSilentMode: true });
+      await setPlaybackMode();
     }
 
     try {

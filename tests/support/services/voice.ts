@@ -35,14 +35,20 @@ function createTestMicrophone() {
   };
 }
 
-export function createTestVoiceServices() {
+function createTestAudioOutput() {
+  const interruptionListeners = new Set<() => void>();
   return {
-    speech: createTestSpeech(),
-    microphone: createTestMicrophone(),
-    audioOutput: {
-      activate: jest.fn().mockResolvedValue(undefined),
-      play: jest.fn().mockResolvedValue(undefined),
-      stop: jest.fn(),
+    activate: jest.fn().mockResolvedValue(undefined),
+    play: jest.fn().mockResolvedValue(undefined),
+    stop: jest.fn(),
+    subscribeToInterruptions(onInterruption) {
+      interruptionListeners.add(onInterruption);
+      return () => void interruptionListeners.delete(onInterruption);
     },
+    emitInterruption: () => [...interruptionListeners].forEach((listener) => listener()),
   };
+}
+
+export function createTestVoiceServices() {
+  return { speech: createTestSpeech(), microphone: createTestMicrophone(), audioOutput: createTestAudioOutput() };
 }

@@ -5,6 +5,7 @@ export function createBrowserAudioOutput(): AudioOutput {
   return {
     // A browser has no audio session.
     activate: async () => {},
+    subscribeToInterruptions: () => () => {},
     play: (uri) =>
       new Promise((resolve, reject) => {
         audio?.pause();
