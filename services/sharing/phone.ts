@@ -12,12 +12,13 @@ import type { OutgoingFile, SharingServices } from './types';
 /** The error codes with which iOS and Android report a dismissed directory picker. */
 const PICKER_CANCELLED_CODES: unknown[] = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];
 
+const getErrorCode = (error: unknown) => (error instanceof Error && 'code' in error ? error.code : undefined);
+
 async function pickDirectory(): Promise<Directory> {
   try {
     return await Directory.pickDirectoryAsync();
   } catch (error) {
-    const isCancelled = error instanceof Error && 'code' in error && PICKER_CANCELLED_CODES.includes(error.code);
-    throw isCancelled ? new CancelledError() : error;
+    throw PICKER_CANCELLED_CODES.includes(getErrorCode(error)) ? new CancelledError() : error;
   }
 }
 
@@ -46,6 +47,17 @@ export function createPhoneSharingServices({ files }: CoreServices): SharingServ
     }
   }
 
+  async function saveUnderUnusedName(file: OutgoingFile, directory: Directory, usedNames: string[]): Promise<void> {
+    const name = findUnusedFileName(file.name, usedNames);
+    try {
+      await withNamedCopy({ ...file, name }, (copy) => copy.copy(directory));
+    } catch (error) {
+      // Some Android providers list documents by ID, so only the copy reveals that `name` is in use.
+      if (getErrorCode(error) !== 'ERR_DESTINATION_ALREADY_EXISTS') throw error;
+      await saveUnderUnusedName(file, directory, [...usedNames, name]);
+    }
+  }
+
   return {
     sharing: {
       async shareFiles(outgoingFiles) {
@@ -67,8 +79,7 @@ export function createPhoneSharingServices({ files }: CoreServices): SharingServ
         const directory = await pickDirectory();
         for (const file of outgoingFiles) {
           const usedNames = directory.list().map((entry) => entry.name);
-          const name = findUnusedFileName(file.name, usedNames);
-          await withNamedCopy({ ...file, name }, (copy) => copy.copy(directory));
+          await saveUnderUnusedName(file, directory, usedNames);
         }
       },
     },
