@@ -22,7 +22,7 @@ function setUpPhone({
   return Object.assign(ExpoSpeechRecognitionModule, {
     getSupportedLocales: async () => ({ locales: SUPPORTED_LOCALES, installedLocales }),
     supportsOnDeviceRecognition: () => hasDefaultModel,
-    requestMicrophonePermissionsAsync: async () => ({ granted: true }),
+    getMicrophonePermissionsAsync: async () => ({ granted: true }),
     addListener(eventName, listener) {
       listeners.set(eventName, listener);
       return { remove: () => listeners.delete(eventName) };

@@ -39,6 +39,13 @@ function findLocale(locales: string[], lang: Language): string | undefined {
   return regionalLocales[0] ?? candidates[0];
 }
 
+/** The library checks this permission even when it reads a file. */
+async function requireMicrophonePermission(): Promise<void> {
+  // A request pauses the activity on Android, which reads as leaving the app, so it is made only when needed.
+  if ((await recognizer.getMicrophonePermissionsAsync()).granted) return;
+  if (!(await recognizer.requestMicrophonePermissionsAsync()).granted) throw new PermissionDeniedError('microphone');
+}
+
 function recognizeFile(uri: string, locale: string, signal: AbortSignal): Promise<string> {
   return new Promise((resolve, reject) => {
     const transcripts: string[] = [];
@@ -94,9 +101,7 @@ export function createPhoneTranscriber(): Transcriber {
       return { isPending: status === 'download_scheduled' };
     },
     async transcribe(uri, lang, signal) {
-      // The library checks this permission even when it reads a file.
-      const { granted } = await recognizer.requestMicrophonePermissionsAsync();
-      if (!granted) throw new PermissionDeniedError('microphone');
+      await requireMicrophonePermission();
       const locale = findLocale((await readLocales()).installedLocales, lang);
       if (!locale) throw new UserError('editor.error.modelMissing');
       throwIfCancelled(signal);
