@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { expect, type Page } from '@playwright/test';
@@ -5,6 +6,7 @@ import { expect, type Page } from '@playwright/test';
 import { FONT_SIZES } from '@/constants/design-tokens';
 
 import { listSeriousViolations } from './accessibility';
+import { listLayoutFaults } from './layout-faults';
 
 const outputDirectory = process.env.SCREENSHOT_DIRECTORY ?? 'test-results/screenshots';
 const STABLE_FRAME_COUNT = 8;
@@ -18,6 +20,8 @@ const VARIANTS = {
   japanese: { language: 'ja', width: 430, height: 932, colorScheme: 'dark' },
   arabic: { language: 'ar' },
 };
+/** Any other name is a language, which is shown at the smallest size. */
+const getVariant = (name: string) => VARIANTS[name] ?? { ...VARIANTS.narrow, language: name };
 const variantNames = (process.env.SCREENSHOT_VARIANTS ?? 'dark,light').split(',');
 
 /** A browser has no system text size, so this doubles each text variant up to its own limit. */
@@ -69,12 +73,18 @@ async function applyVariant(page: Page, variant) {
   await waitForStableLayout(page);
 }
 
-/** Writes `name`-VARIANT.png for each selected variant, and leaves the page light, in English and at its own size. */
+/**
+ * Writes `name`-VARIANT.png for each selected variant, and its layout faults, if any, to `name`-VARIANT.txt.
+ * Leaves the page light, in English and at its own size.
+ */
 export async function captureScreen(page: Page, name: string) {
   const viewport = page.viewportSize();
   for (const variantName of variantNames) {
-    await applyVariant(page, { ...viewport, ...VARIANTS[variantName] });
-    await page.screenshot({ path: path.join(outputDirectory, `${name}-${variantName}.png`), animations: 'disabled' });
+    await applyVariant(page, { ...viewport, ...getVariant(variantName) });
+    const basePath = path.join(outputDirectory, `${name}-${variantName}`);
+    await page.screenshot({ path: `${basePath}.png`, animations: 'disabled' });
+    const layoutFaults = await listLayoutFaults(page);
+    if (layoutFaults.length > 0) await writeFile(`${basePath}.txt`, `${layoutFaults.join('\n')}\n`);
     if (process.env.SCREENSHOT_AXE)
       expect.soft(await listSeriousViolations(page), `${name}-${variantName}`).toEqual([]);
   }
