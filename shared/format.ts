@@ -27,10 +27,12 @@ function createDateFormatter(locale: string, options: Intl.DateTimeFormatOptions
 /** Returns the date and number formatters for the BCP 47 tag `locale`. Dates omit the current year. */
 export function createFormatter(locale: string) {
   const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
+  const percentFormat = new Intl.NumberFormat(locale, { style: 'percent' });
   const timeFormat = new Intl.DateTimeFormat(locale, TIME_OPTIONS);
   return {
     locale,
     formatNumber: (value: number) => numberFormat.format(value),
+    formatPercent: (fraction: number) => percentFormat.format(fraction),
     /** Returns the number of megabytes without its unit. A non-zero size is at least 0.1. */
     formatMegabytes: (sizeBytes: number) =>
       numberFormat.format(sizeBytes > 0 ? Math.max(sizeBytes / MEGABYTE, 0.1) : 0),

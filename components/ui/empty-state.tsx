@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useI18n } from '@/hooks/use-i18n';
 
 import { Button, type ButtonProps } from './button';
@@ -50,12 +51,14 @@ export function EmptyState({ illustration, title, message, action, secondaryActi
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }) {
   const { t, formatError } = useI18n();
+  const message = formatError(error);
+  useAnnouncement(message);
   return (
     <View role="alert" className="grow">
       <EmptyState
         illustration="alert-circle-outline"
         title={t('common.error.title')}
-        message={formatError(error)}
+        message={message}
         action={{ label: t('common.action.retry'), onPress: onRetry }}
       />
     </View>

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/use-announcement';
+
 import { Text } from './text';
 
 interface FieldProps {
@@ -14,6 +16,7 @@ interface FieldProps {
 /** Lays out an input with its label above, and its error or else its hint below. */
 export function Field({ label, hint, error, children }: FieldProps) {
   const note = error ?? hint;
+  useAnnouncement(error);
   return (
     <View className="gap-1.5">
       {!!label && (

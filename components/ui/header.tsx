@@ -31,7 +31,13 @@ export function Header({ title, status, leading = 'back', trailing }: HeaderProp
         />
       </View>
       <View className="shrink grow items-center">
-        <Text role="heading" variant="headline" numberOfLines={1} maxFontSizeMultiplier={1.4} className="max-w-full">
+        <Text
+          role="heading"
+          variant="headline"
+          numberOfLines={status ? 1 : 2}
+          maxFontSizeMultiplier={1.4}
+          className="max-w-full text-center"
+        >
           {title}
         </Text>
         {status && (

@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/use-announcement';
+
 import { Button } from './button';
 import { mergeClassNames } from './class-names';
 import { Icon, type IconName } from './icon';
@@ -18,6 +20,7 @@ interface NoticeProps {
 export function Notice({ message, title, tone = 'neutral', icon, action }: NoticeProps) {
   const { className, color } = TONES[tone];
   const isProblem = tone === 'danger' || tone === 'warning';
+  useAnnouncement(tone === 'danger' ? [title, message].filter(Boolean).join('. ') : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
