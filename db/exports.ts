@@ -3,13 +3,19 @@ import { desc, eq, inArray, sql } from 'drizzle-orm';
 import type { Database } from './database';
 import { exportedFiles, type ExportedFile } from './schema';
 
+export const NEWEST_EXPORT_FIRST = [desc(exportedFiles.createdAt), desc(sql`${exportedFiles}.rowid`)];
+
+/** Returns the condition for the exports of `projectId`, or none when it is undefined. */
+export const matchProject = (projectId: string | undefined) =>
+  projectId === undefined ? undefined : eq(exportedFiles.projectId, projectId);
+
 /** Returns the exports of one project, or of every project, newest first. A cover has the ratio `cover`. */
 export function listExports(database: Database, projectId?: string): ExportedFile[] {
   return database
     .select()
     .from(exportedFiles)
-    .where(projectId === undefined ? undefined : eq(exportedFiles.projectId, projectId))
-    .orderBy(desc(exportedFiles.createdAt), desc(sql`rowid`))
+    .where(matchProject(projectId))
+    .orderBy(...NEWEST_EXPORT_FIRST)
     .all();
 }
 

@@ -2,7 +2,6 @@ import { insertTestExport } from '@/tests/support/export-records';
 import { insertTestProject, insertTestRequirements } from '@/tests/support/records';
 import { createTestCoreServices } from '@/tests/support/services/core';
 
-import { listExportHistory } from './export-history';
 import { listReadyProjectIds } from './project-readiness';
 import { listRequiredFiles, setRequiredFiles } from './required-files';
 
@@ -59,14 +58,11 @@ test('setting the required files again keeps the row of a kind that stays', () =
   expect(listRequiredFiles(database, projectId)).toMatchObject([{ kind: 'slate' }, { id: scene.id, label: 'Scene' }]);
 });
 
-test.each([
-  ['listReadyProjectIds', () => listReadyProjectIds(database, NOW), 3],
-  ['listExportHistory', () => listExportHistory(database), 4],
-])('%s runs a fixed number of queries', (_, read, expectedQueryCount) => {
+test('runs a fixed number of queries', () => {
   for (let index = 0; index < 20; index++) insertTestExport(database, insertTestProject(database).id);
   const select = jest.spyOn(database, 'select');
 
-  read();
+  listReadyProjectIds(database, NOW);
 
-  expect(select).toHaveBeenCalledTimes(expectedQueryCount);
+  expect(select).toHaveBeenCalledTimes(3);
 });

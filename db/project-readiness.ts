@@ -8,24 +8,20 @@ import { listExports } from './exports';
 import { listRequiredFiles } from './required-files';
 import { requirements } from './schema';
 
-/** Returns each project that has an export, the most recently exported first, with three queries. */
-export function listExportsByProject(database: Database, projectId?: string) {
+/**
+ * Returns the IDs of the projects that have an export and no failing check at `now`, with three queries.
+ * A checklist item only warns.
+ */
+export function listReadyProjectIds(database: Database, now: Date): Set<string> {
   const requirementRows = database.select().from(requirements).all();
   const requirementsByProject = new Map(requirementRows.map((row) => [row.projectId, row]));
-  const requiredFilesByProject = groupBy(listRequiredFiles(database, projectId), (file) => file.projectId);
-  return [...groupBy(listExports(database, projectId), (row) => row.projectId)].map(([id, exports]) => ({
-    projectId: id,
-    exports,
-    requirements: requirementsByProject.get(id) ?? EMPTY_REQUIREMENTS,
-    requiredFiles: requiredFilesByProject.get(id) ?? [],
-  }));
-}
-
-/** Returns the IDs of the projects that have an export and no failing check at `now`. A checklist item only warns. */
-export function listReadyProjectIds(database: Database, now: Date): Set<string> {
-  const readyProjects = listExportsByProject(database).filter((project) => {
-    const submissions = selectSubmissions(project.requiredFiles, project.exports, project.requirements.ratios);
-    return getWorstStatus(checkProject({ requirements: project.requirements, submissions, now })) !== 'fail';
-  });
-  return new Set(readyProjects.map((project) => project.projectId));
+  const requiredFilesByProject = groupBy(listRequiredFiles(database), (file) => file.projectId);
+  const readyProjectIds = new Set<string>();
+  for (const [projectId, exports] of groupBy(listExports(database), (row) => row.projectId)) {
+    const brief = requirementsByProject.get(projectId) ?? EMPTY_REQUIREMENTS;
+    const submissions = selectSubmissions(requiredFilesByProject.get(projectId) ?? [], exports, brief.ratios);
+    const lines = checkProject({ requirements: brief, submissions, now });
+    if (getWorstStatus(lines) !== 'fail') readyProjectIds.add(projectId);
+  }
+  return readyProjectIds;
 }

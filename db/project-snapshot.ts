@@ -8,7 +8,7 @@ import { getProjectDirectory, getProjectPath } from '@/lib/project/paths';
 import { UserError } from '@/lib/user-error';
 
 import type { Database } from './database';
-import { isPathColumn, listTables, type TableDescription } from './project-tables';
+import { isPathColumn, TABLES, type TableDescription } from './project-tables';
 import { projects } from './schema';
 
 const UUID_PATTERN = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
@@ -22,7 +22,7 @@ const mapEntries = <From, To>(object: Record<string, From>, mapValue: (value: Fr
 function getOwnerCondition(database: Database, { table, references }: TableDescription, projectId: string): SQL | null {
   if (table === projects) return eq(projects.id, projectId);
   const owner = references.find(({ column }) => column.notNull);
-  const parent = listTables().find((description) => description.table === owner?.parentTable);
+  const parent = TABLES.find((description) => description.table === owner?.parentTable);
   const parentCondition = parent && getOwnerCondition(database, parent, projectId);
   if (!owner || !parent?.columns.id || !parentCondition) return null;
   return inArray(owner.column, database.select({ id: parent.columns.id }).from(parent.table).where(parentCondition));
@@ -39,7 +39,7 @@ export function readProjectSnapshot(database: Database, projectId: string, exclu
     return entryName;
   }
 
-  for (const description of listTables()) {
+  for (const description of TABLES) {
     const condition = getOwnerCondition(database, description, projectId);
     if (!condition || excludedTables.includes(description.table)) continue;
     const storedValues = mapEntries(description.columns, (column) => sql<StoredRow[string]>`${column}`);
@@ -58,9 +58,8 @@ export function readProjectSnapshot(database: Database, projectId: string, exclu
 
 /** Throws when `tables` has a table or column that this version lacks, since importing the rest would lose it. */
 export function assertKnownSchema(tables: Tables): void {
-  const descriptions = listTables();
   for (const [tableName, rows] of Object.entries(tables)) {
-    const columns = descriptions.find(({ name }) => name === tableName)?.columns;
+    const columns = TABLES.find(({ name }) => name === tableName)?.columns;
     const isKnown = columns && rows.every((row) => Object.keys(row).every((name) => Object.hasOwn(columns, name)));
     if (!isKnown) throw new UserError('backup.error.newerVersion');
   }
@@ -86,7 +85,7 @@ function insertRows(database: Database, tables: Tables, projectId: string): void
     return column.mapFromDriverValue(String(value).replace(UUID_PATTERN, (id) => newIds.get(id) ?? id));
   }
 
-  for (const { table, name, columns, references } of listTables()) {
+  for (const { table, name, columns, references } of TABLES) {
     const isIdColumn = (column: SQLiteColumn) =>
       column === columns.id || references.some((reference) => reference.column === column);
     for (const row of tables[name] ?? []) {

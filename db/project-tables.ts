@@ -21,8 +21,7 @@ function describeTable(table: SQLiteTable): TableDescription {
   return { table, name: getTableName(table), columns: getTableColumns(table), references };
 }
 
-/** Returns every table of the schema, each after the tables that it references. */
-export function listTables(): TableDescription[] {
+function describeTables(): TableDescription[] {
   const descriptions = new Map<SQLiteTable, TableDescription>();
   function addTable(table: SQLiteTable): void {
     if (descriptions.has(table)) return;
@@ -33,3 +32,6 @@ export function listTables(): TableDescription[] {
   for (const value of Object.values<unknown>(schema)) if (is(value, SQLiteTable)) addTable(value);
   return [...descriptions.values()];
 }
+
+/** Every table of the schema, each after the tables that it references. */
+export const TABLES: readonly TableDescription[] = describeTables();

@@ -4,7 +4,7 @@ import JSZip from 'jszip';
 
 import { insertDraft, listDrafts } from '@/db/drafts';
 import { insertExport, listExports } from '@/db/exports';
-import { listTables } from '@/db/project-tables';
+import { TABLES } from '@/db/project-tables';
 import { listProjects } from '@/db/projects';
 import { getRequirements } from '@/db/requirements';
 import { projects, scriptLines } from '@/db/schema';
@@ -78,7 +78,7 @@ async function expectNothingImported() {
 }
 
 test('every table belongs to a project, so that a backup holds it', () => {
-  const tablesWithoutOwner = listTables().filter(({ references }) => !references.some(({ column }) => column.notNull));
+  const tablesWithoutOwner = TABLES.filter(({ references }) => !references.some(({ column }) => column.notNull));
 
   expect(tablesWithoutOwner.map(({ table }) => table)).toEqual([projects]);
 });

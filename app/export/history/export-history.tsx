@@ -7,13 +7,16 @@ import { ExportSheet } from '@/app/export/export-sheet';
 import { useExportActions } from '@/app/export/use-export-actions';
 import { RatioFanIllustration } from '@/components/performer-illustration';
 import { Button, CardSeparator, EmptyState, LIST_CONTENT_STYLE, Screen, Text, type ButtonProps } from '@/components/ui';
-import { listExportHistory, type HistoryEntry } from '@/db/export-history';
+import { getExportTotals, listExportHistory, type HistoryEntry } from '@/db/export-history';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useI18n } from '@/hooks/use-i18n';
 import { useLocalQuery } from '@/hooks/use-local-data';
 import { toggleItem } from '@/lib/collections';
 
 import { HistoryRow } from './history-row';
 import { SelectionBar } from './selection-bar';
+
+const INITIAL_PROJECT_COUNT = 8;
 
 interface ExportHistoryProps {
   /** Without it, the list has every project's exports under their titles. */
@@ -26,10 +29,21 @@ interface ExportHistoryProps {
 export function ExportHistory({ projectId, header, footer, emptyAction }: ExportHistoryProps) {
   const { t, formatSize } = useI18n();
   const actions = useExportActions();
-  const entries = useLocalQuery(['exportHistory', projectId], (database) => listExportHistory(database, projectId));
+  const [maxProjectCount, setMaxProjectCount] = useState(INITIAL_PROJECT_COUNT);
+  const entries = useLocalQuery(['exportHistory', projectId, maxProjectCount], (database) =>
+    listExportHistory(database, { projectId, maxProjectCount }),
+  );
+  const totals = useLocalQuery(['exportTotals', projectId], (database) => getExportTotals(database, projectId));
   /** Null outside selection mode. */
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
   const [openId, setOpenId] = useState<string | null>(null);
+
+  const selectedEntries = selectedIds && entries.filter(({ id }) => selectedIds.includes(id));
+  const { fileCount, sizeBytes } = selectedEntries
+    ? { fileCount: selectedEntries.length, sizeBytes: getTotalSizeBytes(selectedEntries) }
+    : totals;
+  const summary = `${t('exporting.history.fileCount', { count: fileCount })} · ${formatSize(sizeBytes)}`;
+  useAnnouncement(selectedEntries ? summary : undefined);
 
   if (entries.length === 0) {
     return (
@@ -45,10 +59,12 @@ export function ExportHistory({ projectId, header, footer, emptyAction }: Export
   }
 
   const openEntry = entries.find(({ id }) => id === openId);
-  const selectedEntries = selectedIds && entries.filter(({ id }) => selectedIds.includes(id));
-  const countedEntries = selectedEntries ?? entries;
-  const fileCount = t('exporting.history.fileCount', { count: countedEntries.length });
   const toggleSelection = (id: string) => setSelectedIds(toggleItem(selectedIds ?? [], id));
+
+  /** Each read starts from the top, so doubling keeps the total work of scrolling linear. */
+  function loadMoreProjects() {
+    if (entries.length < totals.fileCount) setMaxProjectCount(maxProjectCount * 2);
+  }
 
   const renderEntry = ({ item: entry, index }: { item: HistoryEntry; index: number }) => (
     <View className="gap-2">
@@ -73,8 +89,8 @@ export function ExportHistory({ projectId, header, footer, emptyAction }: Export
   return (
     <Screen isScrollable={false} header={header} footer={selectionBar ?? footer}>
       <View className="flex-row items-center justify-between gap-2 ps-4">
-        <Text variant="secondary" weight="semibold" color="textMuted" isTabular aria-live="polite" className="shrink">
-          {`${fileCount} · ${formatSize(getTotalSizeBytes(countedEntries))}`}
+        <Text variant="secondary" weight="semibold" color="textMuted" isTabular className="shrink">
+          {summary}
         </Text>
         <Button
           variant="plain"
@@ -88,6 +104,8 @@ export function ExportHistory({ projectId, header, footer, emptyAction }: Export
         extraData={selectedIds}
         keyExtractor={(entry) => entry.id}
         renderItem={renderEntry}
+        onEndReached={loadMoreProjects}
+        onEndReachedThreshold={2}
         ItemSeparatorComponent={CardSeparator}
         contentContainerStyle={LIST_CONTENT_STYLE}
         maintainVisibleContentPosition={{ disabled: true }}
