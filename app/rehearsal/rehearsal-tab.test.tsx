@@ -111,6 +111,34 @@ test('a call stops the voice and leaves the microphone closed', async () => {
   expect(services.microphone.isListening()).toBe(false);
 });
 
+test('a call that leaves the app in front stops the voice', async () => {
+  await openRehearsal();
+  await startPartnerLine();
+
+  await act(async () => services.audioOutput.emitInterruption());
+
+  expect(services.speech.stop).toHaveBeenCalled();
+});
+
+test('a call that leaves the app in front closes the microphone', async () => {
+  await openRehearsal({ isDetectorEnabled: true });
+  await reachMyLine();
+
+  await act(async () => services.audioOutput.emitInterruption());
+
+  expect(services.microphone.isListening()).toBe(false);
+});
+
+test('Play reopens the microphone after a call', async () => {
+  await openRehearsal({ isDetectorEnabled: true });
+  await reachMyLine();
+  await act(async () => services.audioOutput.emitInterruption());
+
+  await pressControl('Play');
+
+  expect(services.microphone.isListening()).toBe(true);
+});
+
 test('leaving the tab stops the voice and leaves the microphone closed', async () => {
   await openRehearsal({ isDetectorEnabled: true });
   await startPartnerLine();

@@ -37,7 +37,8 @@ export function useRehearsal(projectId: string, reader: Reader, isPreviewingVoic
   const settings = useRehearsalSettings(projectId);
   const updateSettings = useSettingsUpdate(projectId);
   const isFocused = useIsFocused();
-  const [isAppActive, setIsAppActive] = useState(true);
+  // An interruption lasts until the app returns to the foreground or the user plays or pauses.
+  const [isInterrupted, setIsInterrupted] = useState(false);
   const [playback, setPlayback] = useState(INITIAL_PLAYBACK);
   const personTurnRef = useRef<PersonTurn | null>(null);
 
@@ -49,19 +50,32 @@ export function useRehearsal(projectId: string, reader: Reader, isPreviewingVoic
   const turn: Turn = !isPlaying ? 'paused' : isDeviceLine ? 'device' : 'person';
 
   // The microphone is closed whenever the device speaks, so the detector cannot hear the device's own voice.
-  const isListening = settings.isDetectorEnabled && isFocused && isAppActive && turn !== 'device' && !isPreviewingVoice;
+  const isListening =
+    settings.isDetectorEnabled && isFocused && !isInterrupted && turn !== 'device' && !isPreviewingVoice;
   const monitor = useMicrophone(isListening, () => updateSettings({ isDetectorEnabled: false }));
 
-  const pause = useCallback(() => setPlayback((current) => ({ ...current, isPlaying: false })), []);
-  const startAt = useCallback((index: number) => setPlayback((current) => cueLine(current, index, true)), []);
+  const pause = useCallback(() => {
+    setIsInterrupted(false);
+    setPlayback((current) => ({ ...current, isPlaying: false }));
+  }, []);
+  const startAt = useCallback((index: number) => {
+    setIsInterrupted(false);
+    setPlayback((current) => cueLine(current, index, true));
+  }, []);
+  const interrupt = useCallback(() => {
+    setIsInterrupted(true);
+    setPlayback((current) => ({ ...current, isPlaying: false }));
+  }, []);
   const advance = () => setPlayback((current) => cueNextLine(current, lines.length, settings.isLooping));
 
   useScreenAwake(isFocused);
   useFocusEffect(useCallback(() => pause, [pause]));
-  useAppStateChange((status) => {
-    setIsAppActive(status === 'active');
-    if (status !== 'active') pause();
-  });
+  useAppStateChange((status) => (status === 'active' ? setIsInterrupted(false) : interrupt()));
+  const isUsingAudio = isPlaying || isListening;
+  useEffect(
+    () => (isUsingAudio ? audioOutput.subscribeToInterruptions(interrupt) : undefined),
+    [isUsingAudio, audioOutput, interrupt],
+  );
 
   function finishTurn(spokenDurationMs: number) {
     personTurnRef.current = null;
