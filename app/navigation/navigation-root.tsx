@@ -5,6 +5,7 @@ import { useMemo, type Ref } from 'react';
 import { AccountBackgroundTasks } from '@/app/account';
 import { BriefBackgroundTasks } from '@/app/brief';
 import { RecordingRecovery } from '@/app/recorder';
+import { SheetUnderlay } from '@/components/ui';
 import { useI18n } from '@/hooks/use-i18n';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -23,7 +24,9 @@ export function NavigationRoot({ navigationRef }: { navigationRef?: NavigationRe
   return (
     <NavigationContainer ref={navigationRef} theme={theme} direction={direction}>
       <BottomSheetModalProvider>
-        <RootNavigator />
+        <SheetUnderlay>
+          <RootNavigator />
+        </SheetUnderlay>
         <BriefBackgroundTasks />
         <RecordingRecovery />
         <AccountBackgroundTasks />

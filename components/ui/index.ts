@@ -18,6 +18,7 @@ export { ProgressBar } from './progress-bar';
 export { CardSeparator, LIST_CONTENT_STYLE, Screen } from './screen';
 export { SegmentedControl } from './segmented-control';
 export { Sheet } from './sheet';
+export { SheetUnderlay } from './sheet-parts';
 export { Skeleton, SkeletonList } from './skeleton';
 export { SliderField } from './slider-field';
 export { Text, type TextProps } from './text';

@@ -4,8 +4,9 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import type { PropsWithChildren } from 'react';
+import { useEffect, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { create } from 'zustand';
 
 const BACKDROP_PROPS = {
   appearsOnIndex: 0,
@@ -18,8 +19,24 @@ const BACKDROP_PROPS = {
 
 const styles = StyleSheet.create({ container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' } });
 
+const useOpenSheetCount = create(() => 0);
+
+/** Hides `children` from TalkBack while a sheet is open, because Android has no modal views within a window. */
+export function SheetUnderlay({ children }: PropsWithChildren) {
+  const isCovered = useOpenSheetCount() > 0;
+  return (
+    <View collapsable={false} importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'} className="flex-1">
+      {children}
+    </View>
+  );
+}
+
 /** Keeps VoiceOver inside the sheet. iOS hides only the siblings of a modal view, and this one is the navigator's. */
 export function SheetContainer({ children }: PropsWithChildren) {
+  useEffect(() => {
+    useOpenSheetCount.setState((count) => count + 1);
+    return () => useOpenSheetCount.setState((count) => count - 1);
+  }, []);
   return (
     <View accessibilityViewIsModal style={styles.container}>
       {children}

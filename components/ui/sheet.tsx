@@ -1,6 +1,6 @@
-import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { BottomSheetModal, BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -23,6 +23,8 @@ interface SheetProps {
   children: ReactNode;
 }
 
+/** The handle above the content, and the space to keep between a field and the keyboard. */
+const FIELD_CLEARANCE = 64;
 const ANIMATION_CONFIG = { duration: TRANSITION_DURATION_MS };
 
 /**
@@ -35,7 +37,11 @@ export function Sheet({ title, onClose, isDismissible = true, children }: SheetP
   const { colors, colorScheme } = useTheme();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
+  const { height: windowHeight } = useWindowDimensions();
+  const topInset = insets.top + SCREEN_MARGIN;
   const modalRef = useRef<BottomSheetModal>(null);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const contentRef = useRef<View>(null);
   const isMountedRef = useRef(false);
 
   useEffect(() => {
@@ -51,6 +57,15 @@ export function Sheet({ title, onClose, isDismissible = true, children }: SheetP
 
   useHardwareBack(onClose);
 
+  /** The keyboard's padding lifts the fields only until the sheet has its full height. The rest takes a scroll. */
+  function revealFocusedField() {
+    if (keyboardHeight === 0 || !contentRef.current) return;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+      const coveredHeight = topInset + top + height + FIELD_CLEARANCE + keyboardHeight - windowHeight;
+      if (coveredHeight > 0) scrollRef.current?.scrollTo({ y: Math.min(coveredHeight, top) });
+    });
+  }
+
   return (
     <BottomSheetModal
       ref={modalRef}
@@ -59,7 +74,7 @@ export function Sheet({ title, onClose, isDismissible = true, children }: SheetP
       accessibilityRole="none"
       accessibilityLabel={title}
       stackBehavior="push"
-      topInset={insets.top + SCREEN_MARGIN}
+      topInset={topInset}
       animationConfigs={ANIMATION_CONFIG}
       enablePanDownToClose={isDismissible}
       // A pan on the content would take the drags of sliders and trim handles.
@@ -72,13 +87,15 @@ export function Sheet({ title, onClose, isDismissible = true, children }: SheetP
       // The library also reports the closing animation that follows an unmount, when another sheet may be open.
       onDismiss={() => isMountedRef.current && onClose()}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
         <ThemeScope colorScheme={colorScheme}>
           <View
+            ref={contentRef}
             role="dialog"
             aria-modal
             aria-label={title}
             onAccessibilityEscape={onClose}
+            onLayout={revealFocusedField}
             className="gap-3 px-4"
             style={{ paddingBottom: Math.max(keyboardHeight, insets.bottom) + SCREEN_MARGIN }}
           >
