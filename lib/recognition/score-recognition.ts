@@ -2,17 +2,24 @@
 // These scores tell language from noise by the characters, the word shapes and the reported languages.
 import { groupBy } from '@/lib/collections';
 
+import { hasFrequentWords } from './frequent-words';
 import type { RecognizedLine, WritingSystem } from './types';
 import { countMatches, LATIN_LETTER_PATTERN, NON_LATIN_PROFILES, type NonLatinSystem } from './writing-systems';
 
 const MIN_CHARACTER_COUNT = 8;
 const MIN_FREQUENT_COUNT = 2;
 const MIN_NON_LATIN_SHARE = 0.15;
-const MIN_PLAUSIBLE_SHARE = { withLanguage: 0.7, withoutLanguage: 0.85 };
+/** Latin text that shows no sign of a language has only the shape of its words to tell it from noise. */
+const LATIN_THRESHOLDS = {
+  withLanguage: { minPlausibleShare: 0.75, minMeanWordLength: 2.8 },
+  withoutLanguage: { minPlausibleShare: 0.93, minMeanWordLength: 3.5 },
+};
 const MAX_WORD_LENGTH = 24;
-const MIN_MEAN_WORD_LENGTH = 3;
+const MIN_SENTENCE_WORD_COUNT = 4;
+const MIN_LIST_WORD_COUNT = 6;
+const MIN_LIST_WORDS_PER_LINE = 2;
 const MAX_STRAY_SYMBOL_SHARE = 0.03;
-const MIN_PHRASE_LENGTH = 5;
+const MIN_PHRASE_LENGTH = 4;
 const MIN_PHRASE_SHARE = 0.6;
 
 const joinLines = (lines: RecognizedLine[]) => lines.map((line) => line.text).join('\n');
@@ -20,7 +27,7 @@ const getLanguage = (line: RecognizedLine) => line.recognizedLanguages[0]?.langu
 
 /** Matches an address, a link, a file name, or a number with a unit, none of which has the shape of a word. */
 const NON_WORD_PATTERN = /^@\w+|@[\w-]+\.\w|:\/\/|^www\.|\w_\w|^\W*(\d[\d.,:/x-]*[a-z]{0,3}|mp4|h\.?26\d)\W*$/i;
-const WORD_SEPARATOR_PATTERN = /[-–—/'’.,:;!?¿¡()"“”«»]+/;
+const WORD_SEPARATOR_PATTERN = /[-–—/'’.,:;!?¿¡()"“”„«»*#|•·…&+[\]<>]+/;
 
 const BRACKETED_PATTERN = /\([^()[\]]*\)|\[[^()[\]]*\]|<[^<>\n]*>/g;
 /** Matches a list marker such as "1)", an email's quotation marks and the @ of an address or a handle. */
@@ -29,6 +36,10 @@ const MARKUP_PATTERN = /^[>\s]+|^\w{1,2}\)|@[\w-]+\.\w|(^|\s)@\w/gm;
 /** A model reads the curves and stems of unknown letters as brackets that never pair up. */
 const countStraySymbols = (text: string) =>
   countMatches(text.replace(BRACKETED_PATTERN, '').replace(MARKUP_PATTERN, ''), /[()[\]{}<>\\@]/g);
+
+/** One stray symbol is tolerated in any text, since a short one may have a single misread bracket. */
+const hasFewStraySymbols = (text: string, characterCount: number) =>
+  countStraySymbols(text) <= Math.max(1, MAX_STRAY_SYMBOL_SHARE * characterCount);
 
 /** Counts the characters that stand in phrases. In noise they stand alone or in pairs, between Latin letters. */
 function countPhraseCharacters(text: string, characterPattern: RegExp): number {
@@ -54,20 +65,34 @@ function hasDominantLanguage(lines: RecognizedLine[]): boolean {
   );
 }
 
-function scoreLatin(lines: RecognizedLine[]): number {
-  const text = joinLines(lines);
-  const words = text
+function splitLatinWords(text: string): string[] {
+  return text
     .split(/\s+/)
     .filter((token) => !NON_WORD_PATTERN.test(token))
     .flatMap((token) => token.split(WORD_SEPARATOR_PATTERN))
     .filter((word) => countMatches(word, LATIN_LETTER_PATTERN) > 0);
+}
+
+/** A model that skips an unknown script leaves the page's names and loanwords, about one to a line. */
+function hasRunningText(lines: RecognizedLine[]): boolean {
+  const wordCounts = lines.map((line) => splitLatinWords(line.text).filter(isPlausibleWord).length);
+  const totalCount = wordCounts.reduce((total, count) => total + count, 0);
+  const isList = totalCount >= MIN_LIST_WORD_COUNT && totalCount >= MIN_LIST_WORDS_PER_LINE * lines.length;
+  return isList || wordCounts.some((count) => count >= MIN_SENTENCE_WORD_COUNT);
+}
+
+function scoreLatin(lines: RecognizedLine[]): number {
+  const text = joinLines(lines);
+  const words = splitLatinWords(text);
   const plausibleLength = words.filter(isPlausibleWord).join('').length;
-  const minShare = MIN_PLAUSIBLE_SHARE[hasDominantLanguage(lines) ? 'withLanguage' : 'withoutLanguage'];
+  const hasLanguage = hasDominantLanguage(lines) || hasFrequentWords(words);
+  const { minPlausibleShare, minMeanWordLength } = LATIN_THRESHOLDS[hasLanguage ? 'withLanguage' : 'withoutLanguage'];
   const isLanguage =
+    (hasFrequentWords(words) || hasRunningText(lines)) &&
     plausibleLength >= MIN_CHARACTER_COUNT &&
-    plausibleLength >= minShare * words.join('').length &&
-    plausibleLength >= MIN_MEAN_WORD_LENGTH * words.length &&
-    countStraySymbols(text) <= MAX_STRAY_SYMBOL_SHARE * plausibleLength;
+    plausibleLength >= minPlausibleShare * words.join('').length &&
+    plausibleLength >= minMeanWordLength * words.length &&
+    hasFewStraySymbols(text, plausibleLength);
   return isLanguage ? plausibleLength : 0;
 }
 
@@ -81,7 +106,7 @@ function scoreNonLatin(lines: RecognizedLine[], writingSystem: NonLatinSystem): 
     characterCount >= MIN_NON_LATIN_SHARE * countMatches(text, LATIN_LETTER_PATTERN) &&
     frequentCount >= Math.max(MIN_FREQUENT_COUNT, minFrequentShare * characterCount) &&
     countPhraseCharacters(text, characterPattern) >= MIN_PHRASE_SHARE * characterCount &&
-    countStraySymbols(text) <= MAX_STRAY_SYMBOL_SHARE * characterCount;
+    hasFewStraySymbols(text, characterCount);
   if (!isLanguage) return 0;
   const linesInLanguage = lines.filter((line) => languageCodes.includes(getLanguage(line)));
   // Counting Devanagari's vowel signs would let its noise outscore a page of denser characters.

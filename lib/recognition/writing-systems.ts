@@ -16,13 +16,15 @@ export const NON_LATIN_PROFILES: Record<NonLatinSystem, WritingSystemProfile> = 
     characterPattern: /[\u4e00-\u9fff]/g,
     languageCodes: ['zh'],
     frequentPattern:
-      /[的是不了在有我你他她这這个個们們来來到时時为為和要就会會可以说說请請年月日前后後分角色演员員试試镜鏡视視频頻截止发發吗嗎么麼没沒]/g,
-    minFrequentShare: 0.08,
+      /[的是不了在有我你他她这這个個们們来來到时時为為和要就会會可以说說请請年月日前后後分角色演员員试試镜鏡视視频頻截止发發吗嗎么麼没沒一人大上下中片影拍至名点點将將与與及内內]/g,
+    minFrequentShare: 0.1,
   },
   japanese: {
     characterPattern: /[\u3041-\u30ff\u4e00-\u9fff]/g,
     languageCodes: ['ja'],
-    frequentPattern: /[のはをにがでとたてますださいなかるれ]|[\u30a1-\u30ff]{3,}/g,
+    // A form has few kana, so the words of its labels count too.
+    frequentPattern:
+      /[のはをにがでとたてますださいなかるれ]|[\u30a1-\u30ff]{2}|動画|締切|撮影|応募|募集|審査|納品|予定/g,
     minFrequentShare: 0.08,
   },
   korean: {
