@@ -21,7 +21,8 @@ function disableScrollOnFocus(): void {
 
 /** A phone keeps a covered screen laid out. Under `display: none`, FlashList measures rows as empty and mounts them all. */
 function keepCoveredScreensLaidOut(): void {
-  const textContent = '[aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }';
+  const textContent =
+    '[aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; content-visibility: hidden; }';
   document.head.append(Object.assign(document.createElement('style'), { textContent }));
 }
 

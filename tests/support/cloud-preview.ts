@@ -39,7 +39,14 @@ export async function insertSizedExport(page: Page, title: string, sizeBytes: nu
       const project = services.database.insert(schema.projects).values({ title: values.title }).returning().get();
       const path = `projects/${project.id}/exports/video.mp4`;
       await services.files.importFile('/sized-export.mp4', path);
-      const file = { projectId: project.id, path, fileName: 'video.mp4', ratio: '16:9', width: 1280, height: 720 };
+      const file = {
+        projectId: project.id,
+        path,
+        fileName: 'video.mp4',
+        ratio: '16:9',
+        width: 1280,
+        height: 720,
+      } as const;
       services.database
         .insert(schema.exportedFiles)
         .values({ ...file, ...values })

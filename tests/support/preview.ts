@@ -1,4 +1,4 @@
-import { test as baseTest, expect, type Page } from '@playwright/test';
+import { test as baseTest, expect, type FileChooser, type Page } from '@playwright/test';
 
 const PHONE_SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 
@@ -24,17 +24,21 @@ export async function openApp(page: Page, { hasSampleData = false } = {}) {
   if (hasSampleData) await page.evaluate(() => window.sidelight.loadSampleData());
 }
 
-export async function openRoute(page: Page, routeName, routeParams?) {
-  await page.evaluate(
-    ([name, params]) => window.sidelight.navigationRef.navigate(name, params),
-    [routeName, routeParams],
-  );
+export async function openRoute(page: Page, routeName: string, routeParams?: object) {
+  await page.evaluate((payload) => window.sidelight.navigationRef.dispatch({ type: 'NAVIGATE', payload }), {
+    name: routeName,
+    params: routeParams,
+  });
 }
 
 export const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
 /** Presses the button `buttonName` and answers the picker that it opens with `files`. */
-export async function chooseFiles(page: Page, buttonName: string | RegExp, files) {
+export async function chooseFiles(
+  page: Page,
+  buttonName: string | RegExp,
+  files: Parameters<FileChooser['setFiles']>[0],
+) {
   const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), getButton(page, buttonName).click()]);
   await fileChooser.setFiles(files);
 }

@@ -16,11 +16,14 @@ export const openIframePage: OpenEnginePage = ({ onMessage, onTerminated }) => {
   const iframe = Object.assign(document.createElement('iframe'), { hidden: true, title: 'Media engine' });
   const receiveMessage = ({ source, data }: MessageEvent<string>) => source === iframe.contentWindow && onMessage(data);
   window.addEventListener('message', receiveMessage);
-  document.body.append(iframe);
-  readEnginePage().then((html) => (iframe.srcdoc = html), onTerminated);
+  let isClosed = false;
+  readEnginePage().then((html) => {
+    if (!isClosed) document.body.append(Object.assign(iframe, { srcdoc: html }));
+  }, onTerminated);
   return {
     postMessage: (text) => iframe.contentWindow?.postMessage(text, '*'),
     close() {
+      isClosed = true;
       window.removeEventListener('message', receiveMessage);
       iframe.remove();
     },
