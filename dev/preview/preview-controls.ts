@@ -7,6 +7,7 @@ import { loadSampleData } from '@/dev/sample-data';
 import { updateSettings } from '@/hooks/use-settings';
 import * as userErrors from '@/lib/user-error';
 
+import { createFontScaleSetter } from './font-scale';
 import type { createBrowserServices } from './stand-ins';
 
 interface PreviewParts {
@@ -24,6 +25,7 @@ export function createPreviewControls({ services, queryClient, navigationRef }: 
     userErrors,
     navigationRef,
     updateSettings,
+    setFontScale: createFontScaleSetter(),
     refreshQueries,
     async loadSampleData() {
       await loadSampleData(services);

@@ -61,15 +61,22 @@ async function applyVariant(page: Page, variant) {
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize({ width, height });
   await page.evaluate(
-    async ({ settings, css }) => {
+    async ({ settings, css, fontScale }) => {
       if (!window.sidelight) return;
       document.getElementById('text-size')?.remove();
       document.head.append(Object.assign(document.createElement('style'), { id: 'text-size', textContent: css }));
+      window.sidelight.setFontScale(fontScale);
       await window.sidelight.updateSettings(settings);
     },
-    { settings: { theme: colorScheme, language }, css: hasLargeText ? LARGE_TEXT_CSS : '' },
+    {
+      settings: { theme: colorScheme, language },
+      css: hasLargeText ? LARGE_TEXT_CSS : '',
+      fontScale: hasLargeText ? 2 : 1,
+    },
   );
-  if (hasLargeText) await page.evaluate(markFontScaleLimits);
+  await waitForStableLayout(page);
+  if (!hasLargeText) return;
+  await page.evaluate(markFontScaleLimits);
   await waitForStableLayout(page);
 }
 
