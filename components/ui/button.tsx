@@ -42,7 +42,7 @@ export function Button(props: ButtonProps) {
       aria-busy={isLoading}
       disabled={disabled || isLoading}
       className={mergeClassNames(
-        'flex-row items-center justify-center gap-2 px-4 py-2',
+        'max-w-full flex-row items-center justify-center gap-2 px-4 py-2',
         isSmall ? 'min-h-11 rounded-full' : 'min-h-[52px] rounded-card',
         isLoading && 'opacity-80',
         className,

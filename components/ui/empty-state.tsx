@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useI18n } from '@/hooks/use-i18n';
+import { useWindowClass } from '@/hooks/use-window-class';
 
 import { Button, type ButtonProps } from './button';
 import { Icon, type IconName } from './icon';
@@ -28,9 +29,11 @@ function Medallion({ icon }: { icon: IconName }) {
 }
 
 export function EmptyState({ illustration, title, message, action, secondaryAction }: EmptyStateProps) {
+  // In a short window a smaller picture keeps the actions in view.
+  const { isShort } = useWindowClass();
   return (
-    <View className="grow justify-center gap-5 py-6">
-      <View className="items-center">
+    <View className={isShort ? 'grow justify-center gap-3' : 'grow justify-center gap-5 py-6'}>
+      <View className={isShort ? '-my-4 scale-75 items-center' : 'my-0 scale-100 items-center'}>
         {typeof illustration === 'string' ? <Medallion icon={illustration} /> : illustration}
       </View>
       <View className="gap-2 px-3">

@@ -100,7 +100,13 @@ export function Sheet({ title, onClose, isDismissible = true, children }: SheetP
             style={{ paddingBottom: Math.max(keyboardHeight, insets.bottom) + SCREEN_MARGIN }}
           >
             <View className="flex-row items-center justify-between gap-3">
-              <Text role="heading" variant="title" numberOfLines={3} className="min-w-0 shrink">
+              <Text
+                role="heading"
+                variant="title"
+                numberOfLines={3}
+                maxFontSizeMultiplier={1.5}
+                className="min-w-0 shrink"
+              >
                 {title}
               </Text>
               <IconButton icon="close" label={t('common.action.close')} className="-me-2" onPress={onClose} />

@@ -1,6 +1,7 @@
 import Slider from '@react-native-community/slider';
 import { View } from 'react-native';
 
+import { useSliderEvents } from '@/hooks/use-slider-events';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Text } from './text';
@@ -20,6 +21,7 @@ interface SliderFieldProps {
 
 export function SliderField({ label, value, formattedValue, min, max, step, onChange, onChangeEnd }: SliderFieldProps) {
   const { colors } = useTheme();
+  const events = useSliderEvents({ onChange, onChangeEnd });
   return (
     <View>
       <View aria-hidden className="flex-row items-center justify-between gap-3">
@@ -44,8 +46,7 @@ export function SliderField({ label, value, formattedValue, min, max, step, onCh
         maximumTrackTintColor={colors.border}
         thumbTintColor={colors.primary}
         style={{ height: 44 }}
-        onValueChange={onChange}
-        onSlidingComplete={onChangeEnd}
+        {...events}
       />
     </View>
   );
