@@ -5,6 +5,7 @@ import type { Deadline } from '@/lib/requirements/requirements';
 import { UserError } from '@/lib/user-error';
 import { createAppTranslator } from '@/locales/app';
 import { getTextDirection, type Language } from '@/locales/languages';
+import type { MessageParameters } from '@/locales/translator';
 import { isStorageFullError } from '@/services/core/file-store';
 import { createFormatter } from '@/shared/format';
 import { GIGABYTE } from '@/shared/units';
@@ -13,6 +14,10 @@ import { GIGABYTE } from '@/shared/units';
 export function createI18n(language: Language, locale: string) {
   const t = createAppTranslator(language);
   const formatter = createFormatter(locale);
+  const formatFraction = (value: string | number) =>
+    typeof value === 'number' && !Number.isInteger(value) ? formatter.formatNumber(value) : value;
+  const formatFractions = (parameters: MessageParameters = {}) =>
+    Object.fromEntries(Object.entries(parameters).map(([name, value]) => [name, formatFraction(value)]));
   return {
     ...formatter,
     t,
@@ -30,7 +35,7 @@ export function createI18n(language: Language, locale: string) {
       return t(`common.timeLeft.${timeLeft.unit}`, timeLeft);
     },
     formatError(error: unknown) {
-      if (error instanceof UserError) return t(error.messageKey, error.parameters);
+      if (error instanceof UserError) return t(error.messageKey, formatFractions(error.parameters));
       return t(isStorageFullError(error) ? 'common.error.storageFull' : 'common.error.unexpected');
     },
   } as const;
