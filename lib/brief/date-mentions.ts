@@ -20,10 +20,10 @@ function getDaySource(lexicon: Lexicon): string {
 }
 
 function findNamedDates(sentence: Sentence): DateMention[] {
-  if (!sentence.hasDigit) return [];
   const { lexicon } = sentence;
+  if (!sentence.hasDigit || !sentence.mayMatch(lexicon.months)) return [];
   const connector = () => `[ -]?(?:${lexicon.getSource('dateConnector')} )?`;
-  const month = () => `${captureEach(lexicon.monthSources)}${BOUNDARY}`;
+  const month = () => `${captureEach(lexicon.months.sources)}${BOUNDARY}`;
   const year = () => `(?:\\.?,?${connector()}(${YEAR})(?!\\d| ?h))?`;
   const getMonth = (groups: (string | undefined)[]) => groups.findIndex(Boolean) + 1;
 
@@ -133,13 +133,7 @@ function findCountedDates(
   createParts: (count: number) => DateParts,
 ): DateMention[] {
   const { lexicon } = sentence;
-  // Number words are slow to compile, so the words around the number have to match first.
-  const createOutline = () =>
-    lexicon
-      .getSource(concept)
-      .replace(/(?<=[:|])#/g, '')
-      .replace(/#/g, '.{1,32}?');
-  if (sentence.matchSource(`outline ${concept}`, createOutline).length === 0) return [];
+  if (!sentence.mayMatch(lexicon.getPattern(concept))) return [];
   const number =
     concept === 'dayOfMonth' ? '(?<![\\d:./])(\\d\\d?)(?![\\d:/]|\\.\\d)' : `(${lexicon.smallNumberSource})`;
   return sentence
@@ -191,6 +185,7 @@ function mergeRestatedDates(dates: DateMention[]): DateMention[] {
 
 /** Returns the dates that `sentence` states, in text order. A weekday beside a date becomes part of it. */
 export function findDateMentions(sentence: Sentence): DateMention[] {
+  if (!sentence.hasDigit && !sentence.mayMatch(sentence.lexicon.dateWords)) return [];
   const explicitDates = keepLongest([
     ...findNamedDates(sentence),
     ...findSuffixedDates(sentence),
@@ -202,7 +197,11 @@ export function findDateMentions(sentence: Sentence): DateMention[] {
   );
   const dates = keepLongest([...explicitDates, ...relativeDates]);
   const weekdayDates: DateMention[] = [];
-  for (const match of sentence.matchSource('weekday', () => captureEach(sentence.lexicon.weekdaySources))) {
+  const { weekdays } = sentence.lexicon;
+  const matches = sentence.mayMatch(weekdays)
+    ? sentence.matchSource('weekday', () => captureEach(weekdays.sources))
+    : [];
+  for (const match of matches) {
     const weekday = match.groups.findIndex(Boolean);
     const date = findNearest(
       dates.filter((other) => other.weekday === null),

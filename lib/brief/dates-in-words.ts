@@ -6,7 +6,7 @@ function matchMonths(sentence: Sentence): Match[] {
   const { lexicon } = sentence;
   return sentence.matchSource(
     'month',
-    () => `${captureEach(lexicon.monthSources)}|(\\d\\d?) ?${lexicon.getSource('monthSuffix')}`,
+    () => `${captureEach(lexicon.months.sources)}|(\\d\\d?) ?${lexicon.getSource('monthSuffix')}`,
   );
 }
 
@@ -20,7 +20,7 @@ function createSpelledMention(day: Match, month: Match): DateMention {
 /** Finds dates such as "the third of March". */
 function findSpelledDates(sentence: Sentence, months: Match[]): DateMention[] {
   const { lexicon } = sentence;
-  if (lexicon.spelledDaySources.length === 0) return [];
+  if (!sentence.mayMatch(lexicon.spelledDays)) return [];
   // Without "of", English "the second may be shorter" would be a date.
   const connector = () => `(?: ${lexicon.getSource('dateConnector')})${lexicon.language === 'en' ? '' : '?'}`;
   return months.flatMap((month) => {
@@ -28,7 +28,7 @@ function findSpelledDates(sentence: Sentence, months: Match[]): DateMention[] {
     const day = sentence
       .matchSource(
         'spelledDay',
-        () => `${captureEach(lexicon.spelledDaySources)}${connector()}(?= (?:${lexicon.monthSources.join('|')}))`,
+        () => `${captureEach(lexicon.spelledDays.sources)}${connector()}(?= (?:${lexicon.months.sources.join('|')}))`,
       )
       .find(({ end }) => end === month.start - 1);
     return day ? createSpelledMention(day, month) : [];
@@ -38,13 +38,13 @@ function findSpelledDates(sentence: Sentence, months: Match[]): DateMention[] {
 /** Finds dates such as "March third". A word after the day makes it an adverb or adjective: "you may first read". */
 function findMonthFirstSpelledDates(sentence: Sentence, months: Match[]): DateMention[] {
   const { lexicon } = sentence;
-  if (lexicon.language !== 'en') return [];
+  if (lexicon.language !== 'en' || !sentence.mayMatch(lexicon.spelledDays)) return [];
   return months.flatMap((month) => {
     if (!/^ [a-z]/.test(sentence.text.slice(month.end))) return [];
     const day = sentence
       .matchSource('trailingSpelledDay', () => {
         const nextTerms = (['hourPrefix', 'untilAfter', 'clauseBreak'] as const).map((term) => lexicon.getSource(term));
-        return `(?:the )?${captureEach(lexicon.spelledDaySources)}(?=[ -]?(?:$|[^a-z -]|(?:${nextTerms.join('|')})${BOUNDARY}))`;
+        return `(?:the )?${captureEach(lexicon.spelledDays.sources)}(?=[ -]?(?:$|[^a-z -]|(?:${nextTerms.join('|')})${BOUNDARY}))`;
       })
       .find(({ start }) => start === month.end + 1);
     return day ? createSpelledMention(day, month) : [];
@@ -64,6 +64,7 @@ function findMonthEnds(sentence: Sentence, months: Match[]): DateMention[] {
 
 /** Finds the dates whose day is not written in digits. */
 export function findDatesInWords(sentence: Sentence): DateMention[] {
+  if (!sentence.mayMatch(sentence.lexicon.spelledDays) && !sentence.has('endOfMonth')) return [];
   const months = matchMonths(sentence);
   return [
     ...findSpelledDates(sentence, months),

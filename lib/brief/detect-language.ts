@@ -20,8 +20,9 @@ const SCRIPTS: [BriefLanguage, RegExp][] = [
 /** Returns the language of `foldedText`, or null if no vocabulary fits it. */
 export function detectLanguage(foldedText: string): BriefLanguage | null {
   const sample = foldedText.slice(0, SAMPLE_LENGTH);
+  const nonLatinText = sample.replace(/[^\u0400-\ud7af]+/g, '');
   const script = SCRIPTS.find(
-    ([, pattern]) => (sample.match(pattern)?.length ?? 0) > sample.length * MIN_SCRIPT_FRACTION,
+    ([, pattern]) => (nonLatinText.match(pattern)?.length ?? 0) > sample.length * MIN_SCRIPT_FRACTION,
   );
   if (script) return script[0];
 

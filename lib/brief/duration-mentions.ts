@@ -106,34 +106,37 @@ function findElidedDuration(sentence: Sentence, previous: DurationMention | unde
 
 /** Returns the durations that `sentence` states, in text order. */
 export function findDurationMentions(sentence: Sentence): DurationMention[] {
-  const fixedDurations = sentence.lexicon.fixedDurationSources.flatMap(([seconds, source]) =>
-    sentence
-      .matchSource(`fixedDuration ${seconds}`, () => source)
-      .map(({ start, end }) => ({ start, end, seconds, lowerSeconds: null, isExplicit: true })),
-  );
-  const notatedDurations = [...sentence.matchRegExp(CLOCK_DURATION), ...sentence.matchRegExp(PRIME_DURATION)].flatMap(
-    (match) => {
-      const [minutes = '0', seconds = match.groups[2] ?? '0'] = match.groups;
-      const unit = sentence.find('minute').find(({ start }) => start >= match.end && start <= match.end + 1);
-      const isTimeOfDay =
-        Number(minutes) > 8 ||
-        (!unit &&
-          (sentence.has('deadline') || sentence.has('hourPrefix', { start: match.start - 8, end: match.start })) &&
-          !sentence.findNear('max', match, 3));
-      if (
-        isTimeOfDay ||
-        /\d$/.test(sentence.text.slice(0, match.start)) ||
-        (match.groups[0] === undefined && /[^ (]$/.test(sentence.text.slice(0, match.start)))
-      )
-        return [];
-      return {
-        ...joinRanges(match, unit ?? match),
-        seconds: Number(minutes) * 60 + Number(seconds),
-        lowerSeconds: null,
-        isExplicit: unit !== undefined,
-      };
-    },
-  );
+  const fixedDurations = sentence.lexicon.fixedDurations
+    .filter(([, pattern]) => sentence.mayMatch(pattern))
+    .flatMap(([seconds, { source }]) =>
+      sentence
+        .matchSource(`fixedDuration ${seconds}`, () => source)
+        .map(({ start, end }) => ({ start, end, seconds, lowerSeconds: null, isExplicit: true })),
+    );
+  const notatedDurations = (
+    sentence.hasDigit ? [...sentence.matchRegExp(CLOCK_DURATION), ...sentence.matchRegExp(PRIME_DURATION)] : []
+  ).flatMap((match) => {
+    const [minutes = '0', seconds = match.groups[2] ?? '0'] = match.groups;
+    const unit = sentence.find('minute').find(({ start }) => start >= match.end && start <= match.end + 1);
+    const isTimeOfDay =
+      Number(minutes) > 8 ||
+      (!unit &&
+        (sentence.has('deadline') || sentence.has('hourPrefix', { start: match.start - 8, end: match.start })) &&
+        !sentence.findNear('max', match, 3));
+    if (
+      isTimeOfDay ||
+      /\d$/.test(sentence.text.slice(0, match.start)) ||
+      (match.groups[0] === undefined && /[^ (]$/.test(sentence.text.slice(0, match.start)))
+    )
+      return [];
+    return {
+      ...joinRanges(match, unit ?? match),
+      seconds: Number(minutes) * 60 + Number(seconds),
+      lowerSeconds: null,
+      isExplicit: unit !== undefined,
+    };
+  });
   const mentions = keepLongest([...findUnitDurations(sentence), ...notatedDurations, ...fixedDurations]);
+  if (mentions.length === 0) return [];
   return mergeRanges(sentence, [...mentions, ...findElidedDuration(sentence, mentions[mentions.length - 1])]);
 }

@@ -40,6 +40,11 @@ function findImplicitTerms(sentence: Sentence, topic: ChecklistTopic): TextRange
   return terms.length === 0 || sentence.has('message') || (topic === 'slate' && sentence.has('fileName')) ? [] : terms;
 }
 
+const mentionsTopic = (sentence: Sentence) =>
+  CHECKLIST_TOPICS.some((topic) => sentence.has(topic)) ||
+  sentence.has('personalDetails') ||
+  sentence.text.includes('_');
+
 /** Returns the requested topics in the order of the text. `fullBodyShot` is a source range from `findFraming`. */
 export function findChecklistTopics(
   source: string,
@@ -48,7 +53,7 @@ export function findChecklistTopics(
 ): ChecklistSuggestion[] {
   const suggestions = new Map<ChecklistTopic, ChecklistSuggestion>();
   if (fullBodyShot) suggestions.set('fullBodyShot', { value: 'fullBodyShot', range: fullBodyShot, detail: null });
-  for (const sentence of sentences) {
+  for (const sentence of sentences.filter(mentionsTopic)) {
     const deliveryTerms = sentence.findAny(['singleFile', 'separateFiles']);
     for (const topic of CHECKLIST_TOPICS) {
       const terms =

@@ -96,6 +96,8 @@ export function findDurations(
 export function findMaxFileSize(sentences: Sentence[]): Suggestion<number> | null {
   const candidates = sentences.flatMap((sentence, index) => {
     const { lexicon } = sentence;
+    if (!sentence.mayMatch(lexicon.getPattern('megabyte')) && !sentence.mayMatch(lexicon.getPattern('gigabyte')))
+      return [];
     const matches = sentence.matchAfterNumber(
       'fileSize',
       () => `[ -]?(?:(${lexicon.getSource('gigabyte')})|${lexicon.getSource('megabyte')})(?!\\/s)`,

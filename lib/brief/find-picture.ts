@@ -49,6 +49,7 @@ export function findRatios(sentences: Sentence[]): Suggestion<Ratio>[] {
         end,
         ratio: concept === 'landscape' ? '16:9' : '9:16',
       }));
+    if (numericRatios.length + orientations.length === 0) continue;
     const mentions = [...numericRatios, ...orientations].sort((first, second) => first.start - second.start);
     // "Portrait or landscape" leaves the choice open.
     const [first, second] = orientations;

@@ -52,11 +52,12 @@ function foldCharacter(character: string): string {
 
 /** Swaps the letters and digits that OCR confuses, without changing the length. */
 function repairOcrCharacters(text: string): string {
+  // Each pattern starts with the character to swap, which lets the search skip all others.
   return text
     .replace(/\b\d[\do]{1,3}(?=[^a-z]|$|[mg]b)/g, (digits) => digits.replace(/o/g, '0'))
-    .replace(/(?<=[bcdfgmnpstvz])l(?=[bcdfgmnprtvz])/g, 'i')
-    .replace(/(?<=[a-z]{2})0(?=[a-z])|(?<=\b[a-gi-z])0(?=[a-z]{2})/g, 'o')
-    .replace(/(?<=[a-z]{2})1(?=[a-z])|(?<=\b[a-gi-z])1(?=[a-z]{2})|(?<=[a-z]{3}a)1\b(?![:./])/g, 'l');
+    .replace(/l(?<=[bcdfgmnpstvz]l)(?=[bcdfgmnprtvz])/g, 'i')
+    .replace(/0(?:(?<=[a-z]{2}0)(?=[a-z])|(?<=\b[a-gi-z]0)(?=[a-z]{2}))/g, 'o')
+    .replace(/1(?:(?<=[a-z]{2}1)(?=[a-z])|(?<=\b[a-gi-z]1)(?=[a-z]{2})|(?<=[a-z]{3}a1)\b(?![:./]))/g, 'l');
 }
 
 /**
@@ -83,7 +84,7 @@ export function foldText(source: string, sourceOffset = 0): FoldedText {
   return { text: repairOcrCharacters(characters.join('')), offsets };
 }
 
-/** Folds a vocabulary entry like `foldText`, without the OCR repair. */
+/** Folds a vocabulary entry like `foldText`, without the OCR repair. The ellipsis is pattern syntax and stays. */
 export function foldPattern(pattern: string): string {
-  return pattern.replace(/[^ -@[-~]/g, foldCharacter).replace(/rn/g, 'm');
+  return pattern.replace(/[^ -@[-~…]/g, foldCharacter).replace(/rn/g, 'm');
 }

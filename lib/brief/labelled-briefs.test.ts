@@ -34,14 +34,17 @@ const VARIANTS: [string, (text: string) => string][] = [
   ],
 ];
 
-test.each(BRIEFS)('reads $name as labelled', ({ text, options, expected }) => {
-  expect(sortLists(summarizeBrief(parseBrief(text, options)))).toMatchObject(sortLists(expected));
-});
+// The variants of one brief compile nearly the same patterns, so running them together reuses V8's cache.
+describe.each(BRIEFS)('$name', ({ text, options, expected }) => {
+  const readBrief = (source: string) => sortLists(summarizeBrief(parseBrief(source, options)));
 
-describe.each(VARIANTS)('with %s', (_name, transform) => {
-  test.each(BRIEFS)('reads the same requirements in $name', ({ text, options, expected }) => {
+  test('is read as labelled', () => {
+    expect(readBrief(text)).toMatchObject(sortLists(expected));
+  });
+
+  test.each(VARIANTS)('has the same requirements with %s', (_name, transform) => {
     const { scriptLines: _scriptLines, ...requirements } = sortLists(expected);
 
-    expect(sortLists(summarizeBrief(parseBrief(transform(text), options)))).toMatchObject(requirements);
+    expect(readBrief(transform(text))).toMatchObject(requirements);
   });
 });

@@ -1,4 +1,5 @@
 import { foldPattern } from './fold-text';
+import { NO_MATCH, prunePattern, removeSeparators, type PrunedPattern } from './prune-pattern';
 import type { ZoneId } from './time-zones';
 import type { BriefLanguage } from './types';
 import { VOCABULARIES } from './vocabulary';
@@ -8,7 +9,12 @@ import type { Concept, Vocabulary } from './vocabulary/types';
 const LETTER = '[a-zа-я\\u0621-\\u064a\\u0900-\\u0963]';
 /** Any position that is not between two letters. */
 export const BOUNDARY = `(?!(?<=${LETTER})${LETTER})`;
-const NO_MATCH = '(?!)';
+/**
+ * A space, a hyphen or nothing. V8 compiles what follows `x?` once for each branch, so this is a loop that cannot
+ * repeat, which compiles twice as fast.
+ */
+const SEPARATOR = '(?:[ -](?![ -]))*';
+const ABSENT: PrunedPattern = { source: `(?:${NO_MATCH})`, keywords: [] };
 const DIGITS = String.raw`(?<![\d.]|\d[,:/])\d{1,5}(?:[.,]\d{1,3})?|(?<=[a-z]\.)\d{1,5}`;
 /** The "(2)" of "two (2) minutes". */
 const RESTATED_DIGITS = String.raw`(?: \(\d+\))?`;
@@ -31,79 +37,120 @@ const BORROWED_CONCEPTS: Concept[] = [
   'piece',
 ];
 
-function expandPattern(pattern: string): string {
-  // Folding would turn the ellipsis into three full stops, so the pattern is split at it first.
-  return pattern
-    .split('…')
-    .map((part) => foldPattern(part).replace(/ /g, '[ -]?').replace(/~/g, `${LETTER}{0,12}`))
-    .join('[^,;]{0,32}?');
+const RELATIVE_DATE_CONCEPTS: Concept[] = [
+  'today',
+  'tomorrow',
+  'dayAfterTomorrow',
+  'inDays',
+  'inHours',
+  'inWeeks',
+  'thisMonth',
+];
+
+interface PatternList {
+  sources: string[];
+  keywords: string[];
 }
 
-function joinPatterns(patterns: (string | undefined)[]): string {
-  return `(?:${patterns.filter(Boolean).join('|') || NO_MATCH})`;
+function listPatterns(patterns: PrunedPattern[]): PatternList {
+  return { sources: patterns.map(({ source }) => source), keywords: patterns.flatMap(({ keywords }) => keywords) };
 }
 
-/** The compiled vocabulary of one language, with the English that briefs in that language mix in. */
+/**
+ * The vocabulary of one language, with the English that briefs in that language mix in, compiled for one text. A brief
+ * uses few of the phrases, so leaving out the rest saves most of the time to compile and to match.
+ */
 export class Lexicon {
-  readonly numberValues = new Map<string, number>();
+  /** The number words that the text contains. */
+  private readonly numberValues = new Map<string, number>();
   /** The source of a number in digits or words. */
   private readonly numberSource: string;
   /** Like `numberSource`, with at most three words. It compiles several times faster. */
   readonly smallNumberSource: string;
-  readonly monthSources: string[];
-  readonly weekdaySources: string[];
-  readonly spelledDaySources: string[];
-  readonly zoneSources: [ZoneId, string][];
-  readonly fixedDurationSources: [seconds: number, source: string][];
+  readonly months: PatternList;
+  readonly weekdays: PatternList;
+  readonly spelledDays: PatternList;
+  /** A date without a digit contains one of these. */
+  readonly dateWords: { keywords: string[] };
+  readonly zones: [ZoneId, PrunedPattern][];
+  readonly fixedDurations: [seconds: number, PrunedPattern][];
+  private readonly unspacedText: string;
   private readonly vocabulary: Vocabulary;
   private readonly vocabularies: Vocabulary[];
-  private readonly regExps = new Map<unknown, RegExp>();
+  /** The source of a word's start, with the particles that attach there. */
+  private readonly wordStart: string;
+  private readonly patterns = new Map<Concept, PrunedPattern>();
+  private readonly regExps = new Map<string, RegExp>();
 
-  constructor(readonly language: BriefLanguage) {
+  constructor(
+    readonly language: BriefLanguage,
+    foldedText: string,
+  ) {
     const { en } = VOCABULARIES;
+    this.unspacedText = removeSeparators(foldedText);
     this.vocabulary = VOCABULARIES[language];
     this.vocabularies =
       language === 'en' || LATIN_LANGUAGES.includes(language) ? [this.vocabulary] : [this.vocabulary, en];
+    this.wordStart = BOUNDARY + (this.vocabulary.wordPrefix ?? '');
     for (const [value, spellings] of Object.entries(this.vocabulary.numbers)) {
-      for (const spelling of foldPattern(spellings).split('|')) this.numberValues.set(spelling, Number(value));
+      for (const spelling of foldPattern(spellings).split('|')) {
+        if (foldedText.includes(spelling)) this.numberValues.set(spelling, Number(value));
+      }
     }
     const word = this.getNumberWordSource();
-    const shortCompound = `${word}(?:[ -]?(?:${this.getSource('and')} ?)?${word}){0,2}`;
+    const shortCompound = `${word}(?:${SEPARATOR}(?:${this.getSource('and')} ?)?${word}){0,2}`;
     this.numberSource = `(?:${DIGITS}|(?:${this.getSpelledNumberSource()})${RESTATED_DIGITS})`;
     this.smallNumberSource = `(?:${DIGITS}|${shortCompound}${RESTATED_DIGITS})`;
-    this.monthSources = en.months.map((_, index) => this.mergePatterns(({ months }) => months[index]));
-    this.weekdaySources = en.weekdays.map((_, index) => this.mergePatterns(({ weekdays }) => weekdays[index]));
-    this.spelledDaySources = this.vocabulary.spelledDays?.split(',').map(expandPattern) ?? [];
-    this.zoneSources = [...new Set([this.vocabulary, en])].flatMap(({ zones }) =>
-      Object.entries(zones).map(([id, pattern]): [ZoneId, string] => [id as ZoneId, expandPattern(pattern)]),
+    this.months = listPatterns(
+      en.months.map((_, index) => this.expand(this.vocabularies.map(({ months }) => months[index]))),
     );
-    this.fixedDurationSources = Object.entries(this.vocabulary.fixedDurations ?? {}).map(([seconds, pattern]) => [
+    this.weekdays = listPatterns(
+      en.weekdays.map((_, index) => this.expand(this.vocabularies.map(({ weekdays }) => weekdays[index]))),
+    );
+    this.spelledDays = listPatterns(this.vocabulary.spelledDays?.split(',').map((day) => this.expand([day])) ?? []);
+    this.dateWords = {
+      keywords: [
+        this.months,
+        this.weekdays,
+        ...RELATIVE_DATE_CONCEPTS.map((concept) => this.getPattern(concept)),
+      ].flatMap(({ keywords }) => keywords),
+    };
+    this.zones = [...new Set([this.vocabulary, en])].flatMap(({ zones }) =>
+      Object.entries(zones).map(([id, pattern]): [ZoneId, PrunedPattern] => [id as ZoneId, this.expand([pattern])]),
+    );
+    this.fixedDurations = Object.entries(this.vocabulary.fixedDurations ?? {}).map(([seconds, pattern]) => [
       Number(seconds),
-      expandPattern(pattern),
+      this.expand([pattern]),
     ]);
+  }
+
+  getPattern(concept: Concept): PrunedPattern {
+    let pattern = this.patterns.get(concept);
+    if (!pattern) {
+      const vocabularies = BORROWED_CONCEPTS.includes(concept)
+        ? [...new Set([this.vocabulary, VOCABULARIES.en])]
+        : this.vocabularies;
+      pattern = this.expand(vocabularies.map(({ terms }) => terms[concept]));
+      this.patterns.set(concept, pattern);
+    }
+    return pattern;
   }
 
   /** Returns the source of `concept` as one non-capturing group, without word boundaries. */
   getSource(concept: Concept): string {
-    const vocabularies = BORROWED_CONCEPTS.includes(concept)
-      ? [...new Set([this.vocabulary, VOCABULARIES.en])]
-      : this.vocabularies;
-    return expandPattern(joinPatterns(vocabularies.map(({ terms }) => terms[concept])));
+    return this.getPattern(concept).source;
   }
 
   getNumberWordSource(minValue = 0, maxValue = Infinity): string {
     const words = [...this.numberValues]
       .filter(([, value]) => value >= minValue && value <= maxValue)
       .map(([word]) => word);
-    return joinPatterns(words.sort((first, second) => second.length - first.length));
+    return `(?:${words.sort((first, second) => second.length - first.length).join('|') || NO_MATCH})`;
   }
 
   /** Returns a global regular expression for whole words. `createSource` runs once for each `key`. */
   getRegExp(key: string, createSource: () => string): RegExp {
-    return (
-      this.regExps.get(key) ??
-      this.compile(key, 'g', () => `${BOUNDARY}${this.vocabulary.wordPrefix ?? ''}(?:${createSource()})${BOUNDARY}`)
-    );
+    return this.regExps.get(key) ?? this.compile(key, 'g', () => `${this.wordStart}(?:${createSource()})${BOUNDARY}`);
   }
 
   getConceptRegExp(concept: Concept): RegExp {
@@ -112,7 +159,7 @@ export class Lexicon {
 
   /** Returns the global regular expression of a number, which may have its unit attached. */
   getNumberRegExp(): RegExp {
-    return this.compile('number', 'g', () => `${BOUNDARY}${this.vocabulary.wordPrefix ?? ''}(${this.numberSource})`);
+    return this.compile('number', 'g', () => `${this.wordStart}(${this.numberSource})`);
   }
 
   /** Returns a regular expression that matches only at its `lastIndex`, up to the end of a word. */
@@ -149,18 +196,19 @@ export class Lexicon {
     ];
     const multipliers = `(?:${this.getNumberWordSource(10, 10)}|${hundreds})`;
     const and = ` ?${this.getSource('and')} ?`;
-    return `${tens}${and}${units}|${units}${and}${tens}|(?:${units} )?${hundreds}${and}${tens}|(?:${units}[ -]?)?${multipliers}(?:[ -]?${word}){0,3}|${tens}(?:[ -]?${word})?|${word}`;
+    return `${tens}${and}${units}|${units}${and}${tens}|(?:${units} )?${hundreds}${and}${tens}|(?:${units}${SEPARATOR})?${multipliers}(?:${SEPARATOR}${word}){0,3}|${tens}(?:${SEPARATOR}${word})?|${word}`;
   }
 
-  private mergePatterns(getPattern: (vocabulary: Vocabulary) => string | undefined): string {
-    return expandPattern(joinPatterns(this.vocabularies.map(getPattern)));
+  /** Converts the vocabulary's `patterns` to the source of one non-capturing group. */
+  private expand(patterns: (string | undefined)[]): PrunedPattern {
+    const pattern = patterns.filter(Boolean).join('|');
+    if (pattern === '') return ABSENT;
+    const { source, keywords } = prunePattern(foldPattern(pattern), this.unspacedText);
+    if (keywords.length === 0) return ABSENT;
+    const expandedSource = source
+      .replace(/ /g, SEPARATOR)
+      .replace(/~/g, `${LETTER}{0,12}`)
+      .replace(/…/g, '[^,;]{0,32}?');
+    return { source: `(?:${expandedSource})`, keywords: [...new Set(keywords)] };
   }
-}
-
-const lexicons = new Map<BriefLanguage, Lexicon>();
-
-export function getLexicon(language: BriefLanguage): Lexicon {
-  const lexicon = lexicons.get(language) ?? new Lexicon(language);
-  lexicons.set(language, lexicon);
-  return lexicon;
 }

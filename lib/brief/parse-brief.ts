@@ -7,7 +7,7 @@ import { findDeadline } from './find-deadline';
 import { findDurations, findMaxFileSize } from './find-limits';
 import { findFileNameRule, findRole, findSubmitTo, findTitle } from './find-names';
 import { findFraming, findRatios } from './find-picture';
-import { getLexicon } from './lexicon';
+import { Lexicon } from './lexicon';
 import { separateSides } from './separate-sides';
 import { splitSentences } from './split-sentences';
 import type { ParseBriefOptions, ParsedBrief } from './types';
@@ -25,7 +25,7 @@ function* runParseSteps(text: string, options: ParseBriefOptions): Generator<num
   yield 0.2;
   const instructions = unwrapText(text, instructionRanges);
   const language = detectLanguage(instructions.text);
-  const sentences = splitSentences(instructions, getLexicon(language ?? 'en'));
+  const sentences = splitSentences(instructions, new Lexicon(language ?? 'en', instructions.text));
   yield 0.35;
   const deadline = findDeadline(text, sentences, { ...options, language });
   yield 0.55;

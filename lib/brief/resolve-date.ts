@@ -65,8 +65,9 @@ function listReadings(
     case 'relative':
       return [addDays(referenceDate, parts.dayCount)];
     case 'dayOfMonth': {
-      const dates = Array.from({ length: 62 }, (_, dayCount) => addDays(referenceDate, dayCount));
-      return [dates.find((date) => Number(date.slice(8)) === parts.day)];
+      const [year, month] = [Number(referenceDate.slice(0, 4)), Number(referenceDate.slice(5, 7))];
+      const dates = [month, month + 1, month + 2].map((candidate) => toIsoDate(year, candidate, parts.day));
+      return [dates.find((date) => date >= referenceDate && Number(date.slice(8)) === parts.day)];
     }
     case 'weekday': {
       const daysAhead = (weekday ?? 0) - getWeekday(referenceDate);

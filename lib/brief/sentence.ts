@@ -1,4 +1,5 @@
 import type { Lexicon } from './lexicon';
+import { removeSeparators } from './prune-pattern';
 import type { Suggestion, TextRange } from './types';
 import type { Concept } from './vocabulary/types';
 
@@ -49,6 +50,7 @@ export function keepLongest<Item extends TextRange>(items: Item[]): Item[] {
   return keptItems.sort((first, second) => first.start - second.start);
 }
 
+const NO_TERMS: TextRange[] = [];
 const LABEL = /^[^:|】\t]{1,32}?(?:(?<!\d):|:(?!\d)|[|】])/;
 const CLAUSE_PUNCTUATION = /\([^()]*\)|(?<!\d),|,(?!\d)|;| [-/+•·] /g;
 
@@ -58,6 +60,8 @@ export class Sentence {
   heading: Sentence | null = null;
   /** The sentence that follows this one, if this one is a question. */
   answer: Sentence | null = null;
+  readonly hasDigit: boolean;
+  private readonly unspacedText: string;
   private readonly termsByConcept = new Map<Concept, TextRange[]>();
   private numbers: Match[] | undefined;
   private labelLength: number | undefined;
@@ -67,10 +71,16 @@ export class Sentence {
     readonly text: string,
     private readonly offsets: number[],
     readonly lexicon: Lexicon,
-  ) {}
+  ) {
+    this.hasDigit = /\d/.test(text);
+    this.unspacedText = removeSeparators(text);
+  }
 
-  get hasDigit(): boolean {
-    return /\d/.test(this.text);
+  private readonly includesPhrase = (phrase: string) => this.unspacedText.includes(phrase);
+
+  /** False if the sentence has none of a pattern's `keywords`, which is much faster to test than the pattern. */
+  mayMatch({ keywords }: { keywords: string[] }): boolean {
+    return keywords.some(this.includesPhrase);
   }
 
   matchRegExp(regExp: RegExp): Match[] {
@@ -94,6 +104,7 @@ export class Sentence {
    */
   matchAfterNumber(key: string, createSource: () => string): Match[] {
     this.numbers ??= this.matchRegExp(this.lexicon.getNumberRegExp());
+    if (this.numbers.length === 0) return [];
     const suffixRegExp = this.lexicon.getSuffixRegExp(key, createSource);
     const matches: Match[] = [];
     for (const { start, end, groups } of this.numbers) {
@@ -109,10 +120,12 @@ export class Sentence {
   find(concept: Concept, range?: TextRange): TextRange[] {
     let terms = this.termsByConcept.get(concept);
     if (!terms) {
-      terms = this.matchRegExp(this.lexicon.getConceptRegExp(concept));
+      terms = this.mayMatch(this.lexicon.getPattern(concept))
+        ? this.matchRegExp(this.lexicon.getConceptRegExp(concept))
+        : NO_TERMS;
       this.termsByConcept.set(concept, terms);
     }
-    return range ? terms.filter((term) => contains(range, term)) : terms;
+    return range && terms.length > 0 ? terms.filter((term) => contains(range, term)) : terms;
   }
 
   has(concept: Concept, range?: TextRange): boolean {
@@ -122,9 +135,7 @@ export class Sentence {
   /** Returns the occurrences of competing `concepts`. Where two overlap, the longer one wins. */
   findAny<Name extends Concept>(concepts: readonly Name[]): Term<Name>[] {
     const terms: Term<Name>[] = [];
-    for (const concept of concepts) {
-      for (const { start, end } of this.find(concept)) terms.push({ start, end, concept });
-    }
+    concepts.forEach((concept) => this.find(concept).forEach(({ start, end }) => terms.push({ start, end, concept })));
     return keepLongest(terms);
   }
 

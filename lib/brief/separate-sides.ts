@@ -3,7 +3,7 @@ import type { ParsedLine } from '@/lib/script/types';
 import { FRAMINGS } from '@/shared/framing';
 
 import { detectLanguage } from './detect-language';
-import { getLexicon } from './lexicon';
+import { Lexicon } from './lexicon';
 import { splitSentences } from './split-sentences';
 import type { TextRange } from './types';
 import { unwrapText } from './unwrap-text';
@@ -29,7 +29,7 @@ const MAX_CHECKED_SPEECH_COUNT = 4;
 /** A heading in capitals above instructions has the layout of a speech, but not its words. */
 function isInstruction(text: string, range: TextRange): boolean {
   const folded = unwrapText(text, [range]);
-  const sentences = splitSentences(folded, getLexicon(detectLanguage(folded.text) ?? 'en'));
+  const sentences = splitSentences(folded, new Lexicon(detectLanguage(folded.text) ?? 'en', folded.text));
   const concepts = TECHNICAL_CONCEPTS.filter((concept) => sentences.some((sentence) => sentence.has(concept)));
   return concepts.length >= MIN_TECHNICAL_CONCEPT_COUNT;
 }

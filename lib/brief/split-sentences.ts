@@ -15,27 +15,21 @@ const SHORT_MONTHS =
   'jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec|okt|dez|janv|fevr?|avr|juil|ene|abr|ago|dic|set|out|ott';
 const SHORT_WEEKDAYS = 'mon|tues?|wed|thur?s?|fri|sat|sun|mo|di|mi|do|fr|sa|so|lun|mer|jeu|ven';
 
-/** A full stop that does not end its sentence, with the text before it. */
+/** Matches, at its `lastIndex`, a full stop that does not end its sentence. */
 const INNER_FULL_STOP = new RegExp(
   [
-    `(?:^|[ (\\d])(?:${ABBREVIATIONS})\\. (?:[\\d(]|[a-z]{1,2}[sd]?t\\b|on |eastem|pacific|central)`,
-    `(?:^|[ (])(?:dr|mr|mrs|ms|e\\.g|i\\.e|z\\. ?b|incl|inkl|approx|ca|[ap]\\.m|г)\\. `,
-    `\\b(?:${SHORT_MONTHS}|${SHORT_WEEKDAYS})\\. (?:\\d|(?:${SHORT_MONTHS})[a-z]*\\.? \\d)`,
-    '\\d\\. (?:\\d|\\(|um |bis |jan|feb|mar|apr|mai|jun|jul|aug|sep|okt|nov|dez)',
+    `(?<=(?:^|[ (\\d])(?:${ABBREVIATIONS}))\\. (?:[\\d(]|[a-z]{1,2}[sd]?t\\b|on |eastem|pacific|central)`,
+    `(?<=(?:^|[ (])(?:dr|mr|mrs|ms|e\\.g|i\\.e|z\\. ?b|incl|inkl|approx|ca|[ap]\\.m|г))\\.\\)? `,
+    `(?<=\\b(?:${SHORT_MONTHS}|${SHORT_WEEKDAYS}))\\. (?:\\d|(?:${SHORT_MONTHS})[a-z]*\\.? \\d)`,
+    '(?<=\\d)\\. (?:\\d|\\(|um |bis |jan|feb|mar|apr|mai|jun|jul|aug|sep|okt|nov|dez)',
   ].join('|'),
-  'g',
+  'y',
 );
 const SENTENCE_END = new RegExp(`\\n+|[。।]|(?<!\\.{3})[.!?]["')]? |[!?](?=[\\u3000-\\u9fff])|${TIMESTAMP}`, 'g');
 
-function findInnerFullStops(text: string): Set<number> {
-  const indexes = new Set<number>();
-  INNER_FULL_STOP.lastIndex = 0;
-  for (let match = INNER_FULL_STOP.exec(text); match; match = INNER_FULL_STOP.exec(text)) {
-    const index = match.index + match[0].indexOf('. ');
-    indexes.add(index);
-    INNER_FULL_STOP.lastIndex = index + 1;
-  }
-  return indexes;
+function isInnerFullStop(text: string, index: number): boolean {
+  INNER_FULL_STOP.lastIndex = index;
+  return INNER_FULL_STOP.test(text);
 }
 
 function isHeading(text: string): boolean {
@@ -46,13 +40,12 @@ function isHeading(text: string): boolean {
 
 /** Splits unwrapped text at line ends, sentence ends and chat timestamps, and links each part to its heading. */
 export function splitSentences({ text, offsets }: FoldedText, lexicon: Lexicon): Sentence[] {
-  const innerFullStops = findInnerFullStops(text);
   const sentences: Sentence[] = [];
   let heading: Sentence | null = null;
   let start = 0;
   for (const { 0: terminator, index } of text.matchAll(SENTENCE_END)) {
     const isListNumber = terminator === '. ' && index - start <= 2 && /^\d+$/.test(text.slice(start, index));
-    if (innerFullStops.has(index) || isListNumber) continue;
+    if (isInnerFullStop(text, index) || isListNumber) continue;
     const end = index + terminator.trimEnd().length;
     if (text[start] === ' ') start++;
     const startsLine = start === 0 || text[start - 1] === '\n';

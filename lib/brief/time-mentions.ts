@@ -110,11 +110,17 @@ export function findZoneMentions(sentence: Sentence): ZoneMention[] {
     const magnitude = Number(hours) * 60 + Number(minutes ?? 0);
     return { start, end, getOffsetMinutes: () => (sign === '-' ? 0 - magnitude : magnitude) };
   });
-  const namedZones = sentence.lexicon.zoneSources.flatMap(([zoneId, source], index) =>
-    sentence
-      .matchSource(`zone ${index}`, () => source)
-      .map(({ start, end }) => ({ start, end, getOffsetMinutes: (date: string) => getUtcOffsetMinutes(zoneId, date) })),
-  );
+  const namedZones = sentence.lexicon.zones
+    .filter(([, pattern]) => sentence.mayMatch(pattern))
+    .flatMap(([zoneId, { source }]) =>
+      sentence
+        .matchSource(`zone ${source}`, () => source)
+        .map(({ start, end }) => ({
+          start,
+          end,
+          getOffsetMinutes: (date: string) => getUtcOffsetMinutes(zoneId, date),
+        })),
+    );
   // Two-letter abbreviations and "est" are words in other languages, so there they need a time directly before them.
   const isAbbreviationAllowed = (zone: TextRange) =>
     sentence.lexicon.language === 'en' ||
