@@ -1,8 +1,12 @@
 import fc from 'fast-check';
 
+import { LANGUAGES } from '@/locales/languages';
+import { createServerTranslator } from '@/locales/server';
 import { startTestServer } from '@/tests/support/server';
 
+import { splitByNegation } from './negation';
 import { suggestIdeas } from './service';
+import { STYLES } from './styles';
 
 const suggest = (keywords, requirements = {}) =>
   suggestIdeas({ keywords, requirements: { framing: null, ratios: [], ...requirements } }, 'en');
@@ -45,6 +49,56 @@ test.each(['funeral', 'hostile', 'chicken'])(
   },
 );
 
+describe('negation', () => {
+  test.each(['not dark', 'drama, not too dark', 'serious but never dark or gritty', 'Don’t want noir'])(
+    '"%s" excludes "After dark"',
+    (keywords) => {
+      expect(listTitles(keywords, { framing: 'closeUp' })).not.toContain('After dark');
+    },
+  );
+
+  test.each([
+    ['not dark but romantic', 'Golden hour'],
+    ['no comedy, noir', 'After dark'],
+    ['no-nonsense detective', 'After dark'],
+    ['dark, not gritty', 'After dark'],
+    ['dog, not a cat', 'Ready to play'],
+  ])('"%s" leads with "%s"', (keywords, expectedTitle) => {
+    expect(listTitles(keywords)[0]).toBe(expectedTitle);
+  });
+
+  test('a negated category excludes its styles', () => {
+    expect(listTitles('no drama')).toEqual(['Bright and quick', 'Next door', 'Front cover']);
+  });
+
+  test('a negated keyword is not reported as unknown', () => {
+    expect(suggest('not dark').isGeneral).toBe(false);
+  });
+
+  test.each([
+    ['de', 'nicht düster sondern warm', 'nicht düster'],
+    ['pt-BR', 'cão no parque, não sombrio', 'não sombrio'],
+    ['ru', 'не тёмный, а тёплый', 'не тёмный'],
+    ['tr', 'karanlık değil romantik', 'karanlık değil'],
+    ['ar', 'غير مظلم، رومانسي', 'غير مظلم'],
+    ['ja', 'ダークではないコメディ', 'ダークではない'],
+    ['ko', '스릴러 말고 코미디', '스릴러 말고'],
+    ['zh-Hans', '非常浪漫，不要黑暗', '不要黑暗'],
+  ] as const)('in %s, "%s" negates only "%s"', (language, keywords, expectedText) => {
+    expect(splitByNegation(keywords, language).negatedText.trim()).toBe(expectedText);
+  });
+
+  test.each(LANGUAGES)('no %s keyword reads as a negation', (language) => {
+    const t = createServerTranslator(language);
+    const keywordLists = STYLES.flatMap(({ id, category }) => [
+      t(`dna.style.${id}.keywords`),
+      t(`dna.categoryKeywords.${category}`),
+    ]);
+
+    expect(splitByNegation(keywordLists.join(), language).negatedText.trim()).toBe('');
+  });
+});
+
 test('an animal gets only pet ideas', () => {
   expect(listTitles('dog')).toEqual(['Ready to play', 'Studio companion', 'Ready for set']);
 });
@@ -74,7 +128,10 @@ test('an idea covers mood, wardrobe, palette and layout for the framing and rati
 });
 
 test('any keywords give 3 to 5 distinct ideas', () => {
-  const word = fc.oneof(fc.constantFrom('drama', 'cat', 'fun', 'neon', 'model'), fc.string({ unit: 'grapheme' }));
+  const word = fc.oneof(
+    fc.constantFrom('drama', 'cat', 'fun', 'neon', 'model', 'not'),
+    fc.string({ unit: 'grapheme' }),
+  );
 
   fc.assert(
     fc.property(fc.array(word), (words) => {

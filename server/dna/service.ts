@@ -5,6 +5,7 @@ import { MAX_IDEA_COUNT, MIN_IDEA_COUNT, type DnaRequest, type Idea } from '@/sh
 import type { Ratio } from '@/shared/ratio';
 
 import { createKeywordScorer } from './match-keywords';
+import { splitByNegation } from './negation';
 import { STYLES, type Style } from './styles';
 
 type Requirements = DnaRequest['requirements'];
@@ -22,26 +23,33 @@ function scoreRequirements(style: Style, { framing, ratios }: Requirements): num
   return Number(suitsFraming) + Number(ratios.some((ratio) => CATEGORIES_BY_RATIO[ratio].includes(style.category)));
 }
 
-/** Ranks every style. English keywords count in every language, because casting borrows them widely. */
-function rankStyles({ keywords, requirements }: DnaRequest, language: Language) {
+/** Returns a function that scores `text` against a style. English keywords count in every language, because casting borrows them widely. */
+function createStyleScorer(text: string, language: Language) {
   const t = createServerTranslator(language);
-  const scoreKeywords = createKeywordScorer(keywords, language);
   const translateToEnglish = createServerTranslator('en');
+  const scoreKeywords = createKeywordScorer(text, language);
   const scoreMessage = (key: ServerMessageKey) => scoreKeywords(`${t(key)},${translateToEnglish(key)}`);
-  const scoredStyles = STYLES.map((style) => ({
-    style,
-    styleScore: scoreMessage(`dna.style.${style.id}.keywords`),
-    categoryScore: scoreMessage(`dna.categoryKeywords.${style.category}`),
-  }));
+  return ({ id, category }: Style) => ({
+    styleScore: scoreMessage(`dna.style.${id}.keywords`),
+    categoryScore: scoreMessage(`dna.categoryKeywords.${category}`),
+  });
+}
+
+/** Ranks the styles. A style is excluded, and ranks last, if negated keywords match it better than the others do. */
+function rankStyles({ keywords, requirements }: DnaRequest, language: Language) {
+  const { affirmedText, negatedText } = splitByNegation(keywords, language);
+  const scoreAffirmed = createStyleScorer(affirmedText, language);
+  const scoreNegated = createStyleScorer(negatedText, language);
+  const scoredStyles = STYLES.map((style) => ({ style, ...scoreAffirmed(style), negated: scoreNegated(style) }));
   // Pet styles share words such as "playful" with the others, so they apply only when an animal is named.
   const namesAnimal = scoredStyles.some(({ style, categoryScore }) => style.category === 'pet' && categoryScore > 0);
   return scoredStyles
     .filter(({ style }) => namesAnimal || style.category !== 'pet')
-    .map(({ style, styleScore, categoryScore }) => ({
-      style,
-      score: styleScore + categoryScore * (style.category === 'pet' ? 2 : 0.5),
-      requirementScore: scoreRequirements(style, requirements),
-    }))
+    .map(({ style, styleScore, categoryScore, negated }) => {
+      const isExcluded = negated.styleScore > styleScore || negated.categoryScore > categoryScore + styleScore;
+      const score = isExcluded ? -1 : styleScore + categoryScore * (style.category === 'pet' ? 2 : 0.5);
+      return { style, score, isExcluded, requirementScore: scoreRequirements(style, requirements) };
+    })
     .sort((first, second) => second.score - first.score || second.requirementScore - first.requirementScore);
 }
 
@@ -61,15 +69,18 @@ export function suggestIdeas(request: DnaRequest, language: Language): { ideas: 
   const t = createServerTranslator(language);
   const ranking = rankStyles(request, language);
   const matches = ranking.filter(({ score }) => score > 0).map(({ style }) => style);
-  const rankedStyles = ranking.map(({ style }) => style);
+  // An animal has no more styles than MIN_IDEA_COUNT, so its excluded ones stay, at the end.
+  const rankedStyles = ranking
+    .filter(({ style, isExcluded }) => !isExcluded || style.category === 'pet')
+    .map(({ style }) => style);
   // Too few matches are completed from the best match's category; no match at all gets one style of each category.
   const relatedStyles = matches[0]
     ? rankedStyles.filter(({ category }) => category === matches[0]?.category)
     : rankedStyles.filter((style) => style === rankedStyles.find(({ category }) => category === style.category));
-  const styles = [...new Set([...matches, ...relatedStyles])];
+  const styles = [...new Set([...matches, ...relatedStyles, ...ranking.map(({ style }) => style)])];
   const ideaCount = Math.min(Math.max(matches.length, MIN_IDEA_COUNT), MAX_IDEA_COUNT);
   return {
     ideas: styles.slice(0, ideaCount).map((style) => composeIdea(style, request.requirements, t)),
-    isGeneral: matches.length === 0,
+    isGeneral: ranking.every(({ score }) => score === 0),
   };
 }
