@@ -4,6 +4,7 @@ import { Thumbnail } from '@/components/thumbnail';
 import { Badge, CARD_CLASS_NAME, Icon, mergeClassNames, Text, Touchable } from '@/components/ui';
 import type { UploadableExport } from '@/db/uploadable-exports';
 import { useI18n } from '@/hooks/use-i18n';
+import { joinFacts } from '@/lib/facts';
 import { findVideoLimit } from '@/lib/rooms/upload-check';
 import { formatTimecode } from '@/shared/format';
 
@@ -17,11 +18,11 @@ interface ExportChoiceProps {
 
 /** An export that exceeds a limit can be selected too, which shows how to make it fit. */
 export function ExportChoice({ source, isSelected, onPress }: ExportChoiceProps) {
-  const { t, formatSize, formatDateTime } = useI18n();
+  const { t, direction, formatSize, formatDateTime } = useI18n();
   const limit = findVideoLimit(source);
   const limitLabel = limit && t(`rooms.upload.${limit}`);
   const title = formatVideoTitle(source);
-  const details = `${formatSize(source.sizeBytes)} · ${formatTimecode(source.durationMs)}`;
+  const details = joinFacts([formatSize(source.sizeBytes), formatTimecode(source.durationMs)], direction);
   const origin = source.label === source.projectTitle ? formatDateTime(source.createdAt) : source.projectTitle;
   return (
     <Touchable
@@ -30,29 +31,31 @@ export function ExportChoice({ source, isSelected, onPress }: ExportChoiceProps)
       label={[title, origin, details, limitLabel].filter(Boolean).join(', ')}
       className={mergeClassNames(
         CARD_CLASS_NAME,
-        'flex-row items-center gap-3 p-2.5 pe-3.5',
+        'items-start gap-2 p-2.5 pe-3.5',
         isSelected ? 'border-accent' : 'border-border',
       )}
       onPress={onPress}
     >
-      <Thumbnail path={source.thumbnailPath} className="h-[60px] w-[88px]" />
-      <View className="flex-1 items-start">
-        <Text weight="semibold" numberOfLines={2} className="max-w-full">
-          {title}
-        </Text>
-        <Text variant="secondary" color="textMuted" numberOfLines={1} className="max-w-full">
-          {origin}
-        </Text>
-        <Text variant="secondary" color="textMuted">
-          {details}
-        </Text>
-        {limitLabel && <Badge label={limitLabel} tone="warning" className="mt-1" />}
+      <View className="flex-row items-center gap-3 self-stretch">
+        <Thumbnail path={source.thumbnailPath} className="h-[60px] w-[88px]" />
+        <View className="flex-1 items-start">
+          <Text weight="semibold" className="max-w-full">
+            {title}
+          </Text>
+          <Text variant="secondary" color="textMuted" className="max-w-full">
+            {origin}
+          </Text>
+          <Text variant="secondary" color="textMuted">
+            {details}
+          </Text>
+        </View>
+        <Icon
+          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+          size={26}
+          color={isSelected ? 'accentText' : 'textMuted'}
+        />
       </View>
-      <Icon
-        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-        size={26}
-        color={isSelected ? 'accentText' : 'textMuted'}
-      />
+      {limitLabel && <Badge label={limitLabel} icon="alert-circle-outline" tone="warning" />}
     </Touchable>
   );
 }

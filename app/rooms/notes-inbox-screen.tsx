@@ -6,10 +6,12 @@ import { ApiQueryPlaceholder, ApiRefreshNotice } from '@/components/api-query-st
 import { EmptyState, Header, Screen, Text } from '@/components/ui';
 import { useApiQuery } from '@/hooks/use-api';
 import { useI18n } from '@/hooks/use-i18n';
+import { joinFacts } from '@/lib/facts';
 import type { Note, VideoNotes } from '@/shared/api/notes';
 
 import { NotePlayer, type NoteSelection } from './note-player';
 import { NoteRow } from './note-row';
+import { NotesIllustration } from './notes-illustration';
 import { Poster } from './poster';
 import { RefreshableList } from './refreshable-list';
 import { formatVideoTitle } from './video-title';
@@ -18,7 +20,7 @@ import { formatVideoTitle } from './video-title';
 type InboxRow = { group: VideoNotes; note?: Note };
 
 function VideoHeading({ group: { video, roomTitle, notes } }: InboxRow) {
-  const { t } = useI18n();
+  const { t, direction } = useI18n();
   return (
     <View className="flex-row items-center gap-3 pt-1">
       <Poster video={video} className="h-9 w-14 rounded-lg" />
@@ -27,7 +29,7 @@ function VideoHeading({ group: { video, roomTitle, notes } }: InboxRow) {
           {formatVideoTitle(video)}
         </Text>
         <Text variant="secondary" color="textMuted" className="max-w-full">
-          {`${roomTitle} · ${t('rooms.notes.count', { count: notes.length })}`}
+          {joinFacts([roomTitle, t('rooms.notes.count', { count: notes.length })], direction)}
         </Text>
       </View>
     </View>
@@ -54,7 +56,7 @@ export function NotesInboxScreen({ route }: ScreenProps<'NotesInbox'>) {
         <ApiRefreshNotice query={notesQuery} />
         {notesQuery.data ? (
           <EmptyState
-            illustration="chatbubbles-outline"
+            illustration={<NotesIllustration />}
             title={t('rooms.notes.emptyTitle')}
             message={t('rooms.notes.emptyMessage')}
           />

@@ -9,7 +9,7 @@ export function RoomIllustration() {
   return (
     <View aria-hidden className="items-center pt-2">
       <PerformerIllustration className="h-28 w-52" />
-      <View className="absolute -end-4 top-0 rounded-full border-2 border-background bg-accent p-2.5">
+      <View className="absolute -end-4 top-0 h-11 w-11 items-center justify-center rounded-full border-2 border-background bg-accent">
         <Icon name="chatbubble-ellipses" color="onAccent" />
       </View>
       <View className="-mt-5 flex-row items-center gap-2 rounded-full border border-border bg-surface px-4 py-2.5">

@@ -1,5 +1,6 @@
 import type { Tone } from '@/components/ui';
 import type { I18n } from '@/hooks/use-i18n';
+import { getRoomTimeLeft } from '@/lib/rooms/time-left';
 import type { Room, RoomClosedReason } from '@/shared/api/rooms';
 
 export const CLOSED_TONES: Record<RoomClosedReason, Tone> = {
@@ -17,11 +18,12 @@ export const getClosedReason = (room: Room, now: Date): RoomClosedReason | null 
 export const isClosedForGood = ({ closedReason }: Room) => closedReason === 'revoked' || closedReason === 'taken_down';
 
 /** Returns the props of the room's status badge. */
-export function describeRoomStatus(room: Room, now: Date, { t, formatTimeLeft }: I18n): { label: string; tone: Tone } {
+export function describeRoomStatus(room: Room, now: Date, { t }: I18n): { label: string; tone: Tone } {
   const reason = getClosedReason(room, now);
   if (reason) return { label: t(`rooms.status.${reason}`), tone: CLOSED_TONES[reason] };
+  const timeLeft = getRoomTimeLeft(new Date(room.expiresAt), now);
   return {
-    label: t('rooms.status.open', { timeLeft: formatTimeLeft(new Date(room.expiresAt), now) }),
+    label: t('rooms.status.open', { timeLeft: t(`common.timeLeft.${timeLeft.unit}`, timeLeft) }),
     tone: 'success',
   };
 }

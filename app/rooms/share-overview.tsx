@@ -108,10 +108,16 @@ export function ShareOverview() {
                 <HostingChecklist />
               </Section>
             )}
-            {quota && <StorageCard quota={quota} segments={segments} />}
             <ShareLinks rooms={rooms} />
             <Section title={t('rooms.title')}>{null}</Section>
           </View>
+        }
+        ListFooterComponent={
+          quota && (
+            <View className="pt-3">
+              <StorageCard quota={quota} segments={segments} />
+            </View>
+          )
         }
       />
     </Screen>

@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 
 import { Thumbnail } from '@/components/thumbnail';
-import { IconButton, ProgressBar, Text } from '@/components/ui';
+import { Button, IconButton, ProgressBar, Text } from '@/components/ui';
+import { useAnnouncement, useProgressAnnouncement } from '@/hooks/use-announcement';
 import { useI18n } from '@/hooks/use-i18n';
 import { RefusalError } from '@/services/cloud/api-errors';
 
@@ -17,6 +18,10 @@ export function UploadRow({ upload }: { upload: Upload }) {
   const startUpload = useUploadStarter();
   const { source, fraction, error } = upload;
   const refusal = error instanceof RefusalError && 'remainingBytes' in error.refusal ? error.refusal : null;
+  const errorMessage = error ? (refusal ? t('rooms.upload.failed') : formatError(error)) : undefined;
+  // A refusal is announced by its notice.
+  useAnnouncement(refusal ? undefined : errorMessage);
+  useProgressAnnouncement(error ? undefined : `${t('rooms.upload.uploading')}, ${source.label}`, fraction);
 
   function retryUpload() {
     removeUpload(upload.id);
@@ -33,7 +38,7 @@ export function UploadRow({ upload }: { upload: Upload }) {
           </Text>
           {error ? (
             <Text role="alert" variant="secondary" color="danger" className="self-start">
-              {refusal ? t('rooms.upload.failed') : formatError(error)}
+              {errorMessage}
             </Text>
           ) : (
             <View className="gap-1 pt-1">
@@ -47,9 +52,6 @@ export function UploadRow({ upload }: { upload: Upload }) {
             </View>
           )}
         </View>
-        {!!error && (
-          <IconButton icon="refresh" variant="secondary" label={t('common.action.retry')} onPress={retryUpload} />
-        )}
         <IconButton
           icon="close"
           color="textMuted"
@@ -58,9 +60,23 @@ export function UploadRow({ upload }: { upload: Upload }) {
           onPress={() => cancelUpload(upload)}
         />
       </View>
-      {refusal && (
-        <View className="px-2.5 pb-2.5">
-          <UploadRefusalNotice refusal={refusal} roomId={upload.roomId} source={source} totalBytes={source.sizeBytes} />
+      {!!error && (
+        <View className="gap-2 px-3.5 pb-3">
+          {refusal && (
+            <UploadRefusalNotice
+              refusal={refusal}
+              roomId={upload.roomId}
+              source={source}
+              totalBytes={source.sizeBytes}
+            />
+          )}
+          <Button
+            variant="secondary"
+            size="small"
+            icon="refresh"
+            label={t('common.action.retry')}
+            onPress={retryUpload}
+          />
         </View>
       )}
     </View>

@@ -29,6 +29,9 @@ test('a first room', async ({ page, server }) => {
   await captureScreen(page, 'room-new');
 
   await getButton(page, 'Create room').click();
+  await expect(page.getByText('Open · 7 days left')).toBeVisible();
+  await captureScreen(page, 'room-empty');
+
   await getButton(page, /^Add videos/).click();
   await page.getByRole('checkbox').first().click();
   await captureScreen(page, 'room-choose-videos');
@@ -89,6 +92,10 @@ test('rooms with videos and notes', async ({ page, server }) => {
   await expect(getButton(page, 'Set a new PIN')).toBeVisible();
   await captureScreen(page, 'room-other-phone');
 
+  await getButton(page, /^Expiry/).click();
+  await captureScreen(page, 'room-expiry');
+  await getButton(page, 'Close').click();
+
   await page.setViewportSize({ width: 320, height: 640 });
   await captureScreen(page, 'room-narrow');
   await page.setViewportSize({ width: 390, height: 844 });
@@ -127,4 +134,8 @@ test('a nearly full quota', async ({ page, server }) => {
   await openRoute(page, 'Storage');
   await expect(page.getByText('Largest first')).toBeVisible();
   await captureScreen(page, 'storage');
+
+  await openRoute(page, 'AddToRoom', { exportIds: [] });
+  await expect(getButton(page, /^Night Ferry, /)).toBeVisible();
+  await captureScreen(page, 'add-to-room-choices');
 });
