@@ -1,29 +1,21 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routes';
-import {
-  Button,
-  Chip,
-  ChipRow,
-  EmptyState,
-  Header,
-  Notice,
-  Screen,
-  Section,
-  SkeletonList,
-  TextField,
-} from '@/components/ui';
+import { Button, Chip, ChipRow, Header, Notice, Screen, Section, SkeletonList, Text, TextField } from '@/components/ui';
 import { listDnaIdeas, replaceDnaIdeas } from '@/db/dna-ideas';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useI18n } from '@/hooks/use-i18n';
 import { useLocalMutation, useLocalQuery } from '@/hooks/use-local-data';
 import { useRequirements } from '@/hooks/use-project';
 import { toggleItem } from '@/lib/collections';
+import { joinFacts } from '@/lib/facts';
 import { splitList } from '@/lib/text-list';
 import { UserError } from '@/lib/user-error';
 import { MAX_KEYWORDS_LENGTH, type DnaRequest } from '@/shared/api/dna';
 
 import { IdeaCard } from './idea-card';
+import { IdeasIllustration } from './ideas-illustration';
 
 /** The request carries no session token, so the server cannot tie keywords to an account. */
 function useIdeaRequest(projectId: string) {
@@ -40,15 +32,31 @@ function useIdeaRequest(projectId: string) {
   );
 }
 
+function Introduction() {
+  const { t } = useI18n();
+  return (
+    <View className="grow items-center justify-center gap-2 px-3 pb-2">
+      <IdeasIllustration />
+      <Text role="heading" variant="title" className="text-center">
+        {t('dna.emptyTitle')}
+      </Text>
+      <Text color="textMuted" className="text-center">
+        {t('dna.emptyMessage')}
+      </Text>
+    </View>
+  );
+}
+
 export function CastingDnaScreen({ route }: ScreenProps<'CastingDna'>) {
   const { projectId } = route.params;
-  const { t, formatError } = useI18n();
+  const { t, direction, formatError } = useI18n();
   const { framing, ratios } = useRequirements(projectId);
   const ideas = useLocalQuery(['dnaIdeas', projectId], (database) => listDnaIdeas(database, projectId));
   const request = useIdeaRequest(projectId);
   const [keywords, setKeywords] = useState('');
   const keywordList = splitList(keywords);
-  const sentText = [keywords.trim(), framing && t(`common.framing.${framing}`), ...ratios].filter(Boolean).join(' · ');
+  const sentText = joinFacts([keywords.trim(), framing && t(`common.framing.${framing}`), ...ratios], direction);
+  useAnnouncement(request.data?.ideas.map(({ title }) => title).join(', '));
 
   function submit() {
     if (keywordList.length === 0) return;
@@ -74,6 +82,7 @@ export function CastingDnaScreen({ route }: ScreenProps<'CastingDna'>) {
   );
   return (
     <Screen header={<Header title={t('dna.title')} />} footer={footer}>
+      {!request.isPending && ideas.length === 0 && <Introduction />}
       <TextField
         label={t('dna.keywords')}
         placeholder={t('dna.keywordsPlaceholder')}
@@ -97,9 +106,6 @@ export function CastingDnaScreen({ route }: ScreenProps<'CastingDna'>) {
       <Notice icon="paper-plane-outline" title={t('dna.willSend')} message={sentText || t('dna.nothingToSend')} />
       {request.data?.isGeneral && <Notice tone="accent" message={t('dna.general')} />}
       {request.isPending && <SkeletonList />}
-      {!request.isPending && ideas.length === 0 && (
-        <EmptyState illustration="color-palette-outline" title={t('dna.emptyTitle')} message={t('dna.emptyMessage')} />
-      )}
       {!request.isPending && ideas.length > 0 && (
         <Section title={t('dna.saved')}>
           {ideas.map((idea) => (
