@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, Dimensions } from 'react-native';
 
 import { findDraft, insertDraft, saveDraft } from '@/db/drafts';
 import { drafts } from '@/db/schema';
@@ -16,7 +16,11 @@ const NUDGE_LABEL = 'Start: one frame later';
 let services;
 let draftId;
 
+const setWindowSize = (width: number, height: number) =>
+  Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } });
+
 beforeEach(async () => {
+  setWindowSize(390, 844);
   useModelStore.setState(useModelStore.getInitialState());
   services = await createTestServices();
   const take = insertTestTake(services.database, insertTestProject(services.database).id);
@@ -44,6 +48,16 @@ test('opens on the ratio that the brief asks for', async () => {
   await renderEditor();
 
   expect(await screen.findByRole('radio', { name: '4:5', checked: true })).toBeOnTheScreen();
+});
+
+test('a short window changes the ratio in a sheet', async () => {
+  setWindowSize(320, 640);
+  await renderEditor();
+
+  await pressControl(/^Version: /);
+  await pressControl('4:5', 'radio');
+
+  expect(await screen.findByRole('button', { name: 'Version: 4:5' })).toBeOnTheScreen();
 });
 
 test('End here at the first frame leaves the take whole', async () => {

@@ -3,14 +3,15 @@ import { ScrollView, View } from 'react-native';
 
 import { useRootNavigation } from '@/app/navigation/stack';
 import { TrimTimeline } from '@/components/trim-timeline';
-import { Button, Header, Notice, Screen, SegmentedControl } from '@/components/ui';
+import { Button, Header, Notice, Screen } from '@/components/ui';
 import { WorkProgress } from '@/components/work-progress';
 import { useI18n } from '@/hooks/use-i18n';
 import { useLocalRefresh } from '@/hooks/use-local-data';
-import { RATIOS } from '@/shared/ratio';
+import { useWindowClass } from '@/hooks/use-window-class';
 
 import { useLanguageModels } from './models/use-language-models';
 import { EditorPreview } from './preview/editor-preview';
+import { RatioButton, RatioPicker } from './ratio-picker';
 import type { EditorTool } from './routes';
 import { useSubtitleJobs } from './subtitles/use-subtitle-jobs';
 import { useSubtitleTrack } from './subtitles/use-subtitle-track';
@@ -30,7 +31,8 @@ const TOOL_PANELS = {
   style: StyleTool,
   translate: TranslateTool,
 };
-const RATIO_OPTIONS = RATIOS.map((ratio) => ({ value: ratio, label: ratio }));
+/** In a short window, the other tools give the filmstrip's height to the preview. */
+const TIMELINE_TOOLS: EditorTool[] = ['trim', 'reframe', 'subtitles'];
 
 export function EditorView({ initialTool, ...input }: EditorInput & { initialTool: EditorTool }) {
   const { t, formatError } = useI18n();
@@ -42,6 +44,8 @@ export function EditorView({ initialTool, ...input }: EditorInput & { initialToo
   const models = useLanguageModels();
   const [tool, setTool] = useState(initialTool);
   const ToolPanel = TOOL_PANELS[tool];
+  const { isShort } = useWindowClass();
+  const showsTimeline = !isShort || TIMELINE_TOOLS.includes(tool);
 
   async function openExport() {
     editor.player.pause();
@@ -69,17 +73,15 @@ export function EditorView({ initialTool, ...input }: EditorInput & { initialToo
           />
         )}
         <EditorPreview editor={editor} track={track} tool={tool} />
-        <View className="w-60 self-center">
-          <SegmentedControl
-            label={t('editor.ratio')}
-            options={RATIO_OPTIONS}
-            value={editor.ratio}
-            onChange={editor.setRatio}
-          />
-        </View>
-        <TransportBar editor={editor} />
+        {!isShort && <RatioPicker value={editor.ratio} onChange={editor.setRatio} />}
+        <TransportBar
+          editor={editor}
+          accessory={isShort && <RatioButton value={editor.ratio} onChange={editor.setRatio} />}
+        />
         <View className="gap-1.5">
-          <TrimTimeline uri={editor.source.uri} playheadMs={editor.playheadMs} {...editor.trimProps} />
+          {showsTimeline && (
+            <TrimTimeline uri={editor.source.uri} playheadMs={editor.playheadMs} {...editor.trimProps} />
+          )}
           <View className="min-h-[100px] justify-between gap-2">
             {jobs.runningJob ? (
               <WorkProgress {...jobs.runningJob} />

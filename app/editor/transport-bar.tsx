@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { getAdjustableProps } from '@/components/trim-timeline';
@@ -23,28 +24,33 @@ function PlayheadClock({ editor: { content, playheadMs, seekTo } }: { editor: Ed
       {...getAdjustableProps({ label: t('editor.playhead'), valueMs, minMs, maxMs, onChange: seekTo })}
       className="min-h-11 flex-1 flex-row flex-wrap content-center items-center gap-x-1"
     >
-      <Text variant="secondary" weight="bold" isTabular>
+      <Text variant="secondary" weight="bold" isTabular maxFontSizeMultiplier={1.4}>
         {formatTimecode(valueMs - minMs)}
       </Text>
-      <Text variant="secondary" color="textMuted" isTabular>
+      <Text variant="secondary" color="textMuted" isTabular maxFontSizeMultiplier={1.4}>
         / {formatTimecode(getTrimmedDurationMs(content))}
       </Text>
     </View>
   );
 }
 
-export function TransportBar({ editor }: { editor: Editor }) {
+/** `accessory` is a control to show before Undo. */
+export function TransportBar({ editor, accessory }: { editor: Editor; accessory: ReactNode }) {
   const { t } = useI18n();
   const { isPlaying, session } = editor;
   return (
-    <View className="-my-1.5 flex-row items-center" style={{ direction: 'ltr' }}>
+    <View
+      className={accessory ? 'flex-row items-center' : '-my-1.5 flex-row items-center'}
+      style={{ direction: 'ltr' }}
+    >
       <PlayheadClock editor={editor} />
       <IconButton
         icon={isPlaying ? 'pause' : 'play'}
         label={t(isPlaying ? 'common.action.pause' : 'common.action.play')}
         onPress={editor.togglePlayback}
       />
-      <View className="flex-1 flex-row justify-end">
+      <View className={accessory ? 'ms-1 flex-row items-center' : 'flex-1 flex-row justify-end'}>
+        {accessory}
         <IconButton
           icon="arrow-undo-outline"
           label={t('editor.undo')}

@@ -28,6 +28,8 @@ test('editor tools', async ({ page }) => {
 
   await selectTool(page, 'Translate');
   await captureScreen(page, 'editor-translate');
+  await getButton(page, /^Translate to/).click();
+  await captureScreen(page, 'editor-language');
 });
 
 test('editor sheets', async ({ page }) => {
@@ -68,6 +70,19 @@ test('corrupt draft', async ({ page }) => {
   await openSampleDraft(page, 'trim', { trimOutMs: -1 });
   await expect(page.getByText('This draft is damaged')).toBeVisible();
   await captureScreen(page, 'editor-corrupt');
+});
+
+test('ratio sheet of a short window', async ({ page }) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await openSampleDraft(page, 'trim');
+  await getButton(page, 'Version: 16:9').click();
+  await captureScreen(page, 'editor-ratio');
+});
+
+test('deleted draft', async ({ page }) => {
+  await openRoute(page, 'Editor', { draftId: 'deleted' });
+  await expect(page.getByText('This draft has been deleted.')).toBeVisible();
+  await captureScreen(page, 'editor-missing');
 });
 
 test('language models', async ({ page }) => {

@@ -1,4 +1,5 @@
 import { Button, Notice, RowGroup, Sheet, Text } from '@/components/ui';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useErrorReporter } from '@/hooks/use-error-reporter';
 import { useI18n } from '@/hooks/use-i18n';
 import { useServices } from '@/hooks/use-services';
@@ -29,6 +30,8 @@ export function DownloadSheet({ models, requiredModels, task, onChangeLanguage, 
   const isDownloading = states.includes('downloading');
   const needsSystemSetting = kind === 'transcribe' && !transcriber.canDownload && !isUnsupported;
   const canDownload = kind !== undefined && !isUnsupported && !needsSystemSetting;
+  useAnnouncement(isDownloading ? t('editor.models.state.downloading') : undefined);
+  useAnnouncement(missingModels.length === 0 ? t('editor.models.state.ready') : undefined);
 
   async function downloadMissingModels() {
     for (const model of missingModels) await models.download(model);

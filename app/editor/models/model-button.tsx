@@ -19,15 +19,15 @@ export function ModelButton({ label, icon, isReady, onRun, onDownload }: ModelBu
   return (
     <Touchable
       label={`${label}, ${t('editor.models.download')}`}
-      className="min-h-11 grow flex-row items-center justify-center gap-2 rounded-full border border-border px-2 py-1"
+      className="min-h-11 shrink grow flex-row items-center justify-center gap-2 rounded-full border border-border px-2 py-1"
       onPress={onDownload}
     >
       <Icon name={icon} size={18} color="textMuted" />
       <View className="shrink">
-        <Text variant="secondary" weight="semibold" color="textMuted">
+        <Text variant="secondary" weight="semibold" color="textMuted" maxFontSizeMultiplier={1.4}>
           {label}
         </Text>
-        <Text variant="caption" weight="semibold" color="accentText">
+        <Text variant="caption" weight="semibold" color="accentText" maxFontSizeMultiplier={1.4}>
           {t('editor.models.download')}
         </Text>
       </View>

@@ -1,6 +1,6 @@
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
-import { Icon, ListRow } from '@/components/ui';
+import { Icon, ListRow, Text } from '@/components/ui';
 import { useI18n } from '@/hooks/use-i18n';
 import { useTheme } from '@/hooks/use-theme';
 import type { ModelState } from '@/lib/language/models';
@@ -15,13 +15,26 @@ function StateIcon({ state }: { state: ModelState }) {
   return <Icon name="remove-circle-outline" size={22} color="textMuted" />;
 }
 
+function LanguageTile({ lang }: { lang: Language }) {
+  return (
+    <View aria-hidden className="h-9 w-9 items-center justify-center rounded-[10px] bg-surfaceMuted">
+      <Text variant="secondary" weight="bold" maxFontSizeMultiplier={1.2}>
+        {lang.replace(/-.*/, '').toUpperCase()}
+      </Text>
+    </View>
+  );
+}
+
 export function ModelRow({ lang, state, onPress }: { lang: Language; state: ModelState; onPress?(): void }) {
   const { t } = useI18n();
+  // The download arrow reads as a button, so only a row that can be pressed shows it.
+  const showsIcon = state !== 'absent' || onPress !== undefined;
   return (
     <ListRow
       title={LANGUAGE_NAMES[lang]}
       subtitle={t(`editor.models.state.${state}`)}
-      trailing={<StateIcon state={state} />}
+      leading={<LanguageTile lang={lang} />}
+      trailing={showsIcon && <StateIcon state={state} />}
       onPress={onPress}
     />
   );

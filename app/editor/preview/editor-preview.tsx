@@ -10,6 +10,7 @@ import type { TrackProps } from '@/app/editor/subtitles/use-subtitle-track';
 import { useSubjectTracking } from '@/app/editor/use-subject-tracking';
 import { CropPreview } from '@/components/crop-preview';
 import { Badge, Notice, ProgressBar, Text } from '@/components/ui';
+import { useProgressAnnouncement } from '@/hooks/use-announcement';
 import { useI18n } from '@/hooks/use-i18n';
 import { applyCaptionPosition } from '@/lib/editor/caption-edits';
 import type { Size } from '@/lib/export/crop';
@@ -87,6 +88,7 @@ export function EditorPreview(props: PreviewProps) {
   const aspectRatio = ASPECT_RATIOS[editor.ratio];
   const width = Math.floor(Math.min(area.width, area.height * aspectRatio));
   const warning = tool === 'subtitles' && track.currentCue && getCueWarning(track.currentCue);
+  useProgressAnnouncement(tracking.isRunning ? t('editor.reframe.tracking') : undefined, tracking.fraction);
 
   return (
     <View className="min-h-[136px] grow" onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}>

@@ -14,6 +14,8 @@ import { getCueWarning } from '@/lib/subtitles/cue-limits';
 export const CUE_HEIGHT = 44;
 /** A drag that starts this near an edge of the current cue moves only that edge. */
 const EDGE_WIDTH = 28;
+/** A narrower cue has room for its warning icon but not for a legible character beside it. */
+const MIN_WIDTH_FOR_ICON_AND_TEXT = 72;
 
 interface CueBlockProps {
   cue: SubtitleCue;
@@ -56,6 +58,7 @@ export function CueBlock({ cue, isCurrent, bounds, pointsPerMs, onPress, onRetim
     left: range.get().startMs * pointsPerMs,
     width: (range.get().endMs - range.get().startMs) * pointsPerMs,
   }));
+  const showsText = !warning || (endMs - startMs) * pointsPerMs >= MIN_WIDTH_FOR_ICON_AND_TEXT;
   const grip = isCurrent && <View className="h-4 w-[3px] rounded-full bg-info" />;
 
   return (
@@ -74,7 +77,7 @@ export function CueBlock({ cue, isCurrent, bounds, pointsPerMs, onPress, onRetim
           {grip}
           {warning && <Icon name="warning" size={14} color="warning" />}
           <Text variant="secondary" weight="medium" numberOfLines={1} maxFontSizeMultiplier={1.5} className="flex-1">
-            {cue.text}
+            {showsText && cue.text}
           </Text>
           {grip}
         </Touchable>

@@ -3,16 +3,17 @@ import { View } from 'react-native';
 
 import { useCaptionImage } from '@/app/editor/preview/use-caption-image';
 import type { Editor } from '@/app/editor/use-editor';
-import { IconButton, mergeClassNames, SegmentedControl, Touchable } from '@/components/ui';
+import { OptionTile } from '@/components/option-tile';
+import { Icon, IconButton } from '@/components/ui';
 import { useI18n } from '@/hooks/use-i18n';
 import { CAPTION_PRESETS, type CaptionStyle } from '@/lib/draft/draft';
 import { applyCaptionPosition, applyCaptionStyle } from '@/lib/editor/caption-edits';
 
 const POSITION_STEP = 0.1;
 const SIZES = [
-  { name: 'small', scale: 0.8 },
-  { name: 'medium', scale: 1 },
-  { name: 'large', scale: 1.25 },
+  { name: 'small', scale: 0.8, iconSize: 15 },
+  { name: 'medium', scale: 1, iconSize: 20 },
+  { name: 'large', scale: 1.25, iconSize: 26 },
 ] as const;
 
 interface PresetTileProps {
@@ -27,18 +28,9 @@ function PresetTile({ preset, isSelected, onPress }: PresetTileProps) {
   const text = t(`editor.style.preset.${preset}`);
   const image = useCaptionImage({ text, lang: language, ratio: '16:9', style: { preset, scale: 1 } });
   return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
-      label={text}
-      className={mergeClassNames(
-        'h-12 flex-1 justify-center rounded-xl border-2 bg-textMuted/25 px-1.5',
-        isSelected ? 'border-accent' : 'border-transparent',
-      )}
-      onPress={onPress}
-    >
+    <OptionTile label={text} isSelected={isSelected} className="h-12 bg-textMuted/25 px-1" onPress={onPress}>
       <Image accessibilityLabel="" source={image?.uri} contentFit="contain" style={{ height: 26 }} />
-    </Touchable>
+    </OptionTile>
   );
 }
 
@@ -61,14 +53,19 @@ export function StyleTool({ editor: { content, ratio, applyEdit } }: { editor: E
           />
         ))}
       </View>
-      <View className="flex-row flex-wrap items-center justify-center gap-2">
-        <View className="max-w-full grow">
-          <SegmentedControl<number>
-            label={t('editor.style.size')}
-            options={SIZES.map((size) => ({ value: size.scale, label: t(`editor.style.${size.name}`) }))}
-            value={scale}
-            onChange={(newScale) => changeStyle({ scale: newScale })}
-          />
+      <View className="flex-row gap-2">
+        <View role="radiogroup" aria-label={t('editor.style.size')} className="flex-1 flex-row gap-2">
+          {SIZES.map((size) => (
+            <OptionTile
+              key={size.name}
+              label={t(`editor.style.${size.name}`)}
+              isSelected={size.scale === scale}
+              className="h-11 items-center bg-surfaceMuted"
+              onPress={() => changeStyle({ scale: size.scale })}
+            >
+              <Icon name="text" size={size.iconSize} />
+            </OptionTile>
+          ))}
         </View>
         <IconButton
           icon="caret-up"

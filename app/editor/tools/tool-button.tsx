@@ -1,6 +1,9 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
 import { Icon, Text, Touchable, type IconName } from '@/components/ui';
 
-interface ToolButtonProps {
+export interface ToolButtonProps {
   icon: IconName;
   label: string;
   accessibilityLabel?: string;
@@ -10,7 +13,7 @@ interface ToolButtonProps {
   onPress(): void;
 }
 
-/** An icon above its label. A row of them shares its width equally. */
+/** An icon above its label, at least as wide as the label. */
 export function ToolButton({
   icon,
   label,
@@ -27,20 +30,24 @@ export function ToolButton({
       aria-selected={isSelected}
       label={accessibilityLabel}
       disabled={disabled}
-      className="min-h-12 flex-1 items-center justify-center gap-0.5 px-0.5"
+      className="min-h-12 min-w-11 grow items-center justify-center gap-0.5 px-1"
       onPress={onPress}
     >
       <Icon name={icon} size={isTab ? 24 : 20} color={color} />
-      <Text
-        variant="caption"
-        weight={isSelected ? 'bold' : 'medium'}
-        color={color}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.3}
-      >
+      <Text variant="caption" color={color} maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
     </Touchable>
+  );
+}
+
+/** Spreads ToolButtons over its width, and scrolls when their labels exceed it. */
+export function ToolRow({ role, children }: { role?: 'tablist'; children: ReactNode }) {
+  return (
+    <ScrollView horizontal alwaysBounceHorizontal={false} className="grow-0" contentContainerClassName="grow">
+      <View role={role} className="grow flex-row">
+        {children}
+      </View>
+    </ScrollView>
   );
 }

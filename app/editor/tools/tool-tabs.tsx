@@ -5,7 +5,7 @@ import { EDITOR_TOOLS, type EditorTool } from '@/app/editor/routes';
 import type { IconName } from '@/components/ui';
 import { useI18n } from '@/hooks/use-i18n';
 
-import { ToolButton } from './tool-button';
+import { ToolButton, ToolRow } from './tool-button';
 
 const TOOL_ICONS = {
   trim: 'cut',
@@ -20,20 +20,21 @@ export function ToolTabs({ value, onChange }: { value: EditorTool; onChange(tool
   const { bottom } = useSafeAreaInsets();
   return (
     <View
-      role="tablist"
-      className="flex-row border-t border-border bg-surface pt-1.5"
+      className="border-t border-border bg-surface pt-1.5"
       // The background extends under the home bar, which the screen has already made room for.
       style={{ marginBottom: -bottom, paddingBottom: bottom + 2 }}
     >
-      {EDITOR_TOOLS.map((tool) => (
-        <ToolButton
-          key={tool}
-          icon={tool === value ? TOOL_ICONS[tool] : `${TOOL_ICONS[tool]}-outline`}
-          label={t(`editor.tool.${tool}`)}
-          isSelected={tool === value}
-          onPress={() => onChange(tool)}
-        />
-      ))}
+      <ToolRow role="tablist">
+        {EDITOR_TOOLS.map((tool) => (
+          <ToolButton
+            key={tool}
+            icon={tool === value ? TOOL_ICONS[tool] : `${TOOL_ICONS[tool]}-outline`}
+            label={t(`editor.tool.${tool}`)}
+            isSelected={tool === value}
+            onPress={() => onChange(tool)}
+          />
+        ))}
+      </ToolRow>
     </View>
   );
 }
