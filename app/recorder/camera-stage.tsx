@@ -31,7 +31,7 @@ import { Viewfinder } from './viewfinder';
 
 /** As fractions of the window's height. Before the take it is lower, to leave room for the coach. */
 const TELEPROMPTER_HEIGHTS = {
-  portrait: { idle: 0.12, active: 0.26 },
+  portrait: { idle: 0.13, active: 0.26 },
   landscape: { idle: 0.28, active: 0.7 },
 };
 
@@ -42,13 +42,24 @@ interface CameraStageProps {
   reader: TakeReader;
   state: RecordingState;
   sound: SoundStatus | null;
+  /** Silences the coach's announcements, which a mic check would measure. */
+  isSheetOpen: boolean;
   onOpenSheet(name: 'options' | 'micCheck'): void;
   onStart(): void;
   onStop(): void;
 }
 
 /** The live camera with the coach and the controls, before and during a take. */
-export function CameraStage({ cameraRef, shot, lens, reader, state, sound, ...actions }: CameraStageProps) {
+export function CameraStage({
+  cameraRef,
+  shot,
+  lens,
+  reader,
+  state,
+  sound,
+  isSheetOpen,
+  ...actions
+}: CameraStageProps) {
   const { t } = useI18n();
   const { CameraPreview } = useServices();
   const navigation = useNavigation();
@@ -81,8 +92,7 @@ export function CameraStage({ cameraRef, shot, lens, reader, state, sound, ...ac
     />
   );
   const prompt = isSlate ? <SlatePrompt projectId={shot.projectId} isCompact={isIdle} /> : teleprompter;
-  // A column leaves the head uncovered below a portrait prompt; below a landscape one, only a row fits.
-  const areIndicatorsStacked = isLandscape ? !prompt : Boolean(prompt);
+  const fullIndicatorLayout = isLandscape ? 'column' : 'row';
 
   return (
     <>
@@ -119,10 +129,10 @@ export function CameraStage({ cameraRef, shot, lens, reader, state, sound, ...ac
           )
         }
         status={<TakeStatus shot={shot} startedAtMs={state.phase === 'recording' ? state.startedAtMs : null} />}
-        indicators={isIdle && <CoachIndicators status={status} isStacked={areIndicatorsStacked} />}
+        indicators={isIdle && <CoachIndicators status={status} layout={prompt ? 'compact' : fullIndicatorLayout} />}
         prompt={prompt}
         tools={isIdle && <ToolRail lens={lens} onOpenOptions={() => actions.onOpenSheet('options')} />}
-        tip={isIdle && <CoachTip shot={shot} status={status} />}
+        tip={isIdle && <CoachTip shot={shot} status={status} isAnnounced={!isSheetOpen} />}
         controls={
           <RecordControls
             phase={state.phase}

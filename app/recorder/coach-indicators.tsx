@@ -6,26 +6,58 @@ import type { CoachStatus } from '@/lib/coach/tip';
 
 import { OverlayPill, OverlayText } from './overlay';
 
-function Indicator({ icon, label, isGood }: { icon: IconName; label: string; isGood: boolean }) {
+const LAYOUT_CLASS_NAMES = {
+  row: 'min-h-8 flex-row flex-wrap justify-center gap-2',
+  column: 'items-start gap-1.5',
+  compact: 'flex-row flex-wrap gap-1.5',
+};
+
+interface IndicatorProps {
+  icon: IconName;
+  label: string;
+  isGood: boolean;
+  isCompact: boolean;
+}
+
+function Indicator({ icon, label, isGood, isCompact }: IndicatorProps) {
   return (
-    <OverlayPill>
+    <OverlayPill accessible role="img" aria-label={label}>
       <Icon name={icon} size={15} color={isGood ? 'success' : 'warning'} />
-      <OverlayText variant="secondary" weight="semibold" className="shrink">
-        {label}
-      </OverlayText>
+      {!(isCompact && isGood) && (
+        <OverlayText variant="secondary" weight="semibold" className="shrink">
+          {label}
+        </OverlayText>
+      )}
     </OverlayPill>
   );
 }
 
-export function CoachIndicators({ status, isStacked }: { status: CoachStatus; isStacked: boolean }) {
+interface CoachIndicatorsProps {
+  status: CoachStatus;
+  /** `compact` labels only the problems, which leaves the face uncovered below a prompt. */
+  layout: keyof typeof LAYOUT_CLASS_NAMES;
+}
+
+export function CoachIndicators({ status: { light, framing, sound }, layout }: CoachIndicatorsProps) {
   const { t } = useI18n();
-  const { light, framing, sound } = status;
   const framingKey = framing === 'good' || framing === 'unknown' ? framing : 'adjust';
+  const isCompact = layout === 'compact';
   return (
-    <View className={isStacked ? 'items-start gap-1.5' : 'min-h-8 flex-row flex-wrap justify-center gap-2'}>
-      {light && <Indicator icon="sunny" label={t(`recorder.light.${light}`)} isGood={light === 'good'} />}
-      {framing && <Indicator icon="scan" label={t(`recorder.framing.${framingKey}`)} isGood={framing === 'good'} />}
-      {sound && <Indicator icon="mic" label={t(`recorder.sound.${sound}`)} isGood={sound === 'good'} />}
+    <View className={LAYOUT_CLASS_NAMES[layout]}>
+      {light && (
+        <Indicator icon="sunny" label={t(`recorder.light.${light}`)} isGood={light === 'good'} isCompact={isCompact} />
+      )}
+      {framing && (
+        <Indicator
+          icon="scan"
+          label={t(`recorder.framing.${framingKey}`)}
+          isGood={framing === 'good'}
+          isCompact={isCompact}
+        />
+      )}
+      {sound && (
+        <Indicator icon="mic" label={t(`recorder.sound.${sound}`)} isGood={sound === 'good'} isCompact={isCompact} />
+      )}
     </View>
   );
 }

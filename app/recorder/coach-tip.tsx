@@ -18,8 +18,14 @@ const TIP_ICONS: Record<Tip, IconName> = {
   ready: 'checkmark-circle-outline',
 };
 
+interface CoachTipProps {
+  shot: Shot;
+  status: CoachStatus;
+  isAnnounced: boolean;
+}
+
 /** Shows the one thing to fix next. Turning the phone comes first, since it changes everything else. */
-export function CoachTip({ shot, status }: { shot: Shot; status: CoachStatus }) {
+export function CoachTip({ shot, status, isAnnounced }: CoachTipProps) {
   const { t } = useI18n();
   if (shot.shouldTurnPhone) {
     const orientation = shot.orientation === 'portrait' ? 'landscape' : 'portrait';
@@ -28,6 +34,7 @@ export function CoachTip({ shot, status }: { shot: Shot; status: CoachStatus }) 
         icon={`phone-${orientation}-outline`}
         title={t(`recorder.turn.${orientation}`)}
         message={t('recorder.turn.message', { ratio: shot.ratio })}
+        isAnnounced={isAnnounced}
       />
     );
   }
@@ -40,6 +47,7 @@ export function CoachTip({ shot, status }: { shot: Shot; status: CoachStatus }) 
       title={t(`recorder.tip.${tip}.title`)}
       message={t(`recorder.tip.${tip}.message`)}
       footnote={t('recorder.indicative')}
+      isAnnounced={isAnnounced}
     />
   );
 }

@@ -4,12 +4,8 @@ import Svg, { G, Line, Path, Rect } from 'react-native-svg';
 import { useTheme } from '@/hooks/use-theme';
 import type { Rectangle } from '@/lib/recorder/guide';
 
+import { FIGURE_HEIGHT, FIGURE_PATH } from './figure-path';
 import type { Shot } from './use-shot';
-
-/** A standing figure in a box of 36 by 100 units. */
-const FIGURE_PATH =
-  'M18 3.5a4.7 5.8 0 1 0 .01 0M15.5 17.5L10 19.5Q7.5 20.5 7.3 24L5.5 51Q7 53.5 8.6 51L11.2 29L11 54L12.2 96H16.3L18 57L19.7 96H23.8L25 54L24.8 29L27.4 51Q29 53.5 30.5 51L28.7 24Q28.5 20.5 26 19.5L20.5 17.5Z';
-const FIGURE_HEIGHT = 100;
 
 interface FramingGuideProps {
   shot: Shot;

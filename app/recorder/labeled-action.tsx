@@ -6,20 +6,14 @@ interface LabeledActionProps {
   icon: IconName;
   label: string;
   isActive?: boolean;
-  disabled?: boolean;
   onPress(): void;
 }
 
 /** An icon above its label. */
-export function LabeledAction({ icon, label, isActive, disabled, onPress }: LabeledActionProps) {
+export function LabeledAction({ icon, label, isActive, onPress }: LabeledActionProps) {
   const color = isActive ? 'accent' : 'onScrim';
   return (
-    <Touchable
-      label={label}
-      disabled={disabled}
-      className="min-h-14 min-w-14 shrink items-center justify-center gap-1"
-      onPress={onPress}
-    >
+    <Touchable label={label} className="min-h-14 min-w-14 shrink items-center justify-center gap-1" onPress={onPress}>
       <Icon name={icon} size={24} color={color} />
       <OverlayText variant="secondary" weight="medium" color={color} className="text-center">
         {label}

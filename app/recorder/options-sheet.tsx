@@ -1,23 +1,21 @@
-import { View } from 'react-native';
-
-import { Card, Chip, RowGroup, Section, SegmentedControl, Sheet, SliderField, SwitchRow } from '@/components/ui';
+import { Card, RowGroup, Section, SegmentedControl, Sheet, SliderField, SwitchRow, Text } from '@/components/ui';
 import { useI18n } from '@/hooks/use-i18n';
 import { TAKE_KINDS } from '@/lib/requirements/requirements';
-import { FRAMINGS } from '@/shared/framing';
 import { RATIOS } from '@/shared/ratio';
 
+import { FramingPicker } from './framing-picker';
 import { COUNTDOWNS_SEC, updateRecorderSettings, useRecorderSettings } from './use-recorder-settings';
 import type { Shot } from './use-shot';
 import type { TakeReader } from './use-take-reader';
 
 function ScaleSlider({ label, name }: { label: string; name: 'textScale' | 'speedScale' | 'pauseScale' }) {
-  const { t, formatNumber } = useI18n();
+  const { formatPercent } = useI18n();
   const value = useRecorderSettings((settings) => settings[name]);
   return (
     <SliderField
       label={label}
       value={value}
-      formattedValue={t('recorder.options.percent', { percent: formatNumber(Math.round(value * 100)) })}
+      formattedValue={formatPercent(value)}
       min={0.5}
       max={2}
       step={0.1}
@@ -79,17 +77,10 @@ export function OptionsSheet({ shot, reader, onClose }: { shot: Shot; reader: Ta
           value={shot.ratio}
           onChange={(ratio) => shot.choose({ ratio })}
         />
-        <View role="radiogroup" aria-label={t('recorder.options.framing')} className="flex-row flex-wrap gap-x-2">
-          {FRAMINGS.map((framing) => (
-            <Chip
-              key={framing}
-              role="radio"
-              label={t(`common.framing.${framing}`)}
-              isSelected={framing === shot.framing}
-              onPress={() => shot.choose({ framing })}
-            />
-          ))}
-        </View>
+        <FramingPicker value={shot.framing} onChange={(framing) => shot.choose({ framing })} />
+        <Text variant="secondary" weight="semibold" color="accentText" className="text-center">
+          {t(`common.framing.${shot.framing}`)}
+        </Text>
       </Section>
       {shot.kind === 'scene' && reader.lines.length > 0 && <ScriptOptions isReaderOn={reader.isOn} />}
       {shot.orientation === 'landscape' && (

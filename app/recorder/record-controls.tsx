@@ -24,7 +24,7 @@ export function RecordControls({ phase, isVertical, canRecord, reader, ...action
   const stopLabel = phase === 'countdown' ? t('common.action.cancel') : t('recorder.stop');
   const slotClassName = 'flex-1 items-center justify-center';
   return (
-    <View className={isVertical ? 'w-20 flex-1 items-center' : 'flex-row items-center gap-2'}>
+    <View className={isVertical ? 'w-24 flex-1 items-center' : 'flex-row items-center gap-2'}>
       <View className={slotClassName}>
         {isIdle && <LabeledAction icon="mic-outline" label={t('recorder.mic.title')} onPress={actions.onMicCheck} />}
       </View>

@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 
 import { updateRehearsalSettings } from '@/db/rehearsals';
 import { listScriptLines, replaceScriptLines } from '@/db/script-lines';
@@ -79,6 +79,30 @@ test('the mic check reports its figures and releases the microphone within 5 s',
   expect(screen.getByText('-12 dBFS')).toBeOnTheScreen();
   expect(screen.getByText('-62 dBFS')).toBeOnTheScreen();
   expect(services.microphone.isListening()).toBe(false);
+});
+
+test('the coach’s tip is announced', async () => {
+  services.camera.sampleFrame.mockResolvedValue(drawScene({ brightness: 0.2 }));
+  await renderRecorder();
+
+  await screen.findByText('Add light');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Add light. Face a window, or put a lamp behind the phone.',
+  );
+});
+
+test('nothing is announced while the mic check listens', async () => {
+  await renderRecorder();
+  await pressControl('Mic check');
+  await pressControl('Check');
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  services.camera.sampleFrame.mockResolvedValue(drawScene({ brightness: 0.2 }));
+  await advanceTime(3500);
+
+  expect(screen.getByText('Add light', { includeHiddenElements: true })).toBeOnTheScreen();
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
 });
 
 test('the countdown sounds each second before recording starts', async () => {

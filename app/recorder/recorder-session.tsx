@@ -2,8 +2,9 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import { ErrorState, Notice, Text } from '@/components/ui';
+import { EmptyState, Notice, Text } from '@/components/ui';
 import { listTakes } from '@/db/takes';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useI18n } from '@/hooks/use-i18n';
 import { useLocalQuery } from '@/hooks/use-local-data';
 import { useScreenAwake } from '@/hooks/use-screen-awake';
@@ -27,8 +28,9 @@ const LOCKED_ORIENTATIONS = { portrait: 'portrait_up', landscape: 'landscape' } 
 function SavingIndicator() {
   const { t } = useI18n();
   const { colors } = useTheme();
+  useAnnouncement(t('recorder.review.saving'));
   return (
-    <View aria-live="polite" className="flex-1 items-center justify-center gap-4 bg-background">
+    <View className="flex-1 items-center justify-center gap-4 bg-background">
       <ActivityIndicator aria-hidden size="large" color={colors.accent} />
       <Text variant="headline">{t('recorder.review.saving')}</Text>
     </View>
@@ -38,7 +40,7 @@ function SavingIndicator() {
 /** Holds what lasts from one take to the next, and shows the stage that the current take has reached. */
 export function RecorderSession({ params }: { params: RecorderRoutes['Recorder'] }) {
   const { projectId } = params;
-  const { t } = useI18n();
+  const { t, formatError } = useI18n();
   const navigation = useNavigation();
   const cameraRef = useRef<Camera>(null);
   const shot = useShot(params);
@@ -77,8 +79,13 @@ export function RecorderSession({ params }: { params: RecorderRoutes['Recorder']
   if (state.phase === 'saveFailed') {
     return (
       <MessageScreen>
-        <ErrorState error={state.error} onRetry={state.retry} />
-        <Notice message={t('recorder.recovery.failedMessage')} />
+        <EmptyState
+          illustration="film-outline"
+          title={t('recorder.recovery.failedTitle')}
+          message={t('recorder.recovery.failedMessage')}
+          action={{ label: t('common.action.retry'), onPress: state.retry }}
+        />
+        <Notice tone="danger" message={formatError(state.error)} />
       </MessageScreen>
     );
   }
@@ -91,6 +98,7 @@ export function RecorderSession({ params }: { params: RecorderRoutes['Recorder']
         reader={reader}
         state={state}
         sound={micResult?.status ?? null}
+        isSheetOpen={sheetName !== null}
         onOpenSheet={setSheetName}
         onStart={startTake}
         onStop={stop}

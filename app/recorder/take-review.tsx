@@ -1,7 +1,5 @@
 import { StackActions } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useEvent } from 'expo';
-import { useVideoPlayer } from 'expo-video';
 import { ScrollView, View } from 'react-native';
 
 import { useRootNavigation } from '@/app/navigation/stack';
@@ -9,6 +7,7 @@ import { useDeleteTake } from '@/app/takes';
 import { Badge, Button, Header, Notice, Screen } from '@/components/ui';
 import { getOrCreateDraftId } from '@/db/drafts';
 import type { Take } from '@/db/schema';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { requestConfirmation } from '@/hooks/use-confirmation';
 import { useErrorReporter } from '@/hooks/use-error-reporter';
 import { useI18n } from '@/hooks/use-i18n';
@@ -18,10 +17,7 @@ import { formatTimecode } from '@/shared/format';
 import { SECOND_MS } from '@/shared/units';
 
 import { FittedVideo } from './fitted-video';
-import { LabeledAction } from './labeled-action';
 import type { Shot } from './use-shot';
-
-const END_TOLERANCE_SEC = 0.1;
 
 interface TakeReviewProps {
   take: Take;
@@ -38,16 +34,14 @@ export function TakeReview({ take, shot: { maxDurationMs, orientation }, wasInte
   const navigation = useRootNavigation();
   const reportError = useErrorReporter();
   const deletion = useMutation({ mutationFn: useDeleteTake(), onSuccess: onDone, onError: reportError });
-  const player = useVideoPlayer(files.getUri(take.filePath));
-  const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: player.playing });
   const durationMs = take.durationSec * SECOND_MS;
   const isLandscape = orientation === 'landscape';
-
-  function togglePlayback() {
-    if (isPlaying) return player.pause();
-    if (player.duration - player.currentTime < END_TOLERANCE_SEC) player.replay();
-    player.play();
-  }
+  const isOverLimit = maxDurationMs !== null && durationMs > maxDurationMs;
+  const limitWarning = isOverLimit
+    ? t('recorder.review.overLimit', { limit: formatTimecode(maxDurationMs) })
+    : undefined;
+  const warning = wasInterrupted ? t('recorder.review.interrupted') : limitWarning;
+  useAnnouncement(warning);
 
   function keepTake() {
     showToast({ message: t('recorder.review.kept', { label: take.label }), tone: 'success' });
@@ -76,37 +70,37 @@ export function TakeReview({ take, shot: { maxDurationMs, orientation }, wasInte
         <Header
           leading="close"
           title={take.label}
-          trailing={<Badge className="me-2" label={formatTimecode(durationMs)} />}
+          trailing={
+            <Badge className="me-2" tone={isOverLimit ? 'warning' : 'neutral'} label={formatTimecode(durationMs)} />
+          }
         />
       }
     >
       <View className={`flex-1 gap-3 px-4 pb-3 ${isLandscape ? 'flex-row' : 'flex-col'}`}>
-        <FittedVideo player={player} aspectRatio={take.width / take.height} hasControls={isPlaying} />
+        <FittedVideo uri={files.getUri(take.filePath)} aspectRatio={take.width / take.height} />
         <ScrollView
           alwaysBounceVertical={false}
           className={isLandscape ? 'w-64 grow-0' : 'grow-0'}
           contentContainerClassName="grow justify-center gap-3"
         >
-          {wasInterrupted && <Notice tone="warning" message={t('recorder.review.interrupted')} />}
-          {!wasInterrupted && maxDurationMs !== null && durationMs > maxDurationMs && (
-            <Notice tone="warning" message={t('recorder.review.overLimit', { limit: formatTimecode(maxDurationMs) })} />
-          )}
-          <View className="flex-row items-start justify-around gap-2">
-            <LabeledAction
-              icon={isPlaying ? 'pause' : 'play'}
-              label={isPlaying ? t('common.action.pause') : t('common.action.play')}
-              onPress={togglePlayback}
-            />
-            <LabeledAction
+          {warning && <Notice tone="warning" message={warning} />}
+          <View className="flex-row flex-wrap gap-2">
+            <Button
+              size="small"
+              variant="secondary"
               icon="refresh"
               label={t('recorder.review.retake')}
               disabled={deletion.isPending}
+              className="grow px-3"
               onPress={confirmRetake}
             />
-            <LabeledAction
+            <Button
+              size="small"
+              variant="secondary"
               icon="cut-outline"
               label={t('common.action.edit')}
               disabled={deletion.isPending}
+              className="grow px-3"
               onPress={openEditor}
             />
           </View>

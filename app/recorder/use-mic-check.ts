@@ -3,12 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useErrorReporter } from '@/hooks/use-error-reporter';
 import { useServices } from '@/hooks/use-services';
 import { measureLevels, MIN_LEVEL_DB, type Levels } from '@/lib/audio/levels';
-import {
-  MIC_CHECK_DURATION_MS,
-  MIC_CHECK_SILENCE_MS,
-  summarizeMicCheck,
-  type MicCheckResult,
-} from '@/lib/coach/mic-check';
+import { MIC_CHECK_DURATION_MS, summarizeMicCheck, type MicCheckResult } from '@/lib/coach/mic-check';
 
 const INITIAL_READING = { levelDb: MIN_LEVEL_DB, elapsedMs: 0 };
 
@@ -45,9 +40,7 @@ export function useMicCheck(onResult: (result: MicCheckResult) => void) {
 
   return {
     isRunning,
-    levelDb: reading.levelDb,
-    progress: reading.elapsedMs / MIC_CHECK_DURATION_MS,
-    shouldSpeak: reading.elapsedMs >= MIC_CHECK_SILENCE_MS,
+    ...reading,
     start() {
       setReading(INITIAL_READING);
       setIsRunning(true);

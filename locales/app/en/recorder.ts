@@ -67,7 +67,6 @@ export const recorder = {
     textSize: 'Text size',
     speed: 'Scroll speed',
     pauses: 'Reader’s pauses for your lines',
-    percent: '{{percent}}%',
   },
   review: {
     saving: 'Saving your take',
