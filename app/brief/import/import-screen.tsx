@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { Button, CardSeparator, Header, LIST_CONTENT_STYLE, Screen, Section, Text } from '@/components/ui';
 import { useI18n } from '@/hooks/use-i18n';
+import { useWindowClass } from '@/hooks/use-window-class';
 
 import { BriefIllustration } from './brief-illustration';
 import { PasswordSheet, PasteSheet } from './import-sheets';
@@ -17,6 +18,7 @@ export function ImportScreen({ route }: ScreenProps<'BriefImport'>) {
   const { t } = useI18n();
   const { sources, error, reader, ...actions } = useBriefImport(route.params);
   const [isPasting, setIsPasting] = useState(false);
+  const { isShort } = useWindowClass();
   const header = <Header title={t('brief.import.title')} leading="close" />;
 
   if (reader.isReading) {
@@ -46,12 +48,9 @@ export function ImportScreen({ route }: ScreenProps<'BriefImport'>) {
   if (sources.length === 0) {
     return (
       <Screen header={header}>
-        <View className="grow justify-center py-2">
-          {errorNotice ? (
-            <BriefIllustration />
-          ) : (
-            <ImportIntro title={t('brief.import.heading')} message={t('brief.import.intro')} />
-          )}
+        <View className="grow justify-center gap-5 py-2">
+          {!isShort && <BriefIllustration />}
+          {!errorNotice && <ImportIntro title={t('brief.import.heading')} message={t('brief.import.intro')} />}
         </View>
         {errorNotice}
         {sourceButtons}

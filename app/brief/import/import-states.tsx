@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { Icon, Notice, ProgressBar, Text } from '@/components/ui';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useI18n } from '@/hooks/use-i18n';
 import { useServices } from '@/hooks/use-services';
 import type { ReadingProgress } from '@/lib/recognition/read-brief';
@@ -13,11 +14,10 @@ import { BriefIllustration } from './brief-illustration';
 export function ImportIntro({ title, message }: { title: string; message: string }) {
   return (
     <View className="gap-2 px-3">
-      <BriefIllustration />
-      <Text role="heading" variant="title" className="pt-3 text-center">
+      <Text role="heading" variant="title" className="text-center">
         {title}
       </Text>
-      <Text color="textMuted" isTabular aria-live="polite" className="text-center">
+      <Text color="textMuted" isTabular className="text-center">
         {message}
       </Text>
     </View>
@@ -35,8 +35,10 @@ export function ReadingState({
   const message = progress
     ? t('brief.import.progress', { page: progress.pageIndex + 1, total: progress.pageCount })
     : t('common.loading');
+  useAnnouncement(message);
   return (
     <View className="grow justify-center gap-5 px-6">
+      <BriefIllustration />
       <ImportIntro title={t('brief.import.reading')} message={message} />
       <ProgressBar
         label={t('brief.import.reading')}

@@ -34,9 +34,11 @@ export function SourceRow({ source, index, onMoveUp, onRemove }: SourceRowProps)
           <Icon name={source.type === 'pdf' ? 'document-text-outline' : 'clipboard-outline'} size={24} />
         )}
       </View>
-      <Text weight="semibold" numberOfLines={2} className="flex-1">
-        {name}
-      </Text>
+      <View className="flex-1 items-start">
+        <Text weight="semibold" numberOfLines={2} className="max-w-full">
+          {name}
+        </Text>
+      </View>
       <View className="flex-row">
         {index > 0 && (
           <IconButton icon="arrow-up" color="textMuted" label={t('common.action.moveUp')} onPress={onMoveUp} />
