@@ -66,11 +66,19 @@ test('requirements review', async ({ page }) => {
   await openReview(page, BRIEF_TEXT);
   await captureScreen(page, 'brief-review');
   await captureSheet(page, /^Deadline/, 'brief-review-deadline');
-  await captureSheet(page, /^Ratio/, 'brief-review-ratio');
   await captureSheet(page, /^Max length/, 'brief-review-length');
   await captureSheet(page, 'Correct the text', 'brief-review-text');
   await page.getByText('lines to rehearse').scrollIntoViewIfNeeded();
   await captureScreen(page, 'brief-review-end');
+});
+
+test('requirement editors', async ({ page }) => {
+  await openApp(page);
+  await openReview(page, `Upload the slate and the scene as separate files.\n${BRIEF_TEXT}`);
+  await captureSheet(page, /^Framing/, 'brief-review-framing');
+  await captureSheet(page, /^Ratio/, 'brief-review-ratio');
+  await captureSheet(page, /^Max size/, 'brief-review-size');
+  await captureSheet(page, /^Files to send/, 'brief-review-files');
 });
 
 test('requirements review that needs a decision', async ({ page }) => {
@@ -99,6 +107,7 @@ test('brief tab', async ({ page }) => {
   await captureScreen(page, 'brief-tab-end');
 
   await getButton(page, 'Read all').click();
+  await expect(page.getByRole('img', { name: 'Max size, 100' })).toBeVisible();
   await captureScreen(page, 'brief-text');
 });
 

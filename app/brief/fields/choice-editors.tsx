@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { PerformerIllustration } from '@/components/performer-illustration';
 import {
   Button,
   Chip,
+  Icon,
   IconButton,
   mergeClassNames,
   RadioRow,
@@ -21,6 +23,7 @@ import { MAX_TITLE_LENGTH } from '@/shared/input-limits';
 import { ASPECT_RATIOS, RATIOS } from '@/shared/ratio';
 
 import type { EditorProps } from './editor-props';
+import { FramingIllustration } from './framing-illustration';
 
 export function FramingEditor({ values, onSave }: EditorProps) {
   const { t } = useI18n();
@@ -29,6 +32,7 @@ export function FramingEditor({ values, onSave }: EditorProps) {
       {FRAMINGS.map((framing) => (
         <RadioRow
           key={framing}
+          leading={<FramingIllustration framing={framing} isSelected={framing === values.framing} />}
           title={t(`common.framing.${framing}`)}
           isSelected={framing === values.framing}
           onPress={() => onSave({ framing })}
@@ -52,7 +56,7 @@ export function SubtitlesEditor({ values, onSave }: EditorProps) {
 }
 
 const RATIO_NAMES = { '16:9': 'landscape', '9:16': 'vertical', '4:5': 'portrait' } as const;
-const RATIO_SHAPE_SIZE = 56;
+const RATIO_SHAPE_SIZE = 72;
 
 export function RatioEditor({ values, onSave, onInput }: EditorProps) {
   const { t } = useI18n();
@@ -80,16 +84,23 @@ export function RatioEditor({ values, onSave, onInput }: EditorProps) {
               }}
             >
               <View className="mb-2 justify-center" style={{ height: RATIO_SHAPE_SIZE }}>
-                <View
-                  className={mergeClassNames(
-                    'rounded-md border-2',
-                    isSelected ? 'border-accent bg-accent' : 'border-textMuted',
-                  )}
+                <PerformerIllustration
+                  className="rounded-lg"
                   style={{ aspectRatio, width: RATIO_SHAPE_SIZE * Math.min(aspectRatio, 1) }}
                 />
               </View>
-              <Text weight="semibold">{ratio}</Text>
-              <Text variant="secondary" color="textMuted" className="text-center">
+              <View className="flex-row items-center gap-1">
+                {isSelected && <Icon name="checkmark-circle" size={16} color="accentText" />}
+                <Text weight="semibold" maxFontSizeMultiplier={1.5}>
+                  {ratio}
+                </Text>
+              </View>
+              <Text
+                variant="secondary"
+                color="textMuted"
+                maxFontSizeMultiplier={1.3}
+                className="max-w-full text-center"
+              >
                 {name}
               </Text>
             </Touchable>

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button, IconButton, Notice, RowGroup, SwitchRow, Text } from '@/components/ui';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useI18n } from '@/hooks/use-i18n';
 import { useServices } from '@/hooks/use-services';
 import { useTheme } from '@/hooks/use-theme';
@@ -18,6 +19,7 @@ function UtcOffsetStepper({ value, onChange }: { value: number; onChange(offsetM
   const { t } = useI18n();
   const westOffset = UTC_OFFSETS_MINUTES.filter((offset) => offset < value).at(-1) ?? value;
   const eastOffset = UTC_OFFSETS_MINUTES.find((offset) => offset > value) ?? value;
+  useAnnouncement(formatUtcOffset(value));
   return (
     <View className="flex-row items-center justify-between px-3.5 py-2">
       <IconButton
@@ -26,7 +28,7 @@ function UtcOffsetStepper({ value, onChange }: { value: number; onChange(offsetM
         label={t('brief.deadline.zoneWest')}
         onPress={() => onChange(westOffset)}
       />
-      <Text variant="headline" isTabular aria-live="polite">
+      <Text variant="headline" isTabular>
         {formatUtcOffset(value)}
       </Text>
       <IconButton

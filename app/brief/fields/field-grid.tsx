@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ActionSheet, Icon, mergeClassNames, Text, Touchable } from '@/components/ui';
 import { useI18n } from '@/hooks/use-i18n';
@@ -6,8 +6,9 @@ import { hasValue, REVIEW_FIELDS, type ReviewField, type ReviewValues } from '@/
 
 import { FIELD_ICONS, formatFieldValue } from './field-format';
 
-/** A longer value takes a whole row. */
-const MAX_HALF_WIDTH_LENGTH = 13;
+/** The points of a half-width tile that hold no text, and the width of an average character at normal text size. */
+const HALF_TILE_INSET = 76;
+const CHARACTER_WIDTH = 7.5;
 const TILE_CLASS_NAME = 'min-h-[56px] grow flex-row items-center gap-2.5 rounded-card border px-3 py-2';
 
 interface FieldGridProps {
@@ -25,6 +26,10 @@ interface FieldGridProps {
 export function FieldGrid({ fields, values, selectedField, deadlineText, onPress, onAdd }: FieldGridProps) {
   const i18n = useI18n();
   const { t } = i18n;
+  const { width, fontScale } = useWindowDimensions();
+  const maxHalfWidthLength = (width / 2 - HALF_TILE_INSET) / (CHARACTER_WIDTH * fontScale);
+  const getWidthClassName = (...texts: string[]) =>
+    texts.some((text) => text.length > maxHalfWidthLength) ? 'basis-full' : 'basis-[45%]';
   const tiles = fields
     .filter((field) => hasValue(values, field))
     .map((field) => ({ field, text: (field === 'deadline' && deadlineText) || formatFieldValue(field, values, i18n) }));
@@ -37,7 +42,7 @@ export function FieldGrid({ fields, values, selectedField, deadlineText, onPress
           label={`${t(`brief.field.${field}`)}, ${text}`}
           className={mergeClassNames(
             TILE_CLASS_NAME,
-            text.length > MAX_HALF_WIDTH_LENGTH ? 'basis-full' : 'basis-[45%]',
+            getWidthClassName(t(`brief.field.${field}`), text),
             field === selectedField ? 'border-accent bg-accent/15' : 'border-border bg-surface',
           )}
           onPress={() => onPress(field)}
@@ -56,7 +61,11 @@ export function FieldGrid({ fields, values, selectedField, deadlineText, onPress
       {canAdd && (
         <Touchable
           label={t('brief.edit.addDetail')}
-          className={mergeClassNames(TILE_CLASS_NAME, 'min-h-11 basis-[45%] border-dashed border-textMuted/40')}
+          className={mergeClassNames(
+            TILE_CLASS_NAME,
+            'min-h-11 border-dashed border-textMuted/40',
+            getWidthClassName(t('brief.edit.addDetail')),
+          )}
           onPress={onAdd}
         >
           <Icon name="add" color="accentText" />

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { Button, Sheet } from '@/components/ui';
+import { confirmDiscard } from '@/hooks/use-discard-guard';
 import { useI18n } from '@/hooks/use-i18n';
 import { EMPTY_VALUES, hasValue, pickField, type ReviewField } from '@/lib/review/review-values';
 
@@ -43,8 +44,13 @@ export function FieldSheet({ field, values, source, onSave, onClose }: FieldShee
   const { t } = useI18n();
   const [hasInput, setHasInput] = useState(false);
   const isRemovable = field !== 'title' && hasValue(values, field);
+
+  async function handleClose() {
+    if (!hasInput || (await confirmDiscard(t))) onClose();
+  }
+
   return (
-    <Sheet title={t(`brief.field.${field}`)} isDismissible={!hasInput} onClose={onClose}>
+    <Sheet title={t(`brief.field.${field}`)} isDismissible={!hasInput} onClose={handleClose}>
       {source}
       <FieldEditor field={field} values={values} onSave={onSave} onInput={() => setHasInput(true)} />
       {isRemovable && (

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button, Text, TextField } from '@/components/ui';
+import { Button, Field, TextField } from '@/components/ui';
 import { useI18n } from '@/hooks/use-i18n';
 import { isSubmitAddress, parseDecimal, parseDuration } from '@/lib/review/field-input';
 import { MAX_TITLE_LENGTH } from '@/shared/input-limits';
@@ -105,19 +105,16 @@ export function DurationEditor({ field, values, onSave, onInput }: EditorProps &
   const fieldProps = { inputMode: 'numeric', maxLength: 3, placeholder: '0', selectTextOnFocus: true } as const;
   return (
     <>
-      <View className="flex-row gap-3">
-        <View className="flex-1">
-          <TextField {...minutes} {...fieldProps} label={t('brief.edit.minutes')} autoFocus={!initialSec} />
+      <Field error={error}>
+        <View className="flex-row gap-3">
+          <View className="flex-1">
+            <TextField {...minutes} {...fieldProps} label={t('brief.edit.minutes')} autoFocus={!initialSec} />
+          </View>
+          <View className="flex-1">
+            <TextField {...seconds} {...fieldProps} label={t('brief.edit.seconds')} />
+          </View>
         </View>
-        <View className="flex-1">
-          <TextField {...seconds} {...fieldProps} label={t('brief.edit.seconds')} />
-        </View>
-      </View>
-      {error && (
-        <Text role="alert" variant="secondary" color="danger">
-          {error}
-        </Text>
-      )}
+      </Field>
       <Button label={t('common.action.done')} onPress={handleSave} />
     </>
   );

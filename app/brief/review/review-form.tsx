@@ -11,7 +11,7 @@ import { expandToLine } from '@/lib/review/excerpt';
 import { DELIVERY_FIELDS, TAPE_FIELDS, type ReviewField } from '@/lib/review/review-values';
 
 import { DestinationSection } from './destination-section';
-import { ConflictNotices, DeadlineChoice } from './review-notices';
+import { ConflictCard, DeadlineChoice } from './review-notices';
 import { SidesSection } from './sides-section';
 import { SourceCard, SourceQuote } from './source-card';
 import { TextCorrectionSheet } from './text-correction-sheet';
@@ -53,16 +53,10 @@ export function ReviewForm({ params, parser, parsedText }: ReviewFormProps) {
   const gridProps = { values, selectedField: selectedKey, onPress: editField };
   const sourceLine = editedField && getSourceLine(editedField);
   const [first, second] = deadlineReadings?.map(formatDeadline) ?? [];
-  const footer = (
-    <>
-      <DeadlineChoice review={review} />
-      <Button
-        label={t('brief.review.confirm')}
-        disabled={!!deadlineReadings || parser.isParsing}
-        isLoading={isSaving}
-        onPress={confirm}
-      />
-    </>
+  const footer = deadlineReadings ? (
+    <DeadlineChoice readings={deadlineReadings} onChoose={(deadline) => review.editFields({ deadline })} />
+  ) : (
+    <Button label={t('brief.review.confirm')} disabled={parser.isParsing} isLoading={isSaving} onPress={confirm} />
   );
   return (
     <Screen header={<Header title={t('brief.review.title')} leading="close" />} footer={footer}>
@@ -72,7 +66,9 @@ export function ReviewForm({ params, parser, parsedText }: ReviewFormProps) {
       {brief.skippedPageCount > 0 && (
         <Notice tone="warning" message={t('brief.review.skippedPages', { count: brief.skippedPageCount })} />
       )}
-      <ConflictNotices review={review} />
+      {review.conflicts.map((field) => (
+        <ConflictCard key={field} review={review} field={field} />
+      ))}
       <FieldGrid
         {...gridProps}
         fields={TAPE_FIELDS}

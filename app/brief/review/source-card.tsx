@@ -25,11 +25,17 @@ export function SourceCard({ text, sourceRanges, selectedRanges, timeZoneNote, o
   const segments = splitIntoSegments(text, excerpt, { sources: sourceRanges, selected });
   return (
     <Card className="gap-0 pt-1">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text role="heading" variant="secondary" weight="semibold" color="textMuted">
+      <View className="flex-row items-center justify-between gap-3">
+        <Text role="heading" variant="secondary" weight="semibold" color="textMuted" className="shrink py-2">
           {t('brief.review.source')}
         </Text>
-        <Button label={t('brief.review.editText')} variant="plain" size="small" className="px-0" onPress={onEdit} />
+        <Button
+          label={t('brief.review.editText')}
+          variant="plain"
+          size="small"
+          className="shrink px-0"
+          onPress={onEdit}
+        />
       </View>
       <Text className="leading-6">
         {excerpt.start > 0 && '… '}

@@ -61,7 +61,7 @@ export function TextCorrectionSheet({ text, initialOffset, isSaving, onSave, onC
             disabled={partIndex === 0}
             onPress={() => setPartIndex(partIndex - 1)}
           />
-          <Text color="textMuted" isTabular className="shrink">
+          <Text color="textMuted" isTabular maxFontSizeMultiplier={1.5} className="shrink text-center">
             {t('brief.review.part', { part: partIndex + 1, total: parts.length })}
           </Text>
           <IconButton

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { updateReviewValues } from '@/db/briefs';
+import { appendBriefText, updateReviewValues } from '@/db/briefs';
 import { PermissionDeniedError } from '@/lib/user-error';
 import { insertTestProject } from '@/tests/support/records';
 import { createTestServices, pressControl, renderApp, typeText } from '@/tests/support/render-app';
@@ -11,6 +11,7 @@ beforeEach(async () => {
   services = await createTestServices();
   const projectId = insertTestProject(services.database).id;
   const deadline = { date: '2099-01-15', time: '17:00', utcOffsetMinutes: null };
+  appendBriefText(services.database, projectId, 'text', 'Maximum length: 90 seconds.');
   updateReviewValues(services.database, projectId, { deadline, maxDurationSec: 120 });
   await renderApp(services, 'Project', { projectId });
 });
@@ -23,6 +24,21 @@ test('the duration item follows an edit of the length', async () => {
   await pressControl('Done');
 
   expect(await screen.findByRole('checkbox', { name: 'Length up to 3:00' })).toBeOnTheScreen();
+});
+
+test('the original text shows the confirmed value beside its source', async () => {
+  await pressControl('Read all');
+
+  expect(await screen.findByRole('img', { name: 'Max length, 2:00' })).toBeOnTheScreen();
+});
+
+test('closing an editor asks before it discards typed text', async () => {
+  await pressControl('Max length, 2:00');
+  await typeText('Minutes', '3');
+
+  await pressControl('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 test('refuses a minimum length above the maximum', async () => {

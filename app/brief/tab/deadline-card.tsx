@@ -64,7 +64,7 @@ export function DeadlineCard({ projectId, deadline, onPress }: DeadlineCardProps
           <Text variant="title" className="shrink">
             {deadlineText}
           </Text>
-          <Icon name="pencil" size={16} color="textMuted" />
+          <Icon name="create-outline" color="textMuted" />
         </View>
         {timeZoneNote && (
           <Text variant="secondary" color="textMuted" className="self-start">
