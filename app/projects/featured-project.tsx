@@ -34,8 +34,8 @@ export function FeaturedProject({ project, now }: { project: ProjectSummary; now
   const details = [role, deadline && formatDeadline(deadline)].filter(Boolean).join(' · ');
   const statusLabel = t(`projects.status.${status}`);
   return (
-    <ThemeScope colorScheme="dark">
-      <View className="overflow-hidden rounded-sheet bg-featured">
+    <View>
+      <ThemeScope colorScheme="dark" className="overflow-hidden rounded-sheet bg-featured">
         <Touchable
           label={`${title}, ${details}, ${statusLabel}`}
           onPress={() => navigation.navigate('Project', { projectId })}
@@ -53,26 +53,27 @@ export function FeaturedProject({ project, now }: { project: ProjectSummary; now
               className="absolute start-3 top-3 py-1.5"
             />
           )}
-          <View className="flex-row items-center gap-3 px-4 pt-3.5">
-            <View className="flex-1 items-start">
-              <Text variant="title" numberOfLines={2} className="max-w-full">
+          <View className="items-start px-4 pt-3.5">
+            <View className="w-full flex-row items-center justify-between gap-3">
+              <Text variant="title" numberOfLines={2} maxFontSizeMultiplier={1.5} className="shrink">
                 {title}
               </Text>
-              <Text variant="secondary" color="textMuted" className="max-w-full">
-                {details}
-              </Text>
+              <Badge label={statusLabel} tone={STATUS_TONES[status]} />
             </View>
-            <Badge label={statusLabel} tone={STATUS_TONES[status]} />
+            <Text variant="secondary" color="textMuted" className="max-w-full">
+              {details}
+            </Text>
           </View>
         </Touchable>
-        <View className="absolute end-2 top-2 rounded-full bg-scrim/60">
-          <ProjectMenu projectId={projectId} title={title} isArchived={false} />
-        </View>
         <View className="gap-3 p-4 pt-3">
           <StepProgress nextStep={project.nextStep} />
           <NextStepButton projectId={projectId} variant="accent" />
         </View>
+      </ThemeScope>
+      {/* Outside the dark scope, so that the menu's sheets follow the app's theme. */}
+      <View className="absolute end-2 top-2">
+        <ProjectMenu projectId={projectId} title={title} isArchived={false} isOverlay />
       </View>
-    </ThemeScope>
+    </View>
   );
 }

@@ -14,12 +14,14 @@ interface ProjectMenuProps {
   projectId: string;
   title: string;
   isArchived: boolean;
+  /** Gives the button a dark disc, for use on a picture. */
+  isOverlay?: boolean;
   /** Runs before the project is deleted, so that a screen that shows it can close. */
   onDelete?(): void;
 }
 
 /** A button that opens the project's actions: rename, back up, archive and delete. */
-export function ProjectMenu({ projectId, title, isArchived, onDelete }: ProjectMenuProps) {
+export function ProjectMenu({ projectId, title, isArchived, isOverlay, onDelete }: ProjectMenuProps) {
   const { t } = useI18n();
   const navigation = useRootNavigation();
   const [openSheet, setOpenSheet] = useState<'actions' | 'rename' | null>(null);
@@ -72,7 +74,8 @@ export function ProjectMenu({ projectId, title, isArchived, onDelete }: ProjectM
     <>
       <IconButton
         icon="ellipsis-horizontal"
-        color="textMuted"
+        variant={isOverlay ? 'overlay' : undefined}
+        color={isOverlay ? 'onScrim' : 'textMuted'}
         label={t('projects.optionsFor', { title })}
         onPress={() => setOpenSheet('actions')}
       />

@@ -4,6 +4,7 @@ import { useRootNavigation } from '@/app/navigation/stack';
 import { Thumbnail } from '@/components/thumbnail';
 import { Badge, Card, Text, Touchable, type Tone } from '@/components/ui';
 import { useI18n, type I18n } from '@/hooks/use-i18n';
+import { useWindowClass } from '@/hooks/use-window-class';
 import { isOpenProject, type ProjectSummary } from '@/lib/project/project-list';
 import type { ProjectStatus } from '@/lib/project/status';
 import { getDeadlineInstant } from '@/lib/requirements/deadline';
@@ -31,6 +32,8 @@ export function ProjectRow({ project, now }: { project: ProjectSummary; now: Dat
   const { id: projectId, title, status } = project;
   const schedule = describeSchedule(project, now, i18n);
   const statusLabel = i18n.t(`projects.status.${status}`);
+  const { isNarrow } = useWindowClass();
+  const badge = <Badge label={statusLabel} tone={STATUS_TONES[status]} />;
   return (
     <Card className="flex-row items-center gap-0 overflow-hidden p-0">
       <Touchable
@@ -41,16 +44,15 @@ export function ProjectRow({ project, now }: { project: ProjectSummary; now: Dat
       >
         <Thumbnail path={project.thumbnailPath} fallbackIcon="document-text-outline" className="h-14 w-14" />
         <View className="flex-1 items-start gap-0.5">
-          <View className="w-full flex-row flex-wrap items-center justify-between gap-x-2">
-            <Text weight="semibold" numberOfLines={2} className="shrink">
-              {title}
-            </Text>
-            <Badge label={statusLabel} tone={STATUS_TONES[status]} />
-          </View>
+          <Text weight="semibold" numberOfLines={2} className="max-w-full">
+            {title}
+          </Text>
           <Text variant="secondary" color={schedule.isOverdue ? 'danger' : 'textMuted'} className="max-w-full">
             {schedule.text}
           </Text>
+          {isNarrow && badge}
         </View>
+        {!isNarrow && badge}
       </Touchable>
       <ProjectMenu projectId={projectId} title={title} isArchived={status === 'archived'} />
     </Card>

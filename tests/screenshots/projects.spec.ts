@@ -15,6 +15,10 @@ test('projects with data', async ({ page }) => {
   await expect(page.getByText('Night Ferry')).toBeVisible();
   await captureScreen(page, 'projects');
 
+  await getButton(page, 'New project').click();
+  await captureScreen(page, 'projects-add');
+  await getButton(page, 'Close').click();
+
   await getButton(page, 'Options for The Long Field').click();
   await captureScreen(page, 'projects-menu');
 
