@@ -23,12 +23,12 @@ export function Chip({ label, icon, isSelected = false, role = 'button', onPress
       label={label}
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
-      className="min-h-11 max-w-full justify-center"
+      className="min-h-11 max-w-full justify-center py-0.5"
       onPress={onPress}
     >
       <View className={mergeClassNames(className, isSelected ? 'bg-primary' : 'bg-surfaceMuted')}>
         {icon && <Icon name={icon} size={15} color={color} />}
-        <Text variant="secondary" weight="semibold" color={color} numberOfLines={1} className="shrink">
+        <Text variant="secondary" weight="semibold" color={color} className="shrink">
           {label}
         </Text>
       </View>

@@ -30,7 +30,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Seg
           >
             <View
               className={mergeClassNames(
-                'grow justify-center rounded-[9px] px-2 py-1',
+                'grow justify-center rounded-[9px] p-1',
                 isSelected ? selectedClassName : 'bg-transparent',
               )}
             >
