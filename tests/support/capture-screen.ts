@@ -87,7 +87,9 @@ async function applyVariant(page: Page, variant) {
 export async function captureScreen(page: Page, name: string) {
   const viewport = page.viewportSize();
   for (const variantName of variantNames) {
-    await applyVariant(page, { ...viewport, ...getVariant(variantName) });
+    const variant = { ...viewport, ...getVariant(variantName) };
+    const isRotated = viewport.width > viewport.height && variant.width < variant.height;
+    await applyVariant(page, isRotated ? { ...variant, width: variant.height, height: variant.width } : variant);
     const basePath = path.join(outputDirectory, `${name}-${variantName}`);
     await page.screenshot({ path: `${basePath}.png`, animations: 'disabled' });
     const layoutFaults = await listLayoutFaults(page);
