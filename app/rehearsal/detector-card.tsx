@@ -1,14 +1,12 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card, IconButton, SwitchRow, Text } from '@/components/ui';
 import { useI18n } from '@/hooks/use-i18n';
+import { useWindowClass } from '@/hooks/use-window-class';
 
 import { ThresholdSlider } from './threshold-slider';
 import type { Rehearsal } from './use-rehearsal';
 import { useRehearsalSettings, useSettingsUpdate } from './use-script';
-
-/** Below this window height, divided by the font scale, the script needs the hint's space. The options sheet repeats it. */
-const MIN_HEIGHT_FOR_HINT = 700;
 
 interface DetectorCardProps {
   projectId: string;
@@ -20,8 +18,8 @@ export function DetectorCard({ projectId, rehearsal, onOpenOptions }: DetectorCa
   const { t } = useI18n();
   const { isDetectorEnabled, silenceDb } = useRehearsalSettings(projectId);
   const updateSettings = useSettingsUpdate(projectId);
-  const { height, fontScale } = useWindowDimensions();
-  const showsHint = height / fontScale >= MIN_HEIGHT_FOR_HINT;
+  // In a short window the script needs the hint's space. The options sheet repeats it.
+  const showsHint = !useWindowClass().isShort;
   return (
     <Card className="gap-0 overflow-hidden p-0">
       <SwitchRow

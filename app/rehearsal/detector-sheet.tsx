@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 
 import { Button, Card, Sheet, SliderField, Text } from '@/components/ui';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useI18n } from '@/hooks/use-i18n';
 import { SILENCE_MS_RANGE } from '@/lib/rehearsal/settings';
 import { calibrateThreshold } from '@/lib/rehearsal/silence-detector';
@@ -33,6 +34,9 @@ export function DetectorSheet({ projectId, monitor, onClose }: DetectorSheetProp
     setStatus('calibrated');
   });
 
+  // Speech during the calibration would count as the room's noise.
+  useAnnouncement(status === 'calibrated' ? t('rehearsal.detector.calibrated') : undefined);
+
   function startCalibration() {
     noiseLevelsRef.current = [];
     setStatus('calibrating');
@@ -60,7 +64,7 @@ export function DetectorSheet({ projectId, monitor, onClose }: DetectorSheetProp
           silenceDb={settings.silenceDb}
           onChange={(value) => updateSettings({ silenceDb: value })}
         />
-        <Text aria-live="polite" variant="secondary" color="textMuted" className="self-start">
+        <Text variant="secondary" color="textMuted" className="self-start">
           {t(`rehearsal.detector.${status}`)}
         </Text>
         <Button

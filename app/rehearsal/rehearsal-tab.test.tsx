@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { getRehearsalSettings, updateRehearsalSettings } from '@/db/rehearsals';
@@ -182,7 +182,7 @@ test('choosing a voice previews it', async () => {
   await openRehearsal();
   await pressControl('Jonah');
 
-  await pressControl('Daniel, en-GB', 'radio');
+  await pressControl('Daniel, English (GB)', 'radio');
 
   expect(services.speech.speak).toHaveBeenCalledWith('You came?', { voiceId: 'en-daniel', rate: 1, pitch: 1 });
 });
@@ -208,4 +208,21 @@ describe('with no voice installed', () => {
 
     expect(screen.getByRole('button', { name: 'MARA · Your line: I had a ticket.' })).toBeOnTheScreen();
   });
+});
+
+test('saves a threshold step that has no sliding events, as a screen reader makes it', async () => {
+  await openRehearsal({ isDetectorEnabled: true });
+
+  await fireEvent(screen.getByLabelText('Silence threshold'), 'valueChange', -33);
+
+  await waitFor(() => expect(getRehearsalSettings(services.database, projectId).silenceDb).toBe(-33));
+});
+
+test('a project without sides offers to import them', async () => {
+  replaceScriptLines(services.database, projectId, []);
+  await openRehearsal();
+
+  await pressControl('Add a brief or sides');
+
+  expect(await screen.findByRole('button', { name: 'Choose a PDF' })).toBeOnTheScreen();
 });

@@ -6,12 +6,22 @@ import { useI18n } from '@/hooks/use-i18n';
 import { RehearsalView } from './rehearsal-view';
 import { SidesIllustration } from './sides-illustration';
 import { useReader } from './use-reader';
+import { useScriptLines } from './use-script';
 
 export function RehearsalTab({ projectId }: { projectId: string }) {
   const { t } = useI18n();
   const navigation = useRootNavigation();
   const reader = useReader(projectId);
   const isEmpty = reader.lines.length === 0;
+  const areAllLinesSkipped = useScriptLines(projectId).length > 0 && isEmpty;
+  const editAction = {
+    label: t('rehearsal.editor.title'),
+    onPress: () => navigation.navigate('ScriptEditor', { projectId }),
+  };
+  const importAction = {
+    label: t('brief.tab.addText'),
+    onPress: () => navigation.navigate('BriefImport', { projectId }),
+  };
   const recordButton = (
     <Button
       size="small"
@@ -31,10 +41,7 @@ export function RehearsalTab({ projectId }: { projectId: string }) {
             label: t('rehearsal.paste.title'),
             onPress: () => navigation.navigate('PasteSides', { projectId }),
           }}
-          secondaryAction={{
-            label: t('rehearsal.editor.title'),
-            onPress: () => navigation.navigate('ScriptEditor', { projectId }),
-          }}
+          secondaryAction={areAllLinesSkipped ? editAction : importAction}
         />
       ) : (
         <RehearsalView projectId={projectId} reader={reader} />

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { useI18n } from '@/hooks/use-i18n';
+import { useSliderEvents } from '@/hooks/use-slider-events';
 import { useTheme } from '@/hooks/use-theme';
 import { SILENCE_DB_RANGE } from '@/lib/rehearsal/settings';
 import { getMeterFraction } from '@/lib/rehearsal/silence-detector';
@@ -23,6 +24,7 @@ interface ThresholdSliderProps {
 export function ThresholdSlider({ monitor, isListening, silenceDb, onChange }: ThresholdSliderProps) {
   const { t } = useI18n();
   const { colors } = useTheme();
+  const sliderEvents = useSliderEvents({ onChangeEnd: onChange });
   const fraction = useSharedValue(0);
   useLevelListener(monitor, (levelDb) =>
     fraction.set(withTiming(getMeterFraction(levelDb), { duration: CHUNK_DURATION_MS })),
@@ -44,7 +46,7 @@ export function ThresholdSlider({ monitor, isListening, silenceDb, onChange }: T
         maximumTrackTintColor="transparent"
         thumbTintColor={colors.text}
         style={{ height: 44 }}
-        onSlidingComplete={onChange}
+        {...sliderEvents}
       />
     </View>
   );

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Button, RadioRow, RowGroup } from '@/components/ui';
 import { useI18n } from '@/hooks/use-i18n';
+import { formatVoiceLanguage } from '@/lib/rehearsal/voice-language';
 import { listVoicesForLocale } from '@/lib/rehearsal/voices';
 import type { Voice } from '@/services/voice/types';
 
@@ -45,7 +46,7 @@ export function VoiceList({ locale, selectedId, firstRow, onSelect }: VoiceListP
             <RadioRow
               key={voice.id}
               title={getVoiceName(voice)}
-              subtitle={voice.language}
+              subtitle={formatVoiceLanguage(voice.language)}
               isSelected={voice.id === selectedId}
               onPress={() => onSelect(voice.id)}
             />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { Button, Card, Chip, ChipRow, ListRow, RowGroup, Sheet, SliderField } from '@/components/ui';
+import { Button, Card, Chip, ChipRow, ListRow, RowGroup, Section, Sheet, SliderField } from '@/components/ui';
 import { useI18n } from '@/hooks/use-i18n';
 import { formatSpeakerName } from '@/lib/rehearsal/roles';
 import { PITCH_RANGE, RATE_RANGE, type CharacterVoice } from '@/lib/rehearsal/settings';
@@ -19,13 +19,13 @@ interface VoiceSliderProps {
 }
 
 function VoiceSlider({ property, initialValue, onChange }: VoiceSliderProps) {
-  const { t, locale } = useI18n();
+  const { t, formatPercent } = useI18n();
   const [value, setValue] = useState(initialValue);
   return (
     <SliderField
       label={t(`rehearsal.voice.${property}`)}
       value={value}
-      formattedValue={value.toLocaleString(locale, { style: 'percent' })}
+      formattedValue={formatPercent(value)}
       {...(property === 'rate' ? RATE_RANGE : PITCH_RANGE)}
       onChange={setValue}
       onChangeEnd={onChange}
@@ -102,7 +102,9 @@ export function VoiceSheet({ projectId, reader, onRecordLines, onClose }: VoiceS
             />
           )}
       </RowGroup>
-      <VoiceList locale={reader.locale} selectedId={voice.voiceId} onSelect={(voiceId) => changeVoice({ voiceId })} />
+      <Section title={t('rehearsal.voice.title')}>
+        <VoiceList locale={reader.locale} selectedId={voice.voiceId} onSelect={(voiceId) => changeVoice({ voiceId })} />
+      </Section>
     </Sheet>
   );
 }
