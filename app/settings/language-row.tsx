@@ -6,6 +6,9 @@ import { useLocalMutation } from '@/hooks/use-local-data';
 import { updateSettings, useSettings } from '@/hooks/use-settings';
 import { getTextDirection, LANGUAGE_NAMES, LANGUAGES, type Language } from '@/locales/languages';
 
+const listLanguagesByName = () =>
+  [...LANGUAGES].sort((first, second) => LANGUAGE_NAMES[first].localeCompare(LANGUAGE_NAMES[second]));
+
 export function LanguageRow() {
   const { t } = useI18n();
   const chosenLanguage = useSettings((settings) => settings.language);
@@ -31,7 +34,7 @@ export function LanguageRow() {
       {isChoosing && (
         <Sheet title={title} onClose={closeSheet}>
           <RowGroup>
-            {[null, ...LANGUAGES].map((language) => (
+            {[null, ...listLanguagesByName()].map((language) => (
               <RadioRow
                 key={language ?? 'system'}
                 title={getName(language)}

@@ -1,17 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
+import { View } from 'react-native';
 
-import {
-  Button,
-  CardSeparator,
-  Header,
-  LIST_CONTENT_STYLE,
-  ListRow,
-  RowGroup,
-  Screen,
-  Sheet,
-  Text,
-} from '@/components/ui';
+import { Button, Header, LIST_CONTENT_STYLE, ListRow, mergeClassNames, Screen, Sheet, Text } from '@/components/ui';
 import { useErrorReporter } from '@/hooks/use-error-reporter';
 import { useI18n } from '@/hooks/use-i18n';
 import { useServices } from '@/hooks/use-services';
@@ -46,12 +37,17 @@ export function LicensesScreen() {
       <FlashList
         data={LICENSES}
         keyExtractor={(entry) => entry.name}
-        renderItem={({ item }) => (
-          <RowGroup>
+        renderItem={({ item, index }) => (
+          <View
+            className={mergeClassNames(
+              'overflow-hidden border-x border-b border-border bg-surface',
+              index === 0 && 'rounded-t-card border-t',
+              index === LICENSES.length - 1 && 'rounded-b-card',
+            )}
+          >
             <ListRow title={item.name} subtitle={item.license} onPress={() => setOpenEntry(item)} />
-          </RowGroup>
+          </View>
         )}
-        ItemSeparatorComponent={CardSeparator}
         contentContainerStyle={LIST_CONTENT_STYLE}
       />
       {openEntry && (

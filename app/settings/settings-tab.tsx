@@ -4,48 +4,23 @@ import { View } from 'react-native';
 import { AccountRows } from '@/app/account';
 import { useRootNavigation } from '@/app/navigation/stack';
 import { DefaultVoiceRow } from '@/app/rehearsal';
-import { LargeHeader, ListRow, RowGroup, Screen, Section, SegmentedControl, Text } from '@/components/ui';
+import { LargeHeader, ListRow, RowGroup, Screen, Section, Text } from '@/components/ui';
 import { useI18n } from '@/hooks/use-i18n';
-import { THEME_PREFERENCES, updateSettings, useSettings } from '@/hooks/use-settings';
 
 import { LanguageRow } from './language-row';
-import { NameRow } from './name-row';
-
-function ThemeControl() {
-  const { t } = useI18n();
-  const theme = useSettings((settings) => settings.theme);
-  return (
-    <View className="p-3">
-      <SegmentedControl
-        label={t('settings.theme.title')}
-        options={THEME_PREFERENCES.map((value) => ({ value, label: t(`settings.theme.${value}`) }))}
-        value={theme}
-        onChange={(value) => updateSettings({ theme: value })}
-      />
-    </View>
-  );
-}
+import { PerformerCard } from './performer-card';
+import { ThemePicker } from './theme-picker';
 
 export function SettingsTab() {
   const { t } = useI18n();
   const { navigate } = useRootNavigation();
   return (
     <Screen header={<LargeHeader title={t('common.tab.settings')} />}>
+      <PerformerCard />
       <AccountRows />
-      <Section title={t('settings.section.you')}>
-        <RowGroup>
-          <NameRow />
-          <ListRow
-            icon="id-card-outline"
-            title={t('settings.details.title')}
-            subtitle={t('settings.details.subtitle')}
-            onPress={() => navigate('PerformerDetails')}
-          />
-        </RowGroup>
-      </Section>
       <Section title={t('settings.section.appearance')}>
         <RowGroup>
-          <ThemeControl />
+          <ThemePicker />
           <LanguageRow />
         </RowGroup>
       </Section>

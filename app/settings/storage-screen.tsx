@@ -2,20 +2,17 @@ import { FlashList } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
 
-import { useRootNavigation } from '@/app/navigation/stack';
 import {
   CardSeparator,
+  EmptyState,
   ErrorState,
   Header,
   LIST_CONTENT_STYLE,
-  ListRow,
-  RowGroup,
   Screen,
   Section,
   SkeletonList,
-  Text,
 } from '@/components/ui';
-import { listProjects } from '@/db/projects';
+import { listProjectSummaries } from '@/db/project-summaries';
 import { useI18n } from '@/hooks/use-i18n';
 import { LOCAL_QUERY_KEY } from '@/hooks/use-local-data';
 import { useServices } from '@/hooks/use-services';
@@ -23,6 +20,7 @@ import { PROJECTS_DIRECTORY } from '@/lib/project/paths';
 import { summarizeStorage } from '@/lib/project/storage-usage';
 
 import { CleanUpRow } from './clean-up-row';
+import { ProjectStorageRow } from './project-storage-row';
 import { StorageCard } from './storage-card';
 
 function useStorageUsage() {
@@ -30,15 +28,14 @@ function useStorageUsage() {
   return useQuery({
     queryKey: [LOCAL_QUERY_KEY, 'storageUsage'],
     queryFn: async () => ({
-      ...summarizeStorage(await files.list(PROJECTS_DIRECTORY), listProjects(database)),
+      ...summarizeStorage(await files.list(PROJECTS_DIRECTORY), listProjectSummaries(database, new Date())),
       freeBytes: await files.getFreeBytes(),
     }),
   });
 }
 
 export function StorageScreen() {
-  const { t, formatSize } = useI18n();
-  const navigation = useRootNavigation();
+  const { t } = useI18n();
   const { data: usage, error, refetch } = useStorageUsage();
   const header = <Header title={t('settings.storage.title')} />;
   if (!usage)
@@ -48,9 +45,11 @@ export function StorageScreen() {
     <View className="gap-3">
       <StorageCard {...usage} />
       <CleanUpRow />
-      <Section title={t('settings.storage.byProject')}>
-        <View />
-      </Section>
+      {usage.projects.length > 0 && (
+        <Section title={t('settings.storage.byProject')}>
+          <View />
+        </Section>
+      )}
     </View>
   );
   return (
@@ -58,18 +57,15 @@ export function StorageScreen() {
       <FlashList
         data={usage.projects}
         keyExtractor={(project) => project.id}
-        renderItem={({ item }) => (
-          <RowGroup>
-            <ListRow
-              icon={item.archivedAt ? 'archive-outline' : 'albums-outline'}
-              title={item.title}
-              subtitle={formatSize(item.sizeBytes)}
-              onPress={() => navigation.navigate('Project', { projectId: item.id, screen: 'Takes' })}
-            />
-          </RowGroup>
-        )}
+        renderItem={({ item }) => <ProjectStorageRow project={item} totalBytes={usage.totalBytes} />}
         ListHeaderComponent={summary}
-        ListEmptyComponent={<Text color="textMuted">{t('settings.storage.empty')}</Text>}
+        ListEmptyComponent={
+          <EmptyState
+            illustration="pie-chart-outline"
+            title={t('settings.storage.empty')}
+            message={t('projects.empty.privacy')}
+          />
+        }
         ItemSeparatorComponent={CardSeparator}
         contentContainerStyle={LIST_CONTENT_STYLE}
       />

@@ -1,5 +1,5 @@
 export const settings = {
-  section: { you: 'You', appearance: 'Appearance', phone: 'On this phone', about: 'About' },
+  section: { appearance: 'Appearance', phone: 'On this phone', about: 'About' },
   name: { title: 'Your name', hint: 'Used in file names, on covers and in your PDFs.', unset: 'Not set' },
   details: { title: 'Your details', subtitle: 'Contact, agency and measurements for PDFs' },
   theme: { title: 'Theme', system: 'Automatic', light: 'Light', dark: 'Dark' },
