@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { adoptPerformerDetails } from '@/app/presentation';
 import type { Database } from '@/db/database';
 import { listProjects, updateProject } from '@/db/projects';
 import { useCancellableWork } from '@/hooks/use-cancellable-work';
@@ -30,6 +31,7 @@ export function useBackupImport(onRestored: (projectId: string) => void) {
     async (services, { uri, password }: { uri: string; password: string }, controls) => {
       const projectId = await restoreBackup(services, uri, { password, ...controls });
       markAsCopyIfTitleExists(services.database, projectId, t);
+      await adoptPerformerDetails(services.database, projectId);
       return projectId;
     },
     onRestored,

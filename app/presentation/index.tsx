@@ -9,6 +9,7 @@ export { ApplyPaletteButton } from './apply-palette-button';
 export { ChecklistAttachmentButton } from './attachments/attachment-button';
 export { ProjectAttachments } from './attachments/attachment-list';
 export { prepareAttachments } from './attachments/attachment-storage';
+export { adoptPerformerDetails } from './performer-details';
 export { PresentationTab } from './presentation-tab';
 
 export const presentationScreens = (

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Thumbnail } from '@/components/thumbnail';
 import { ListRow } from '@/components/ui';
 import type { PresentationWithPhotos } from '@/db/presentations';
 import { useI18n } from '@/hooks/use-i18n';
+
+import { TemplatePicture } from './template-picture';
 
 interface PresentationRowProps {
   presentation: PresentationWithPhotos;
@@ -14,16 +17,19 @@ interface PresentationRowProps {
 
 export function PresentationRow({ presentation, ...rowProps }: PresentationRowProps) {
   const { t, formatDateTime } = useI18n();
+  const [mainPhoto] = presentation.photos;
   return (
     <ListRow
       title={t(`presentation.template.${presentation.template}`)}
       subtitle={formatDateTime(presentation.updatedAt)}
       leading={
-        <Thumbnail
-          path={presentation.photos[0]?.path ?? null}
-          fallbackIcon="document-text-outline"
-          className="h-14 w-11 rounded-lg"
-        />
+        mainPhoto ? (
+          <Thumbnail path={mainPhoto.path} className="h-[62px] w-11 rounded-lg" />
+        ) : (
+          <View className="w-11 rounded border border-border">
+            <TemplatePicture template={presentation.template} />
+          </View>
+        )
       }
       {...rowProps}
     />

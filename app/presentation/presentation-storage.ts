@@ -10,6 +10,7 @@ import {
 } from '@/db/presentations';
 import type { Presentation, PresentationPhoto } from '@/db/schema';
 import { createId } from '@/lib/id';
+import { createExampleContent } from '@/lib/presentation/example';
 import { EMPTY_FIELDS } from '@/lib/presentation/fields';
 import { omitEmptyFields, pickPerformerFields } from '@/lib/presentation/forms';
 import {
@@ -19,7 +20,7 @@ import {
   type Template,
 } from '@/lib/presentation/options';
 import { compressPhoto } from '@/lib/presentation/photo-compression';
-import { renderDocument, type DocumentLocale } from '@/lib/presentation/render-document';
+import { renderDocument, type DocumentContent, type DocumentLocale } from '@/lib/presentation/render-document';
 import { getProjectPath } from '@/lib/project/paths';
 import type { Services } from '@/services/services';
 import type { Palette } from '@/shared/palette';
@@ -86,9 +87,15 @@ export async function removePhoto({ database, files }: Services, photo: Presenta
   await files.remove(photo.path);
 }
 
+async function printContent({ printer }: Services, content: DocumentContent, locale: DocumentLocale, path: string) {
+  const { pageCount, ...job } = renderDocument(content, locale);
+  await printer.printToFile(job, path);
+  return { pageCount };
+}
+
 /** Stores the PDF of `presentation` at `path`. */
 export async function printPresentation(
-  { printer }: Services,
+  services: Services,
   presentation: PresentationWithPhotos,
   locale: DocumentLocale,
   path: string,
@@ -96,13 +103,20 @@ export async function printPresentation(
   const photos = await Promise.all(
     presentation.photos.map(async (photo) => ({
       ...photo,
-      dataUri: `data:image/jpeg;base64,${await printer.readBase64(photo.path)}`,
+      dataUri: `data:image/jpeg;base64,${await services.printer.readBase64(photo.path)}`,
     })),
   );
-  const { pageCount, ...job } = renderDocument(
-    { ...presentation, fields: withPerformerName(presentation.fields), photos },
-    locale,
-  );
-  await printer.printToFile(job, path);
-  return { pageCount };
+  const fields = withPerformerName(presentation.fields);
+  return printContent(services, { ...presentation, fields, photos }, locale, path);
+}
+
+/** Stores a PDF of `presentation` with placeholders at `path`. It is only shown, never saved or shared. */
+export function printExample(
+  services: Services,
+  presentation: Presentation,
+  locale: DocumentLocale,
+  path: string,
+): Promise<{ pageCount: number }> {
+  const fields = withPerformerName(presentation.fields);
+  return printContent(services, createExampleContent({ ...presentation, fields }, locale.t), locale, path);
 }

@@ -152,6 +152,17 @@ test('the builder of a presentation without photos opens the gallery in one tap'
   expect(await screen.findByText('1 of 4')).toBeOnTheScreen();
 });
 
+test('the PDF of a presentation without photos holds no placeholder', async () => {
+  await renderApp(services, 'PresentationBuilder', { presentationId: insertPresentation('card') });
+  await screen.findByText('Example');
+  await pressControl('Preview');
+
+  await pressControl('Share');
+
+  const [file] = services.sharing.shareFiles.mock.calls[0][0];
+  expect(await readText(file.path)).not.toMatch(/<img|Profession/);
+});
+
 test('one tap applies a Casting DNA palette to the only presentation', async () => {
   const presentationId = insertPresentation('card');
   await renderApp(services, 'CastingDna', { projectId });

@@ -1,8 +1,9 @@
+import type { OutgoingFile } from '@/services/sharing/types';
+
 export type PresentationRoutes = {
   PresentationBuilder: { presentationId: string };
   PresentationDetails: { presentationId: string };
   PresentationPhotos: { presentationId: string };
-  /** `path` is that of a stored PDF. */
-  PdfPreview: { path: string };
+  PdfPreview: { file: OutgoingFile };
   PerformerDetails: undefined;
 };

@@ -1,24 +1,10 @@
-import { Image } from 'expo-image';
 import { View } from 'react-native';
 
-import cardPreview from '@/assets/templates/card.webp';
-import cvPreview from '@/assets/templates/cv.webp';
-import mediaKitPreview from '@/assets/templates/mediakit.webp';
-import petPreview from '@/assets/templates/pet.webp';
-import portfolioPreview from '@/assets/templates/portfolio.webp';
 import { Text, Touchable } from '@/components/ui';
 import { useI18n } from '@/hooks/use-i18n';
 import { TEMPLATES, type Template } from '@/lib/presentation/options';
 
-/** The first page of each template, from `npm run render:templates`. */
-const PREVIEWS: Record<Template, number> = {
-  portfolio: portfolioPreview,
-  card: cardPreview,
-  mediakit: mediaKitPreview,
-  pet: petPreview,
-  cv: cvPreview,
-};
-const PREVIEW_STYLE = { width: '100%', aspectRatio: Math.SQRT1_2, borderRadius: 3 } as const;
+import { TemplatePicture } from './template-picture';
 
 export function TemplateGallery({ onSelect }: { onSelect(template: Template): void }) {
   const { t } = useI18n();
@@ -34,9 +20,9 @@ export function TemplateGallery({ onSelect }: { onSelect(template: Template): vo
               onPress={() => onSelect(template)}
             >
               <View className="bg-surfaceMuted px-5 py-4">
-                <Image accessibilityLabel="" source={PREVIEWS[template]} style={PREVIEW_STYLE} />
+                <TemplatePicture template={template} />
               </View>
-              <Text weight="semibold" className="px-3 py-2.5 text-center">
+              <Text weight="semibold" maxFontSizeMultiplier={1.4} className="px-2 py-2.5 text-center">
                 {name}
               </Text>
             </Touchable>

@@ -76,5 +76,6 @@ export const pickPerformerFields = (fields: Partial<Fields>): Partial<Fields> =>
 export const omitEmptyFields = (fields: Partial<Fields>): Partial<Fields> =>
   Object.fromEntries(Object.entries(fields).filter(([, value]) => value));
 
-export const getSubjectName = (template: Template, fields: Fields) =>
-  (template === 'pet' ? fields.petName : fields.name).trim();
+export const getSubjectKey = (template: Template) => (template === 'pet' ? 'petName' : 'name');
+
+export const getSubjectName = (template: Template, fields: Fields) => fields[getSubjectKey(template)].trim();

@@ -29,6 +29,7 @@ test('saves a two-sided casting card with the typed text', async ({ page }) => {
   await page.getByLabel('Name', { exact: true }).fill('Ana Reyes');
   await page.getByLabel('Links').fill('https://reyes.example/reel?a=1&b=<2>');
   await getButton(page, 'Done').click();
+  await getButton(page, 'Preview').click();
 
   const { name, bytes } = await savePdf(page);
 

@@ -3,7 +3,7 @@ import { captureScreen } from '@/tests/support/capture-screen';
 import { createPhotoFiles, servePrinting } from '@/tests/support/presentation';
 import { chooseFiles, expect, getButton, openApp, openRoute, test } from '@/tests/support/preview';
 
-const waitForPage = (page) => expect(getButton(page, 'Preview').locator('canvas')).toBeVisible();
+const waitForPage = (page) => expect(page.locator('[aria-busy=false] canvas')).toBeVisible();
 
 test.beforeEach(async ({ page }) => {
   await servePrinting(page);
@@ -45,6 +45,21 @@ test('casting card', async ({ page }) => {
   await expect(page.locator('canvas')).toHaveCount(3);
   await captureScreen(page, 'presentation-preview');
 });
+
+for (const [template, name] of [
+  ['portfolio', 'Portfolio'],
+  ['mediakit', 'Media kit'],
+  ['pet', 'Pet portfolio'],
+  ['cv', 'Visual CV'],
+]) {
+  test(`a new ${template}`, async ({ page }) => {
+    await getButton(page, name).click();
+    await waitForPage(page);
+    await captureScreen(page, `presentation-new-${template}`);
+    // A capture in another language starts a print, which must end before the browser closes.
+    await waitForPage(page);
+  });
+}
 
 test('credits, attachments and a failed print', async ({ page }) => {
   await page.route(PRINT_URL, (route) => route.abort());

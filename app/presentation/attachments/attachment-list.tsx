@@ -6,6 +6,9 @@ import { useLocalMutation, useLocalQuery } from '@/hooks/use-local-data';
 
 import { removeAttachment, toOutgoingAttachment } from './attachment-storage';
 
+/** Lets a file name wrap after an underscore. */
+const ZERO_WIDTH_SPACE = '\u200b';
+
 export const useAttachments = (projectId: string) =>
   useLocalQuery(['attachments', projectId], (database) => listAttachments(database, projectId));
 
@@ -21,7 +24,7 @@ export function AttachmentList({ attachments }: { attachments: LabelledAttachmen
           return (
             <ListRow
               key={attachment.id}
-              title={name}
+              title={name.replaceAll('_', `_${ZERO_WIDTH_SPACE}`)}
               subtitle={formatSize(attachment.sizeBytes)}
               leading={
                 <Thumbnail

@@ -1,27 +1,27 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routes';
 import { useRootNavigation } from '@/app/navigation/stack';
 import { withPerformerName } from '@/app/presentation/performer-details';
-import { addPhotos } from '@/app/presentation/presentation-storage';
+import { addPhotos, printPresentation } from '@/app/presentation/presentation-storage';
 import { usePresentation } from '@/app/presentation/use-presentations';
-import { Button, Chip, ChipRow, Header, IconButton, ListRow, RowGroup, Screen } from '@/components/ui';
+import { Button, Chip, ChipRow, Header, ListRow, RowGroup, Screen } from '@/components/ui';
 import { updatePresentation, type PresentationChanges, type PresentationWithPhotos } from '@/db/presentations';
 import { useI18n } from '@/hooks/use-i18n';
 import { useLocalMutation } from '@/hooks/use-local-data';
-import { showToast } from '@/hooks/use-toast';
+import { joinFacts } from '@/lib/facts';
 import { createFileName } from '@/lib/presentation/file-names';
 import { getSubjectName } from '@/lib/presentation/forms';
 import { findPaletteName, getPageSize, MAX_PHOTO_COUNTS, TEMPLATES } from '@/lib/presentation/options';
-import type { OutgoingFile } from '@/services/sharing/types';
 
 import { PagePreview } from './page-preview';
+import { SavePdfButton, SharePdfButton } from './pdf-buttons';
 import { PresentationStyleSheet } from './style-sheet';
-import { usePdf } from './use-pdf';
+import { createTemporaryPdfPath, usePdf } from './use-pdf';
 
 function Builder({ presentation }: { presentation: PresentationWithPhotos }) {
-  const { t, formatNumber } = useI18n();
+  const i18n = useI18n();
+  const { t, direction, formatNumber } = i18n;
   const navigation = useRootNavigation();
   const pdf = usePdf(presentation);
   const [isStyling, setIsStyling] = useState(false);
@@ -32,58 +32,53 @@ function Builder({ presentation }: { presentation: PresentationWithPhotos }) {
     updatePresentation(database, presentationId, changes),
   );
   const photoAddition = useLocalMutation(addPhotos);
-  const share = useLocalMutation(({ sharing }, file: OutgoingFile) => sharing.shareFiles([file]));
-  const save = useLocalMutation(({ sharing }, file: OutgoingFile) => sharing.saveToDirectory([file]), {
-    onSuccess: () => showToast({ message: t('presentation.saved') }),
-  });
 
   const title = t(`presentation.template.${template}`);
   const subjectName = getSubjectName(template, withPerformerName(presentation.fields));
-  const file = pdf.data && {
-    path: pdf.data.path,
-    name: createFileName(subjectName, title, '.pdf'),
-    mimeType: 'application/pdf',
-  };
+  const fileDetails = { name: createFileName(subjectName, title, '.pdf'), mimeType: 'application/pdf' };
+  const hasPhotos = photos.length > 0;
+  const file = hasPhotos && pdf.data && !pdf.isPlaceholderData ? { ...fileDetails, path: pdf.data.path } : undefined;
+  // Without photos, `pdf` is the example, so the real document is printed on request.
+  const previewRequest = useLocalMutation(
+    async (services) => {
+      const path = createTemporaryPdfPath();
+      await printPresentation(services, presentation, i18n, path);
+      return { ...fileDetails, path };
+    },
+    { onSuccess: (printedFile) => navigation.navigate('PdfPreview', { file: printedFile }) },
+  );
+
   const maxPhotoCount = MAX_PHOTO_COUNTS[template];
   const paletteName = findPaletteName(presentation.palette);
-  const styleSummary = [
+  const styleFacts = [
     paletteName ? t(`presentation.palette.${paletteName}`) : t('dna.title'),
     getPageSize(template, presentation.paper).name,
     t(`presentation.style.${presentation.units}`),
-  ].join(' · ');
+  ];
 
-  const shareButton = (
-    <IconButton
-      icon="share-outline"
-      label={t('common.action.share')}
-      disabled={!file || share.isPending}
-      onPress={() => file && share.mutate(file)}
+  function pickPhotos() {
+    if (!photoAddition.isPending) photoAddition.mutate(presentation);
+  }
+
+  const headerButton = hasPhotos ? (
+    <SharePdfButton file={file} />
+  ) : (
+    <Button
+      variant="plain"
+      size="small"
+      label={t('presentation.preview')}
+      isLoading={previewRequest.isPending}
+      className="shrink px-2"
+      onPress={() => previewRequest.mutate()}
     />
   );
-  const hasPhotos = photos.length > 0;
-  const footer = (
-    <View className="flex-row flex-wrap gap-3">
-      <Button
-        variant={hasPhotos ? 'primary' : 'secondary'}
-        label={t('presentation.savePdf')}
-        disabled={!file}
-        isLoading={save.isPending}
-        className="grow"
-        onPress={() => file && save.mutate(file)}
-      />
-      {!hasPhotos && (
-        <Button
-          icon="add"
-          label={t('presentation.photos.add')}
-          isLoading={photoAddition.isPending}
-          className="grow"
-          onPress={() => photoAddition.mutate(presentation)}
-        />
-      )}
-    </View>
+  const footer = hasPhotos ? (
+    <SavePdfButton file={file} />
+  ) : (
+    <Button icon="add" label={t('presentation.photos.add')} isLoading={photoAddition.isPending} onPress={pickPhotos} />
   );
   return (
-    <Screen header={<Header title={title} trailing={shareButton} />} footer={footer}>
+    <Screen header={<Header title={title} trailing={headerButton} />} footer={footer}>
       <ChipRow>
         {templates.map((option) => (
           <Chip
@@ -95,7 +90,12 @@ function Builder({ presentation }: { presentation: PresentationWithPhotos }) {
           />
         ))}
       </ChipRow>
-      <PagePreview presentation={presentation} pdf={pdf} />
+      <PagePreview
+        presentation={presentation}
+        pdf={pdf}
+        label={hasPhotos ? t('presentation.preview') : `${t('presentation.example')}, ${t('presentation.photos.add')}`}
+        onPress={hasPhotos ? () => file && navigation.navigate('PdfPreview', { file }) : pickPhotos}
+      />
       <RowGroup>
         <ListRow
           icon="create-outline"
@@ -115,7 +115,7 @@ function Builder({ presentation }: { presentation: PresentationWithPhotos }) {
         <ListRow
           icon="color-palette-outline"
           title={t('presentation.style.title')}
-          subtitle={styleSummary}
+          subtitle={joinFacts(styleFacts, direction)}
           onPress={() => setIsStyling(true)}
         />
       </RowGroup>

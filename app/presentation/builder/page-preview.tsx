@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import { useRootNavigation } from '@/app/navigation/stack';
 import { Badge, ErrorState, Touchable } from '@/components/ui';
 import type { Presentation } from '@/db/schema';
 import { useI18n } from '@/hooks/use-i18n';
@@ -12,11 +11,18 @@ import type { usePdf } from './use-pdf';
 
 const PAGE_INSET = 14;
 
-/** The first page of the PDF, as large as the screen allows. A tap opens all pages. */
-export function PagePreview({ presentation, pdf }: { presentation: Presentation; pdf: ReturnType<typeof usePdf> }) {
+interface PagePreviewProps {
+  presentation: Presentation;
+  pdf: ReturnType<typeof usePdf>;
+  /** Names what `onPress` does. */
+  label: string;
+  onPress(): void;
+}
+
+/** The first page of the PDF, as large as the screen allows. */
+export function PagePreview({ presentation, pdf, label, onPress }: PagePreviewProps) {
   const { t, formatNumber } = useI18n();
   const { files, PdfViewer } = useServices();
-  const navigation = useRootNavigation();
   const [area, setArea] = useState({ width: 0, height: 0 });
   const [unreadablePath, setUnreadablePath] = useState<string>();
   const { data } = pdf;
@@ -28,32 +34,44 @@ export function PagePreview({ presentation, pdf }: { presentation: Presentation;
     0,
     Math.min((area.width - 2 * PAGE_INSET) / widthPt, (area.height - 2 * PAGE_INSET) / heightPt),
   );
+  const isPrinting = !data || pdf.isPlaceholderData;
   const { paper, accent } = presentation.palette;
   return (
     <Touchable
-      label={t('presentation.preview')}
-      aria-busy={!data}
-      className="min-h-64 grow rounded-sheet bg-surfaceMuted"
+      label={label}
+      aria-busy={isPrinting}
+      disabled={isPrinting}
+      className="min-h-64 grow rounded-sheet bg-surfaceMuted opacity-100"
       onLayout={(event) => setArea(event.nativeEvent.layout)}
-      onPress={() => data && navigation.navigate('PdfPreview', { path: data.path })}
+      onPress={onPress}
     >
       <View className="absolute inset-0 items-center justify-center" style={{ pointerEvents: 'none' }}>
         <View
-          className="justify-center shadow-lg"
+          className="shadow-lg"
           style={{ width: widthPt * scale, height: heightPt * scale, backgroundColor: paper }}
         >
-          {data ? (
+          {data && (
             <PdfViewer
               key={data.path}
               isSinglePage
               uri={files.getUri(data.path)}
               onError={() => setUnreadablePath(data.path)}
             />
-          ) : (
-            <ActivityIndicator aria-hidden color={accent} />
+          )}
+          {isPrinting && (
+            <View className="absolute inset-0 justify-center opacity-75" style={{ backgroundColor: paper }}>
+              <ActivityIndicator aria-hidden color={accent} />
+            </View>
           )}
         </View>
-        {data && (
+        {data?.isExample && (
+          <Badge
+            tone="accent"
+            label={t('presentation.example')}
+            className="absolute bottom-2 end-1.5 border border-border bg-surface"
+          />
+        )}
+        {data?.isExample === false && (
           <Badge
             icon="documents-outline"
             label={formatNumber(data.pageCount)}

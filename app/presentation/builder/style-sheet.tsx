@@ -30,7 +30,9 @@ function PaletteOption({ name, isSelected, onPress }: { name: PaletteName; isSel
         <Text
           variant="secondary"
           weight={isSelected ? 'bold' : 'medium'}
-          className="text-center"
+          className="-mx-1.5 text-center"
+          numberOfLines={1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={1.3}
         >
           {label}

@@ -1,15 +1,20 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { printPresentation } from '@/app/presentation/presentation-storage';
+import { printExample, printPresentation } from '@/app/presentation/presentation-storage';
 import type { PresentationWithPhotos } from '@/db/presentations';
 import { useI18n } from '@/hooks/use-i18n';
 import { useServices } from '@/hooks/use-services';
 import { createId } from '@/lib/id';
 import { TEMPORARY_DIRECTORY } from '@/lib/project/paths';
 
-/** Prints `presentation` to a temporary file, and again after each change once the screen has the focus. */
+export const createTemporaryPdfPath = () => `${TEMPORARY_DIRECTORY}/${createId()}.pdf`;
+
+/**
+ * Prints `presentation`, or its example while it has no photos, to a temporary file. It prints again after each change
+ * once the screen has the focus, and returns the previous file as placeholder data until then.
+ */
 export function usePdf(presentation: PresentationWithPhotos) {
   const services = useServices();
   const { files } = services;
@@ -17,11 +22,13 @@ export function usePdf(presentation: PresentationWithPhotos) {
   const query = useQuery({
     queryKey: ['presentationPdf', presentation, i18n.locale],
     async queryFn({ signal }) {
-      const path = `${TEMPORARY_DIRECTORY}/${createId()}.pdf`;
-      const { pageCount } = await printPresentation(services, presentation, i18n, path);
+      const path = createTemporaryPdfPath();
+      const isExample = presentation.photos.length === 0;
+      const { pageCount } = await (isExample ? printExample : printPresentation)(services, presentation, i18n, path);
       if (signal.aborted) await files.remove(path);
-      return { path, pageCount };
+      return { path, pageCount, isExample };
     },
+    placeholderData: keepPreviousData,
     enabled: useIsFocused(),
     networkMode: 'always',
     retry: false,

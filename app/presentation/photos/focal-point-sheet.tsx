@@ -21,7 +21,7 @@ const AXES = [
 ] as const;
 
 export function FocalPointSheet({ photo, onClose }: { photo: PresentationPhoto; onClose(): void }) {
-  const { t, formatNumber } = useI18n();
+  const { t, formatPercent } = useI18n();
   const [point, setPoint] = useState({ focalX: photo.focalX, focalY: photo.focalY });
   const save = useLocalMutation(({ database }) => setFocalPoint(database, photo.id, point), { onSuccess: onClose });
   const maxWidth = useWindowDimensions().width - 3 * SCREEN_MARGIN - SAMPLE_WIDTH;
@@ -48,7 +48,7 @@ export function FocalPointSheet({ photo, onClose }: { photo: PresentationPhoto; 
           onResponderMove={movePoint}
         >
           <View style={{ pointerEvents: 'none' }}>
-            <CroppedPhoto photo={photo} width={width} height={height} />
+            <CroppedPhoto photo={photo} width={width} height={height} className="rounded-xl" />
             <View
               className="absolute h-10 w-10 rounded-full border-[3px] border-onScrim bg-accent/40"
               style={{
@@ -67,6 +67,7 @@ export function FocalPointSheet({ photo, onClose }: { photo: PresentationPhoto; 
               photo={{ ...photo, ...point }}
               width={SAMPLE_WIDTH}
               height={sampleHeight}
+              className="rounded-xl"
             />
           ))}
         </View>
@@ -76,7 +77,7 @@ export function FocalPointSheet({ photo, onClose }: { photo: PresentationPhoto; 
           <SliderField
             label={t(`presentation.photos.${name}`)}
             value={point[axis]}
-            formattedValue={`${formatNumber(Math.round(point[axis] * 100))}%`}
+            formattedValue={formatPercent(point[axis])}
             min={0}
             max={1}
             step={0.01}

@@ -15,6 +15,7 @@ export const presentation = {
   autosave:
     'Saved as you type. Empty fields are left out. Your name, measurements and contact are shared by all your presentations.',
   preview: 'Preview',
+  example: 'Example',
   savePdf: 'Save PDF',
   saved: 'PDF saved',
   deleteTitle: 'Delete this presentation?',
