@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { Button, Card, ProgressBar, Text } from '@/components/ui';
+import { useProgressAnnouncement } from '@/hooks/use-announcement';
 import type { WorkProgressState } from '@/hooks/use-cancellable-work';
 import { useI18n } from '@/hooks/use-i18n';
 import { formatTimecode } from '@/shared/format';
@@ -12,18 +13,20 @@ interface WorkProgressProps extends WorkProgressState {
 }
 
 export function WorkProgress({ title, percent, remainingMs, onCancel }: WorkProgressProps) {
-  const { t, locale } = useI18n();
+  const { t, formatPercent } = useI18n();
+  const fraction = percent / 100;
+  useProgressAnnouncement(title, fraction);
   return (
     <Card>
       <View className="flex-row items-center justify-between gap-3">
-        <Text aria-live="polite" variant="headline" className="shrink">
+        <Text variant="headline" maxFontSizeMultiplier={1.5} className="shrink">
           {title}
         </Text>
-        <Text variant="title" isTabular>
-          {(percent / 100).toLocaleString(locale, { style: 'percent' })}
+        <Text variant="title" isTabular maxFontSizeMultiplier={1.5}>
+          {formatPercent(fraction)}
         </Text>
       </View>
-      <ProgressBar label={title} fraction={percent / 100} />
+      <ProgressBar label={title} fraction={fraction} />
       <View className="flex-row items-center justify-between gap-3">
         <Text variant="secondary" color="textMuted" isTabular className="shrink">
           {remainingMs !== null && t('common.remainingTime', { time: formatTimecode(remainingMs + SECOND_MS) })}

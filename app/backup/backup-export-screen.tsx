@@ -1,8 +1,12 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { format } from 'date-fns/format';
 import { useEffect, useState } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/routes';
-import { Button, EmptyState, Header, ListRow, RowGroup, Screen } from '@/components/ui';
+import { useRootNavigation } from '@/app/navigation/stack';
+import { Button, Header, ListRow, RowGroup, Screen } from '@/components/ui';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { requestConfirmation } from '@/hooks/use-confirmation';
 import { useI18n } from '@/hooks/use-i18n';
 import { useLocalMutation } from '@/hooks/use-local-data';
 import { useServices } from '@/hooks/use-services';
@@ -11,7 +15,9 @@ import { createId } from '@/lib/id';
 import { TEMPORARY_DIRECTORY } from '@/lib/project/paths';
 import type { OutgoingFile } from '@/services/sharing/types';
 
+import { BackupCard } from './backup-card';
 import { BackupForm } from './backup-form';
+import { useThumbnailPaths } from './use-thumbnail-paths';
 
 /** The name leaves the project's title out, because nothing readable may stand outside the encryption. */
 const createBackupFile = (): OutgoingFile => ({
@@ -20,12 +26,37 @@ const createBackupFile = (): OutgoingFile => ({
   mimeType: 'application/octet-stream',
 });
 
-function BackupReady({ file, sizeBytes }: { file: OutgoingFile; sizeBytes: number }) {
+interface BackupReadyProps {
+  projectId: string;
+  file: OutgoingFile;
+  sizeBytes: number;
+}
+
+function BackupReady({ projectId, file, sizeBytes }: BackupReadyProps) {
   const { t, formatSize } = useI18n();
-  const share = useLocalMutation(({ sharing }) => sharing.shareFiles([file]));
+  const navigation = useRootNavigation();
+  const thumbnailPaths = useThumbnailPaths(projectId);
+  const [hasCopy, setHasCopy] = useState(false);
+  const share = useLocalMutation(({ sharing }) => sharing.shareFiles([file]), { onSuccess: () => setHasCopy(true) });
   const save = useLocalMutation(({ sharing }) => sharing.saveToDirectory([file]), {
-    onSuccess: () => showToast({ message: t('backup.export.saved') }),
+    onSuccess() {
+      setHasCopy(true);
+      showToast({ message: t('backup.export.saved'), tone: 'success' });
+    },
   });
+  useAnnouncement(t('backup.export.readyTitle'));
+
+  // The file is temporary, and leaving the screen deletes it.
+  usePreventRemove(!hasCopy, async ({ data }) => {
+    const isConfirmed = await requestConfirmation({
+      title: t('backup.export.discardTitle'),
+      message: t('backup.export.readyMessage'),
+      confirmLabel: t('common.action.discard'),
+      isDestructive: true,
+    });
+    if (isConfirmed) navigation.dispatch(data.action);
+  });
+
   const footer = (
     <>
       <Button
@@ -45,23 +76,26 @@ function BackupReady({ file, sizeBytes }: { file: OutgoingFile; sizeBytes: numbe
   );
   return (
     <Screen header={<Header title={t('backup.export.title')} />} footer={footer}>
-      <EmptyState
-        illustration="shield-checkmark-outline"
+      <BackupCard
+        isExpanded
+        icon="shield-checkmark"
+        thumbnailPaths={thumbnailPaths}
         title={t('backup.export.readyTitle')}
         message={t('backup.export.readyMessage')}
       />
       <RowGroup>
-        <ListRow icon="lock-closed-outline" title={file.name} subtitle={formatSize(sizeBytes)} />
+        <ListRow icon="document-lock-outline" title={file.name} subtitle={formatSize(sizeBytes)} />
       </RowGroup>
     </Screen>
   );
 }
 
 export function BackupExportScreen({ route }: ScreenProps<'BackupExport'>) {
+  const { projectId } = route.params;
   const { files } = useServices();
   const [file] = useState(createBackupFile);
   const [sizeBytes, setSizeBytes] = useState<number | null>(null);
   useEffect(() => () => void files.remove(file.path).catch(console.warn), [files, file]);
-  if (sizeBytes !== null) return <BackupReady file={file} sizeBytes={sizeBytes} />;
-  return <BackupForm projectId={route.params.projectId} outputPath={file.path} onWritten={setSizeBytes} />;
+  if (sizeBytes !== null) return <BackupReady projectId={projectId} file={file} sizeBytes={sizeBytes} />;
+  return <BackupForm projectId={projectId} outputPath={file.path} onWritten={setSizeBytes} />;
 }

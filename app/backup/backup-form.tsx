@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { PasswordField } from '@/components/password-field';
-import { Button, ErrorState, Header, ListRow, Notice, RowGroup, Screen, SwitchRow } from '@/components/ui';
+import { Button, ErrorState, Header, Notice, RowGroup, Screen, SwitchRow } from '@/components/ui';
 import { WorkProgress } from '@/components/work-progress';
 import { useCancellableWork } from '@/hooks/use-cancellable-work';
 import { useI18n } from '@/hooks/use-i18n';
@@ -10,7 +10,9 @@ import { useProject } from '@/hooks/use-project';
 import { useServices } from '@/hooks/use-services';
 import { isPasswordLongEnough, MIN_PASSWORD_LENGTH } from '@/lib/backup/encrypted-stream';
 
+import { BackupCard } from './backup-card';
 import { planBackup, writeBackup, type BackupPlan } from './project-backup';
+import { useThumbnailPaths } from './use-thumbnail-paths';
 
 interface BackupFormProps {
   projectId: string;
@@ -22,6 +24,7 @@ export function BackupForm({ projectId, outputPath, onWritten }: BackupFormProps
   const { t, formatSize, formatError } = useI18n();
   const services = useServices();
   const project = useProject(projectId);
+  const thumbnailPaths = useThumbnailPaths(projectId);
   const [includesExports, setIncludesExports] = useState(true);
   const [password, setPassword] = useState('');
   const [repeatedPassword, setRepeatedPassword] = useState('');
@@ -52,59 +55,55 @@ export function BackupForm({ projectId, outputPath, onWritten }: BackupFormProps
         <ErrorState error={plan.error} onRetry={plan.refetch} />
       </Screen>
     );
-  const footer = (
-    <Button
+  const card = (
+    <BackupCard
+      title={project?.title ?? ''}
+      message={plan.data ? t('backup.export.summary', { size: formatSize(plan.data.sizeBytes) }) : t('common.loading')}
       icon="lock-closed"
-      label={t('backup.export.action')}
-      disabled={!plan.data}
-      isLoading={backup.isRunning}
-      onPress={submit}
+      thumbnailPaths={thumbnailPaths}
+      isExpanded={backup.isRunning}
     />
   );
+  if (backup.isRunning) {
+    return (
+      <Screen header={header}>
+        {card}
+        <WorkProgress title={t('backup.export.working')} {...backup.progress} onCancel={backup.cancel} />
+      </Screen>
+    );
+  }
+
+  const footer = <Button label={t('backup.export.action')} disabled={!plan.data} onPress={submit} />;
   return (
     <Screen header={header} footer={footer}>
+      {card}
+      {backup.error && <Notice tone="danger" message={formatError(backup.error)} />}
+      <PasswordField
+        label={t('backup.password')}
+        autoComplete="new-password"
+        returnKeyType="done"
+        hint={lengthHint}
+        error={showsErrors ? lengthError : undefined}
+        value={password}
+        onChangeText={setPassword}
+      />
+      <PasswordField
+        label={t('backup.export.repeatPassword')}
+        autoComplete="new-password"
+        error={showsErrors ? mismatchError : undefined}
+        value={repeatedPassword}
+        onChangeText={setRepeatedPassword}
+        onSubmitEditing={submit}
+      />
+      <Notice tone="accent" icon="key-outline" message={t('backup.export.warning')} />
       <RowGroup>
-        <ListRow
-          icon="albums-outline"
-          title={project?.title ?? ''}
-          subtitle={
-            plan.data ? t('backup.export.summary', { size: formatSize(plan.data.sizeBytes) }) : t('common.loading')
-          }
-        />
         <SwitchRow
-          icon="film-outline"
           title={t('backup.export.includeExports')}
           subtitle={t('backup.export.includeExportsHint')}
-          disabled={backup.isRunning}
           value={includesExports}
           onChange={setIncludesExports}
         />
       </RowGroup>
-      {backup.error && <Notice tone="danger" message={formatError(backup.error)} />}
-      {backup.isRunning ? (
-        <WorkProgress title={t('backup.export.working')} {...backup.progress} onCancel={backup.cancel} />
-      ) : (
-        <>
-          <PasswordField
-            label={t('backup.password')}
-            autoComplete="new-password"
-            returnKeyType="done"
-            hint={lengthHint}
-            error={showsErrors ? lengthError : undefined}
-            value={password}
-            onChangeText={setPassword}
-          />
-          <PasswordField
-            label={t('backup.export.repeatPassword')}
-            autoComplete="new-password"
-            error={showsErrors ? mismatchError : undefined}
-            value={repeatedPassword}
-            onChangeText={setRepeatedPassword}
-            onSubmitEditing={submit}
-          />
-          <Notice tone="accent" icon="key-outline" message={t('backup.export.warning')} />
-        </>
-      )}
     </Screen>
   );
 }

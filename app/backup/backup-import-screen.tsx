@@ -2,12 +2,13 @@ import { useState } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/routes';
 import { PasswordField } from '@/components/password-field';
-import { Button, EmptyState, Header, ListRow, Notice, RowGroup, Screen } from '@/components/ui';
+import { Button, Header, Notice, Screen } from '@/components/ui';
 import { WorkProgress } from '@/components/work-progress';
 import { useI18n } from '@/hooks/use-i18n';
 import { showToast } from '@/hooks/use-toast';
 import { UserError } from '@/lib/user-error';
 
+import { BackupCard } from './backup-card';
 import { useBackupImport } from './use-backup-import';
 
 function RestoreError({ error }: { error: Error }) {
@@ -33,8 +34,9 @@ export function BackupImportScreen({ navigation }: ScreenProps<'BackupImport'>) 
         header={header}
         footer={<Button label={t('backup.import.choose')} isLoading={isChoosing} onPress={chooseFile} />}
       >
-        <EmptyState
-          illustration="lock-open-outline"
+        <BackupCard
+          isExpanded
+          icon="lock-open"
           title={t('backup.import.introTitle')}
           message={t('backup.import.introMessage')}
         />
@@ -42,38 +44,45 @@ export function BackupImportScreen({ navigation }: ScreenProps<'BackupImport'>) 
     );
   }
 
-  const submit = () => restore.start({ uri: file.uri, password });
-  const footer = (
-    <Button
-      label={t('backup.import.action')}
-      disabled={password === ''}
-      isLoading={restore.isRunning}
-      onPress={submit}
+  const card = (
+    <BackupCard
+      title={file.name}
+      message={t('backup.export.summary', { size: formatSize(file.sizeBytes) })}
+      icon="lock-closed"
+      isExpanded={restore.isRunning}
     />
   );
+  if (restore.isRunning) {
+    return (
+      <Screen header={header}>
+        {card}
+        <WorkProgress title={t('backup.import.working')} {...restore.progress} onCancel={restore.cancel} />
+      </Screen>
+    );
+  }
+
+  const submit = () => restore.start({ uri: file.uri, password });
+  const footer = <Button label={t('backup.import.action')} disabled={password === ''} onPress={submit} />;
   return (
     <Screen header={header} footer={footer}>
-      <RowGroup>
-        <ListRow
-          icon="document-lock-outline"
-          title={file.name}
-          subtitle={formatSize(file.sizeBytes)}
-          disabled={restore.isRunning}
-          onPress={chooseFile}
-        />
-      </RowGroup>
-      {restore.isRunning ? (
-        <WorkProgress title={t('backup.import.working')} {...restore.progress} onCancel={restore.cancel} />
-      ) : (
-        <PasswordField
-          autoFocus
-          label={t('backup.password')}
-          value={password}
-          onChangeText={setPassword}
-          onSubmitEditing={submit}
-        />
-      )}
+      {card}
+      {/* Above the field, where the keyboard cannot cover it. */}
       {restore.error && <RestoreError error={restore.error} />}
+      <PasswordField
+        autoFocus
+        label={t('backup.password')}
+        value={password}
+        onChangeText={setPassword}
+        onSubmitEditing={submit}
+      />
+      <Button
+        variant="plain"
+        size="small"
+        icon="folder-open-outline"
+        label={t('backup.import.choose')}
+        isLoading={isChoosing}
+        onPress={chooseFile}
+      />
     </Screen>
   );
 }

@@ -26,6 +26,7 @@ async function backUpProject(page, password) {
   await page.getByLabel('Repeat password').fill(password);
   await getButton(page, 'Create backup').click();
   const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, 'Save to a folder').click()]);
+  await expect(page.getByText('Backup saved')).toBeVisible();
   await getButton(page, 'Back').click();
   return download.path();
 }

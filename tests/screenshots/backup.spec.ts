@@ -17,6 +17,10 @@ test('backup and restore', async ({ page }) => {
   await expect(page.getByText('Your backup is ready')).toBeVisible();
   await captureScreen(page, 'backup-ready');
 
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'backup-unsaved');
+  await getButton(page, 'Cancel').click();
+
   const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, 'Share').click()]);
   const backupPath = test.info().outputPath(download.suggestedFilename());
   await download.saveAs(backupPath);
@@ -24,6 +28,9 @@ test('backup and restore', async ({ page }) => {
   await captureScreen(page, 'restore');
 
   await chooseFiles(page, 'Choose a backup', backupPath);
+  await expect(page.getByLabel('Password', { exact: true })).toBeVisible();
+  await captureScreen(page, 'restore-password');
+
   await page.getByLabel('Password', { exact: true }).fill('incorrect');
   await getButton(page, 'Restore').click();
   await expect(page.getByText('Cannot decrypt')).toBeVisible();
@@ -32,4 +39,14 @@ test('backup and restore', async ({ page }) => {
   await page.evaluate(() => void (window.sidelight.services.cipher.deriveKey = () => new Promise(() => {})));
   await getButton(page, 'Restore').click();
   await captureScreen(page, 'restore-working');
+});
+
+test('a running backup', async ({ page }) => {
+  await openApp(page, { hasSampleData: true });
+  await page.evaluate(() => void (window.sidelight.services.cipher.deriveKey = () => new Promise(() => {})));
+  await openRoute(page, 'BackupExport', { projectId: 'oat-milk' });
+  await page.getByLabel('Password', { exact: true }).fill('rehearse42');
+  await page.getByLabel('Repeat password').fill('rehearse42');
+  await getButton(page, 'Create backup').click();
+  await captureScreen(page, 'backup-working');
 });

@@ -15,6 +15,7 @@ export const backup = {
     readyMessage: 'Keep it somewhere other than this phone, such as a drive or another device.',
     save: 'Save to a folder',
     saved: 'Backup saved',
+    discardTitle: 'Leave without saving the backup?',
   },
   import: {
     introTitle: 'Bring a project back',
