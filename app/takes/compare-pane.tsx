@@ -37,7 +37,7 @@ export function ComparePane({
         className="min-h-11 flex-row items-center justify-center gap-1"
         onPress={onChangeTake}
       >
-        <Text variant="headline" numberOfLines={1} className="shrink">
+        <Text variant="headline" numberOfLines={1} maxFontSizeMultiplier={1.4} className="shrink">
           {label}
         </Text>
         <Icon name="chevron-down" size={16} color="textMuted" />
@@ -70,6 +70,7 @@ export function ComparePane({
         icon={preferred ? 'star' : 'star-outline'}
         label={t(preferred ? 'takes.preferred' : 'takes.compare.prefer')}
         accessibilityLabel={preferred ? `${label}, ${t('takes.preferred')}` : t('takes.prefer', { label })}
+        className="gap-1.5 px-2"
         onPress={() => togglePreferred(take)}
       />
     </View>

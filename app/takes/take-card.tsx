@@ -32,9 +32,12 @@ export function TakeCard({ take, draftCount, onPress }: TakeCardProps) {
         onPress={onPress}
       >
         <Thumbnail path={take.thumbnailPath} className="h-[84px] w-2/5">
-          <View className="absolute bottom-1 start-1 flex-row items-center gap-1 rounded-full bg-scrim/60 px-2 py-0.5">
+          <View
+            className="absolute bottom-1 left-1 flex-row items-center gap-1 rounded-full bg-scrim/60 px-2 py-0.5"
+            style={{ direction: 'ltr' }}
+          >
             <Icon name="play" size={10} color="onScrim" />
-            <Text variant="caption" color="onScrim" isTabular>
+            <Text variant="caption" color="onScrim" isTabular maxFontSizeMultiplier={1.3}>
               {length}
             </Text>
           </View>

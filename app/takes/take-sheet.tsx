@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useRootNavigation } from '@/app/navigation/stack';
-import { Button, ListRow, RowGroup, SegmentedControl, TextInputSheet } from '@/components/ui';
+import { Button, ListRow, RowGroup, Section, SegmentedControl, TextInputSheet } from '@/components/ui';
 import { VideoPlayerSheet } from '@/components/video-player-sheet';
 import { getOrCreateDraftId, type Draft } from '@/db/drafts';
 import type { Take } from '@/db/schema';
@@ -74,22 +74,24 @@ export function TakeSheet({ take, drafts, onClose }: TakeSheetProps) {
       aspectRatio={take.width / take.height}
       onClose={onClose}
     >
-      <View className="flex-row flex-wrap gap-3">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           variant="secondary"
           icon="cut-outline"
           label={t('common.action.edit')}
-          className="grow"
+          className="grow px-3"
           onPress={() => openEditor(getOrCreateDraftId(database, take))}
         />
-        <Button icon="film-outline" label={t('takes.export')} className="grow" onPress={openExport} />
+        <Button label={t('takes.export')} className="grow px-3" onPress={openExport} />
       </View>
-      <SegmentedControl
-        label={t('takes.kind')}
-        options={TAKE_KINDS.map((value) => ({ value, label: t(`common.takeKind.${value}`) }))}
-        value={take.kind}
-        onChange={changeKind.mutate}
-      />
+      <Section title={t('takes.kind')}>
+        <SegmentedControl
+          label={t('takes.kind')}
+          options={TAKE_KINDS.map((value) => ({ value, label: t(`common.takeKind.${value}`) }))}
+          value={take.kind}
+          onChange={changeKind.mutate}
+        />
+      </Section>
       <DraftRows drafts={drafts} onOpen={openEditor} />
       <RowGroup>
         <ListRow

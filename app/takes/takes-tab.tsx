@@ -19,9 +19,12 @@ import {
   type SheetAction,
 } from '@/components/ui';
 import { listDrafts } from '@/db/drafts';
+import type { Take } from '@/db/schema';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useI18n } from '@/hooks/use-i18n';
 import { useLocalQuery } from '@/hooks/use-local-data';
 import { groupBy } from '@/lib/collections';
+import { sumSizeBytes } from '@/lib/project/storage-usage';
 
 import { TakeCard } from './take-card';
 import { TakeSheet } from './take-sheet';
@@ -30,6 +33,7 @@ import { useVideoImport } from './use-video-import';
 
 function PendingTakeCard() {
   const { t } = useI18n();
+  useAnnouncement(t('takes.adding'));
   return (
     <Card accessible role="progressbar" aria-label={t('takes.adding')} className="mb-3 flex-row items-center p-2.5">
       <Skeleton className="h-[84px] w-28 rounded-xl" />
@@ -37,6 +41,24 @@ function PendingTakeCard() {
         {t('takes.adding')}
       </Text>
     </Card>
+  );
+}
+
+function TakesSummary({ takes, onCompare }: { takes: Take[]; onCompare(): void }) {
+  const { t, formatSize } = useI18n();
+  return (
+    <View className="flex-row items-center justify-between gap-2 ps-4">
+      <Text variant="secondary" weight="semibold" color="textMuted" isTabular className="shrink">
+        {`${t('exporting.history.fileCount', { count: takes.length })} · ${formatSize(sumSizeBytes(takes))}`}
+      </Text>
+      <Button
+        variant="plain"
+        size="small"
+        icon="swap-horizontal"
+        label={t('takes.compare.action')}
+        onPress={onCompare}
+      />
+    </View>
   );
 }
 
@@ -57,38 +79,24 @@ export function TakesTab({ projectId }: { projectId: string }) {
     { title: t('takes.fromGallery'), icon: 'images-outline', onPress: () => videoImport.mutate('gallery') },
     { title: t('takes.fromFiles'), icon: 'folder-open-outline', onPress: () => videoImport.mutate('files') },
   ];
-  const compareButton = takes.length > 1 && (
-    <Button
-      size="small"
-      variant="secondary"
-      label={t('takes.compare.action')}
-      className="me-2"
-      onPress={() => navigation.navigate('TakesCompare', { projectId })}
-    />
-  );
-  const addProps = {
-    variant: 'secondary',
-    label: t('takes.addVideo'),
-    onPress: () => setIsChoosingSource(true),
-  } as const;
+  const addProps = { label: t('takes.addVideo'), onPress: () => setIsChoosingSource(true) };
+  const addButton = hasTakes && <IconButton {...addProps} icon="add" disabled={videoImport.isPending} />;
   const footer = (
-    <View className="flex-row flex-wrap items-center gap-3">
-      {hasTakes ? (
-        <IconButton {...addProps} icon="add" disabled={videoImport.isPending} />
-      ) : (
-        <Button {...addProps} isLoading={videoImport.isPending} className="grow" />
+    <View className="flex-row flex-wrap gap-2">
+      {!hasTakes && (
+        <Button {...addProps} variant="secondary" isLoading={videoImport.isPending} className="grow px-3" />
       )}
       <Button
         variant={hasTakes ? 'secondary' : 'primary'}
         icon="videocam"
         label={t('takes.record')}
-        className="grow"
+        className="grow px-3"
         onPress={() => navigation.navigate('Recorder', { projectId })}
       />
       {hasTakes && (
         <Button
           label={t('takes.export')}
-          className="grow"
+          className="grow px-3"
           onPress={() => navigation.navigate('Export', { projectId })}
         />
       )}
@@ -98,9 +106,12 @@ export function TakesTab({ projectId }: { projectId: string }) {
   return (
     <Screen
       isScrollable={isEmpty}
-      header={<ProjectHeader projectId={projectId} trailing={compareButton} />}
+      header={<ProjectHeader projectId={projectId} trailing={addButton} />}
       footer={footer}
     >
+      {takes.length > 1 && (
+        <TakesSummary takes={takes} onCompare={() => navigation.navigate('TakesCompare', { projectId })} />
+      )}
       {isEmpty ? (
         <EmptyState
           illustration={<PerformerIllustration className="h-36 w-64" />}
