@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 
 import { findDraft, insertDraft } from '@/db/drafts';
 import { listExports } from '@/db/exports';
@@ -53,7 +53,8 @@ test('preselects the ratios and the size limit of the brief', async () => {
 
   expect(screen.getByRole('checkbox', { checked: true })).toHaveAccessibleName('9:16, In the brief');
   expect(screen.getByText('Fits 50 MB')).toBeOnTheScreen();
-  expect(screen.getByText('1080p · 1:48 of 2:00 allowed')).toBeOnTheScreen();
+  expect(screen.getByText('1:48 of 2:00 allowed')).toBeOnTheScreen();
+  expect(screen.getByText('1080p')).toBeOnTheScreen();
 });
 
 test('suggests a length when no watchable setting fits a custom size', async () => {
@@ -65,6 +66,35 @@ test('suggests a length when no watchable setting fits a custom size', async () 
 
   expect(await screen.findByText(/Trim it to 0:\d\d/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Export 1 video and cover' })).toBeDisabled();
+});
+
+test('offers another size limit when not even a second fits', async () => {
+  insertTestRequirements(services.database, projectId, { maxFileMB: 0.02 });
+  await openExport();
+  await screen.findByText('This size limit is too small for any video.');
+
+  await pressControl('Change settings');
+
+  expect(await screen.findByRole('radio', { name: 'Best quality' })).toBeOnTheScreen();
+});
+
+test('the trim sheet shows the length that fits the size limit', async () => {
+  insertTestRequirements(services.database, projectId, { maxFileMB: 0.2, maxDurationSec: 120 });
+
+  await openExport({ sheet: 'trim' });
+
+  expect(await screen.findByText('1:48 of 0:04 allowed')).toBeOnTheScreen();
+});
+
+test('announces the end of an export', async () => {
+  await openExport();
+
+  await pressControl('Export 1 video and cover');
+
+  await screen.findByText('2 files are ready');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    '2 files are ready. Saved on this phone. Nothing was uploaded.',
+  );
 });
 
 test('asks for a missing name before it exports', async () => {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/routes';
+import { RatioFanIllustration } from '@/components/performer-illustration';
 import { EmptyState, Header, Screen } from '@/components/ui';
 import { useI18n } from '@/hooks/use-i18n';
 
@@ -34,7 +35,7 @@ export function ExportScreen({ route, navigation }: ScreenProps<'Export'>) {
     return (
       <Screen header={<Header title={t('exporting.title')} />}>
         <EmptyState
-          illustration="videocam-outline"
+          illustration={<RatioFanIllustration />}
           title={t('exporting.noTakes.title')}
           message={t('exporting.noTakes.message')}
           action={{ label: t('exporting.noTakes.action'), onPress: openTakes }}

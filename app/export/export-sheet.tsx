@@ -14,8 +14,12 @@ import { MAX_BASE_NAME_LENGTH, splitFileName, toSafeBaseName } from '@/lib/file-
 
 import { formatExportDetails } from './export-details';
 import type { ExportActions } from './use-export-actions';
+import { toWrappableName } from './wrappable-name';
 
 const COVER_HEIGHT = 260;
+
+/** The directional isolate keeps the width first in right-to-left text. */
+const formatDimensions = ({ width, height }: ExportedFile) => `\u2066${width}×${height}\u2069`;
 
 interface ExportSheetProps {
   file: ExportedFile;
@@ -63,7 +67,7 @@ export function ExportSheet({ file, actions, onShare, onClose }: ExportSheetProp
   }
 
   return (
-    <Sheet title={file.fileName} onClose={onClose}>
+    <Sheet title={formatExportDetails(file, i18n)} onClose={onClose}>
       {isVideo(file) ? (
         <VideoPlayer uri={files.getUri(file.path)} aspectRatio={aspectRatio} />
       ) : (
@@ -75,9 +79,14 @@ export function ExportSheet({ file, actions, onShare, onClose }: ExportSheetProp
           />
         </View>
       )}
-      <Text variant="secondary" color="textMuted" isTabular className="text-center">
-        {`${formatExportDetails(file, i18n)} · ${file.width}×${file.height}`}
-      </Text>
+      <View className="gap-0.5">
+        <Text weight="semibold" className="text-center">
+          {toWrappableName(file.fileName)}
+        </Text>
+        <Text variant="secondary" color="textMuted" isTabular className="text-center">
+          {formatDimensions(file)}
+        </Text>
+      </View>
       <Button icon="share-outline" label={t('common.action.share')} onPress={closeAndRun(onShare)} />
       <RowGroup>
         <ListRow

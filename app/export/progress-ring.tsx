@@ -24,7 +24,7 @@ export function ProgressRing({ fraction, size, color, children }: ProgressRingPr
     <View className="items-center justify-center" style={{ width: size, height: size }}>
       <View aria-hidden style={[StyleSheet.absoluteFill, { transform: [{ rotate: '-90deg' }] }]}>
         <Svg width={size} height={size}>
-          <Circle {...circle} stroke={colors.surfaceMuted} />
+          <Circle {...circle} stroke={colors.border} />
           <Circle
             {...circle}
             stroke={colors[color]}

@@ -1,6 +1,7 @@
 import { getTrimmedDurationMs, type DraftContent } from '@/lib/draft/draft';
 import { sum } from '@/lib/math';
 import type { TakeKind } from '@/lib/requirements/requirements';
+import { SECOND_MS } from '@/shared/units';
 
 export interface ClipTake {
   id: string;
@@ -29,6 +30,9 @@ export const isUsableClip = (clip: DraftClip): clip is Clip => clip.content !== 
 
 export const getClipsDurationMs = (clips: readonly Clip[]) =>
   sum(clips.map((clip) => getTrimmedDurationMs(clip.content)));
+
+export const getUntrimmedDurationMs = (clips: readonly Clip[]) =>
+  sum(clips.map(({ take }) => take.durationSec * SECOND_MS));
 
 /** Returns the clip that previews and the cover show: the first scene, else the first clip. */
 export const findMainClip = (clips: readonly Clip[]) => clips.find((clip) => clip.take.kind === 'scene') ?? clips[0];

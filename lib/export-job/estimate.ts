@@ -1,10 +1,13 @@
-import { getShortSide } from '@/lib/export/bitrate';
+import { computeMaxDurationMs, getShortSide } from '@/lib/export/bitrate';
 import { SizeLimitError } from '@/lib/export/plan';
+import { SECOND_MS } from '@/shared/units';
 
 import { createTaskPlan, type ExportJob } from './export-job';
 
 export type JobEstimate =
   | { kind: 'tooLong'; error: SizeLimitError }
+  /** Less than a second fits, so trimming cannot help. */
+  | { kind: 'limitTooSmall' }
   | {
       kind: 'fits';
       /** An upper bound for the largest video. */
@@ -31,7 +34,21 @@ export function estimateJob(job: ExportJob): JobEstimate | null {
       videoCount: outputs.length,
     };
   } catch (error) {
-    if (error instanceof SizeLimitError) return { kind: 'tooLong', error };
-    throw error;
+    if (!(error instanceof SizeLimitError)) throw error;
+    return error.suggestedDurationMs < SECOND_MS ? { kind: 'limitTooSmall' } : { kind: 'tooLong', error };
   }
+}
+
+/**
+ * Returns the length to trim a file to: `maxDurationSec`, or less where its `untrimmedDurationMs` does not fit in
+ * `maxSizeBytes`. Returns null if neither limits it.
+ */
+export function getTrimLimitSec(
+  untrimmedDurationMs: number,
+  maxDurationSec: number | null,
+  maxSizeBytes: number | null,
+): number | null {
+  const fittingDurationMs = computeMaxDurationMs(maxSizeBytes ?? Infinity);
+  if (fittingDurationMs >= untrimmedDurationMs || fittingDurationMs < SECOND_MS) return maxDurationSec;
+  return Math.min(maxDurationSec ?? Infinity, Math.floor(fittingDurationMs / SECOND_MS));
 }

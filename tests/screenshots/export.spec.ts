@@ -116,6 +116,10 @@ test('checks and history with problems', async ({ page }) => {
   await page.getByRole('checkbox').first().click();
   await captureScreen(page, 'exports-selection');
 
+  await getButton(page, 'Delete').click();
+  await captureScreen(page, 'exports-delete');
+  await getButton(page, 'Cancel').click();
+
   for (const [projectId, name] of [
     ['spring-lookbook', 'check-warning'],
     ['oat-milk', 'check-failed'],
@@ -150,4 +154,20 @@ test('two required files under a tight limit on a small phone', async ({ page })
   await captureSheet(page, /^Trim,/, 'export-trim-small');
   await openRoute(page, 'RequirementCheck', { projectId: 'night-ferry' });
   await captureScreen(page, 'check-two-files');
+});
+
+test('a size limit that no video fits', async ({ page }) => {
+  await openApp(page, { hasSampleData: true });
+  await page.evaluate(() => {
+    const { services, schema } = window.sidelight;
+    services.database.update(schema.requirements).set({ maxFileMB: 0.02 }).run();
+  });
+  await openRoute(page, 'Export', { projectId: 'night-ferry' });
+  await captureScreen(page, 'export-limit-too-small');
+
+  await getButton(page, 'Change settings').click();
+  await page.getByRole('radio', { name: 'A size you choose' }).click();
+  await page.getByRole('textbox').fill('0');
+  await getButton(page, 'Save').click();
+  await captureScreen(page, 'export-custom-size');
 });

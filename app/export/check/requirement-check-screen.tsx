@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -7,10 +8,12 @@ import { ExportSheet } from '@/app/export/export-sheet';
 import { ProgressRing } from '@/app/export/progress-ring';
 import { RatioThumbnail } from '@/app/export/ratio-thumbnail';
 import { useExportActions } from '@/app/export/use-export-actions';
+import { toWrappableName } from '@/app/export/wrappable-name';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { ProjectAttachments } from '@/app/presentation';
 import { Button, Card, Header, IconButton, ListRow, RowGroup, Screen, Text } from '@/components/ui';
 import { getProjectCheck } from '@/db/project-check';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useI18n } from '@/hooks/use-i18n';
 import { useLocalQuery } from '@/hooks/use-local-data';
 import { useNow } from '@/hooks/use-now';
@@ -33,6 +36,13 @@ function CheckSummary({ lines }: { lines: CheckLine[] }) {
   const { t, formatNumber } = useI18n();
   const status = getWorstStatus(lines);
   const passCount = lines.filter((line) => line.status === 'pass').length;
+  const title = t(`exporting.check.summary.${status}`);
+  const message =
+    status === 'pass'
+      ? t('exporting.check.allPassed')
+      : t('exporting.check.issues', { count: lines.length - passCount });
+  // The check stays mounted under the screen that a fix opens.
+  useAnnouncement(useIsFocused() ? `${title}. ${message}` : undefined);
   return (
     <Card className="flex-row items-center gap-4">
       <ProgressRing size={72} fraction={passCount / lines.length} color={status === 'fail' ? 'danger' : 'success'}>
@@ -40,14 +50,12 @@ function CheckSummary({ lines }: { lines: CheckLine[] }) {
           {`${formatNumber(passCount)}/${formatNumber(lines.length)}`}
         </Text>
       </ProgressRing>
-      <View aria-live="polite" className="flex-1 items-start">
-        <Text role="heading" variant="title">
-          {t(`exporting.check.summary.${status}`)}
+      <View className="flex-1 items-start">
+        <Text role="heading" variant="title" maxFontSizeMultiplier={1.3}>
+          {title}
         </Text>
         <Text variant="secondary" color="textMuted">
-          {status === 'pass'
-            ? t('exporting.check.allPassed')
-            : t('exporting.check.issues', { count: lines.length - passCount })}
+          {message}
         </Text>
       </View>
     </Card>
@@ -107,8 +115,8 @@ export function RequirementCheckScreen({ route, navigation }: ScreenProps<'Requi
           {exports.map((file) => (
             <ListRow
               key={file.id}
-              title={file.fileName}
-              subtitle={formatExportDetails(file, i18n)}
+              title={formatExportDetails(file, i18n)}
+              subtitle={toWrappableName(file.fileName)}
               leading={<RatioThumbnail path={getPicturePath(file)} aspectRatio={file.width / file.height} />}
               onPress={() => setOpenId(file.id)}
             />

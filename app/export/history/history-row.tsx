@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { formatExportDetails, getPicturePath } from '@/app/export/export-details';
 import { RatioThumbnail } from '@/app/export/ratio-thumbnail';
+import { toWrappableName } from '@/app/export/wrappable-name';
 import { Badge, Card, Icon, IconButton, mergeClassNames, Text, Touchable } from '@/components/ui';
 import type { HistoryEntry } from '@/db/export-history';
 import { useI18n } from '@/hooks/use-i18n';
@@ -30,17 +31,15 @@ export function HistoryRow({ entry, isSelected, onPress, onLongPress, onShare }:
         aria-checked={isSelected}
         label={[fileName, details, date, verdictLabel].filter(Boolean).join(', ')}
         feedback="highlight"
-        className="flex-1 flex-row items-center gap-3 py-2.5 ps-2.5"
+        className="flex-1 flex-row items-center gap-2.5 py-2.5 ps-2.5"
         onPress={onPress}
         onLongPress={onLongPress}
       >
         <RatioThumbnail path={getPicturePath(entry)} aspectRatio={entry.width / entry.height} />
         <View className="flex-1 items-start">
-          <Text weight="semibold" numberOfLines={1} ellipsizeMode="middle" className="max-w-full">
-            {fileName}
-          </Text>
-          <Text variant="secondary" color="textMuted" isTabular>
-            {details}
+          <Text weight="semibold">{details}</Text>
+          <Text variant="secondary" className="max-w-full">
+            {toWrappableName(fileName)}
           </Text>
           <Text variant="secondary" color="textMuted">
             {date}
@@ -54,7 +53,7 @@ export function HistoryRow({ entry, isSelected, onPress, onLongPress, onShare }:
           )}
         </View>
         {isSelecting && (
-          <View className="w-11 items-center">
+          <View className="-ms-2.5 w-11 items-center">
             <Icon
               name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
               size={24}

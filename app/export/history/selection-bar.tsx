@@ -30,7 +30,7 @@ export function SelectionBar({ selectedFiles, actions, onClose }: SelectionBarPr
   return (
     <>
       <EmailHint exportedFiles={selectedFiles} />
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-2">
         <IconButton
           icon="trash-outline"
           variant="danger"
@@ -52,13 +52,7 @@ export function SelectionBar({ selectedFiles, actions, onClose }: SelectionBarPr
           disabled={disabled}
           onPress={() => actions.saveToDirectory(selectedFiles)}
         />
-        <Button
-          icon="share-outline"
-          label={t('common.action.share')}
-          disabled={disabled}
-          className="flex-1"
-          onPress={shareSelection}
-        />
+        <Button label={t('common.action.share')} disabled={disabled} className="grow px-3" onPress={shareSelection} />
       </View>
     </>
   );

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { RatioThumbnail } from '@/app/export/ratio-thumbnail';
+import { toWrappableName } from '@/app/export/wrappable-name';
 import { Icon, ProgressBar, Text } from '@/components/ui';
 import type { ExportedFile } from '@/db/schema';
 import { useI18n, type I18n } from '@/hooks/use-i18n';
@@ -30,12 +31,8 @@ export function JobFileRow({ file, finishedFile, isRunning }: JobFileRowProps) {
     <View className="flex-row items-center gap-3 p-3">
       <RatioThumbnail path={finishedPath ?? file.clip?.take.thumbnailPath ?? null} aspectRatio={ASPECT_RATIOS[ratio]} />
       <View className="flex-1 gap-1">
-        <Text weight="semibold" numberOfLines={1} ellipsizeMode="middle" className="max-w-full self-start">
-          {fileName}
-        </Text>
-        {isActive && <ProgressBar label={fileName} fraction={file.fraction} />}
-        <View className="flex-row flex-wrap justify-between gap-x-2">
-          <Text variant="secondary" color="textMuted" isTabular className="shrink">
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+          <Text weight="semibold" isTabular className="shrink">
             {`${shape} · ${finishedFile ? formatSize(finishedFile.sizeBytes) : status}`}
           </Text>
           {isActive && remainingMs !== null && (
@@ -44,6 +41,10 @@ export function JobFileRow({ file, finishedFile, isRunning }: JobFileRowProps) {
             </Text>
           )}
         </View>
+        {isActive && <ProgressBar label={fileName} fraction={file.fraction} />}
+        <Text variant="secondary" color="textMuted" className="max-w-full self-start">
+          {toWrappableName(fileName)}
+        </Text>
       </View>
       {finishedFile && <Icon name="checkmark-circle" size={24} color="success" />}
     </View>

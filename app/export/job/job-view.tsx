@@ -1,54 +1,14 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { View } from 'react-native';
 
-import { ProgressRing } from '@/app/export/progress-ring';
 import { useRootNavigation } from '@/app/navigation/stack';
-import { Button, Header, Icon, RowGroup, Screen, Text } from '@/components/ui';
+import { Button, Header, RowGroup, Screen } from '@/components/ui';
 import { requestConfirmation } from '@/hooks/use-confirmation';
 import { useI18n } from '@/hooks/use-i18n';
 import { isVideo } from '@/lib/check/submissions';
-import { getJobFraction } from '@/lib/export-job/job-progress';
 
 import { JobFileRow } from './job-file-row';
+import { JobSummary } from './job-summary';
 import type { JobState } from './use-export-job';
-
-const RING_SIZE = 132;
-const RING_COLORS = { running: 'accent', finished: 'success', stopped: 'warning' } as const;
-
-function JobSummary({ state: { status, error, files, finishedFiles } }: { state: JobState }) {
-  const { t, locale, formatError } = useI18n();
-  const fraction = getJobFraction(files);
-  const stopMessages = [error ? formatError(error) : '', finishedFiles.length > 0 ? t('exporting.job.keptFiles') : ''];
-  const { title, message } = {
-    running: { title: t('exporting.job.running'), message: t('exporting.job.keepOpen') },
-    finished: {
-      title: t('exporting.job.finished', { count: finishedFiles.length }),
-      message: t('exporting.job.finishedMessage'),
-    },
-    stopped: { title: t('exporting.job.stopped'), message: stopMessages.join(' ').trim() },
-  }[status];
-  return (
-    <View className="items-center gap-4 px-3 py-5">
-      <ProgressRing size={RING_SIZE} fraction={fraction} color={RING_COLORS[status]}>
-        {status === 'running' ? (
-          <Text variant="title" isTabular maxFontSizeMultiplier={1.3}>
-            {Math.min(fraction, 0.99).toLocaleString(locale, { style: 'percent' })}
-          </Text>
-        ) : (
-          <Icon name={status === 'finished' ? 'checkmark' : 'alert'} size={56} color={RING_COLORS[status]} />
-        )}
-      </ProgressRing>
-      <View role={error ? 'alert' : undefined} aria-live="polite" className="gap-1">
-        <Text role="heading" variant="title" className="text-center">
-          {title}
-        </Text>
-        <Text color="textMuted" className="text-center">
-          {message}
-        </Text>
-      </View>
-    </View>
-  );
-}
 
 interface JobViewProps {
   state: JobState;

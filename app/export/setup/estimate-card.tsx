@@ -7,6 +7,7 @@ import { getMaxSizeBytes } from '@/lib/check/file-check';
 import type { JobEstimate } from '@/lib/export-job/estimate';
 import { MEGABYTE } from '@/shared/units';
 
+import type { OpenSheet } from './setup-sheets';
 import type { ExportForm } from './use-export-form';
 
 /** Rounds up to a whole megabyte, or to a tenth below 10 MB, so the figure stays an upper bound. */
@@ -15,10 +16,20 @@ function roundSizeUp(sizeBytes: number): number {
   return Math.ceil(sizeBytes / stepBytes) * stepBytes;
 }
 
-export function EstimateCard({ form, estimate, onTrim }: { form: ExportForm; estimate: JobEstimate; onTrim(): void }) {
+interface EstimateCardProps {
+  form: ExportForm;
+  estimate: JobEstimate;
+  onOpenSheet(sheet: OpenSheet): void;
+}
+
+export function EstimateCard({ form, estimate, onOpenSheet }: EstimateCardProps) {
   const { t, formatSize, formatError } = useI18n();
+  if (estimate.kind === 'limitTooSmall') {
+    const action = { label: t('exporting.job.changeSettings'), onPress: () => onOpenSheet({ name: 'fit' }) };
+    return <Notice tone="danger" message={t('exporting.estimate.limitTooSmall')} action={action} />;
+  }
   if (estimate.kind === 'tooLong') {
-    const action = { label: t('exporting.trim.title'), onPress: onTrim };
+    const action = { label: t('exporting.trim.title'), onPress: () => onOpenSheet({ name: 'trim' }) };
     return <Notice tone="danger" message={formatError(estimate.error)} action={action} />;
   }
 
@@ -35,21 +46,30 @@ export function EstimateCard({ form, estimate, onTrim }: { form: ExportForm; est
   return (
     <Card className="gap-2.5">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Text variant="title" isTabular className="shrink">
+        <Text variant="title" isTabular maxFontSizeMultiplier={1.5} className="shrink">
           {t('exporting.estimate.upTo', { size })}
-          {videoCount > 1 && <Text variant="secondary" color="textMuted">{` ${t('exporting.estimate.each')}`}</Text>}
+          {videoCount > 1 && (
+            <Text
+              variant="secondary"
+              color="textMuted"
+              maxFontSizeMultiplier={1.5}
+            >{` ${t('exporting.estimate.each')}`}</Text>
+          )}
         </Text>
         {limitLabel && <Badge label={limitLabel} tone={tone} />}
       </View>
       {limitLabel && <ProgressBar label={limitLabel} fraction={maxSizeBytes / limitBytes} color={tone} />}
-      <Text
-        variant="secondary"
-        color={exceedsDuration(durationMs, form.maxDurationSec) ? 'danger' : 'textMuted'}
-        isTabular
-        className="self-start"
-      >
-        {`${shortSide}p · ${formatLengthOfLimit(durationMs, form.maxDurationSec, t)}`}
-      </Text>
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <Text
+          variant="secondary"
+          color={exceedsDuration(durationMs, form.maxDurationSec) ? 'danger' : 'textMuted'}
+          isTabular
+          className="shrink"
+        >
+          {formatLengthOfLimit(durationMs, form.maxDurationSec, t)}
+        </Text>
+        <Text variant="secondary" color="textMuted" isTabular>{`${shortSide}p`}</Text>
+      </View>
     </Card>
   );
 }

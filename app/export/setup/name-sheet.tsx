@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { getFileLabel } from '@/app/export/file-label';
+import { toWrappableName } from '@/app/export/wrappable-name';
 import { Button, Notice, Sheet, Text, TextField } from '@/components/ui';
 import { updateProject } from '@/db/projects';
 import { getOrCreateRequiredFileId, updateRequiredFile } from '@/db/required-files';
@@ -50,7 +51,7 @@ function NameForm({ form: { setup, naming }, submitLabel, onSaved }: NameFormPro
     <>
       {fileNameRule ? (
         <Notice
-          title={t('exporting.name.rule', { rule: fileNameRule })}
+          title={t('exporting.name.rule', { rule: toWrappableName(fileNameRule) })}
           message={t(
             getRuleNeeds(fileNameRule).unknown ? 'exporting.name.ruleIncomplete' : 'exporting.name.ruleFilled',
           )}

@@ -1,13 +1,12 @@
 import { getFileLabel } from '@/app/export/file-label';
+import { toWrappableName } from '@/app/export/wrappable-name';
 import { Thumbnail } from '@/components/thumbnail';
 import { Icon, ListRow, RowGroup, Section } from '@/components/ui';
 import { useI18n, type I18n } from '@/hooks/use-i18n';
-import { findMainClip, getClipsDurationMs } from '@/lib/export-job/clips';
+import { findMainClip, getClipsDurationMs, getUntrimmedDurationMs } from '@/lib/export-job/clips';
 import { listJoinedCues } from '@/lib/export-job/draft-edits';
 import type { SetupFile } from '@/lib/export-job/export-setup';
-import { sum } from '@/lib/math';
 import { formatTimecode } from '@/shared/format';
-import { SECOND_MS } from '@/shared/units';
 
 import { getFraming } from './framing-sheet';
 import type { OpenSheet } from './setup-sheets';
@@ -42,9 +41,10 @@ export function OptionRows({ form, onOpenSheet }: RowsProps) {
   const { t, formatSize } = useI18n();
   const { options, job, clips } = form;
   const fitLabel = t(`exporting.fit.${options.sizeTarget.kind}`);
+  const fileName = job.videos[0]?.outputs[0]?.fileName ?? job.cover?.fileName;
   const subtitles = describeSubtitles(form, t);
   const trimmedLength = formatTimecode(getClipsDurationMs(clips));
-  const fullLength = formatTimecode(sum(clips.map((clip) => clip.take.durationSec * SECOND_MS)));
+  const fullLength = formatTimecode(getUntrimmedDurationMs(clips));
   return (
     <RowGroup>
       <ListRow
@@ -56,7 +56,7 @@ export function OptionRows({ form, onOpenSheet }: RowsProps) {
       <ListRow
         icon="pricetag-outline"
         title={t('exporting.name.title')}
-        subtitle={job.videos[0]?.outputs[0]?.fileName ?? job.cover?.fileName}
+        subtitle={fileName && toWrappableName(fileName)}
         onPress={() => onOpenSheet({ name: 'name' })}
       />
       <ListRow

@@ -1,5 +1,6 @@
 import { useRootNavigation } from '@/app/navigation/stack';
 import { Button, Header, Notice, Screen, Section, Text } from '@/components/ui';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useI18n, type I18n } from '@/hooks/use-i18n';
 import { estimateJob } from '@/lib/export-job/estimate';
 import type { ExportJob } from '@/lib/export-job/export-job';
@@ -35,16 +36,17 @@ export function SetupView({ form, openSheet, onOpenSheetChange, onStart }: Setup
   const croppedRatios = job.cover ? [...options.ratios, job.cover.ratio] : options.ratios;
   const isTracking = usePreviewTracking(previewClip, croppedRatios);
   const needsName = isNamingIncomplete(form.naming) && form.includedFiles.some((file) => file.customName === null);
+  useAnnouncement(isTracking ? t('exporting.job.stage.tracking') : undefined);
 
   const startButton = (
     <Button
       label={getStartLabel(job, t)}
-      disabled={estimate ? estimate.kind === 'tooLong' : !job.cover}
+      disabled={estimate ? estimate.kind !== 'fits' : !job.cover}
       onPress={needsName ? () => onOpenSheetChange({ name: 'nameThenExport' }) : onStart}
     />
   );
   const trackingStatus = isTracking && (
-    <Text variant="secondary" color="accentText" aria-live="polite" className="shrink">
+    <Text variant="secondary" color="accentText" className="shrink">
       {t('exporting.job.stage.tracking')}
     </Text>
   );
@@ -69,9 +71,7 @@ export function SetupView({ form, openSheet, onOpenSheetChange, onStart }: Setup
               <CoverFramePicker form={form} clip={previewClip} />
             </Section>
           )}
-          {estimate && (
-            <EstimateCard form={form} estimate={estimate} onTrim={() => onOpenSheetChange({ name: 'trim' })} />
-          )}
+          {estimate && <EstimateCard form={form} estimate={estimate} onOpenSheet={onOpenSheetChange} />}
         </>
       )}
       <FileRows form={form} onOpenSheet={onOpenSheetChange} />

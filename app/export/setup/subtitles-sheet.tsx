@@ -60,6 +60,7 @@ export function SubtitlesSheet({ form: { clips, options, previewClip, changeOpti
                   size="small"
                   label={t('exporting.subtitles.import')}
                   accessibilityLabel={t('exporting.subtitles.importFor', { label })}
+                  className="px-2"
                   onPress={() => subtitleImport.mutate(clip)}
                 />
               }

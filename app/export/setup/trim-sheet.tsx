@@ -7,8 +7,9 @@ import { TrimSteppers, TrimTimeline, useFrameDuration, useTrimPlayer } from '@/c
 import { Badge, Button, Chip, ChipRow, IconButton, Sheet } from '@/components/ui';
 import { useI18n } from '@/hooks/use-i18n';
 import { useServices } from '@/hooks/use-services';
-import { findMainClip, getClipsDurationMs, type Clip } from '@/lib/export-job/clips';
+import { findMainClip, getClipsDurationMs, getUntrimmedDurationMs, type Clip } from '@/lib/export-job/clips';
 import type { TrimRange } from '@/lib/export-job/draft-edits';
+import { getTrimLimitSec } from '@/lib/export-job/estimate';
 import { SECOND_MS } from '@/shared/units';
 
 import type { ExportForm, FormSheetProps } from './use-export-form';
@@ -32,9 +33,9 @@ function ClipTrimmer({ form, clip }: { form: ExportForm; clip: Clip }) {
       form.editDrafts({ clips: [clip], edit: (savedContent) => ({ ...savedContent, ...newRange }) });
     },
   };
-  const { maxDurationSec } = form;
-  const fileClips = form.includedFiles.find((file) => file.clips.some(({ id }) => id === clip.id))?.clips;
-  const fileDurationMs = getClipsDurationMs(fileClips ?? [clip]);
+  const fileClips = form.includedFiles.find((file) => file.clips.some(({ id }) => id === clip.id))?.clips ?? [clip];
+  const fileDurationMs = getClipsDurationMs(fileClips);
+  const maxDurationSec = getTrimLimitSec(getUntrimmedDurationMs(fileClips), form.maxDurationSec, form.job.maxSizeBytes);
 
   return (
     <>
@@ -45,7 +46,7 @@ function ClipTrimmer({ form, clip }: { form: ExportForm; clip: Clip }) {
         maxWindowHeightFraction={MAX_WINDOW_HEIGHT_FRACTION}
         className="rounded-card"
       />
-      <View className="flex-row items-center justify-between gap-3">
+      <View className="flex-row items-center justify-between gap-3" style={{ direction: 'ltr' }}>
         <IconButton
           icon={isPlaying ? 'pause' : 'play'}
           variant="primary"

@@ -23,6 +23,7 @@ export const exporting = {
     each: 'each',
     fits: 'Fits {{limit}}',
     mayExceed: 'May be over {{limit}}',
+    limitTooSmall: 'This size limit is too small for any video.',
     lengthOfLimit: '{{length}} of {{limit}} allowed',
   },
   fit: {
