@@ -17,12 +17,12 @@ function PaletteOption({ name, isSelected, onPress }: { name: PaletteName; isSel
         aria-checked={isSelected}
         label={label}
         className={mergeClassNames(
-          'grow gap-1 rounded-card border-2 bg-surface p-1.5',
+          'grow gap-1 rounded-card border-2 bg-surface py-1.5',
           isSelected ? 'border-accent' : 'border-surface',
         )}
         onPress={onPress}
       >
-        <View className="h-11 flex-row overflow-hidden rounded-[10px] border border-border">
+        <View className="mx-1.5 h-11 flex-row overflow-hidden rounded-[10px] border border-border">
           {Object.entries(PRESENTATION_PALETTES[name]).map(([role, backgroundColor]) => (
             <View key={role} className="flex-1" style={{ backgroundColor }} />
           ))}
@@ -30,7 +30,7 @@ function PaletteOption({ name, isSelected, onPress }: { name: PaletteName; isSel
         <Text
           variant="secondary"
           weight={isSelected ? 'bold' : 'medium'}
-          className="-mx-1.5 text-center"
+          className="text-center"
           numberOfLines={1}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={1.3}
