@@ -117,8 +117,17 @@ describe('pending profiles', () => {
     expect(await listNames('2')).toEqual(['Performer 26', 'Performer 27']);
   });
 
-  test.each(['0', '-1', '999', 'text', '1e30'])('the page number %s shows an existing page', async (page) => {
-    expect((await moderator.request(`/moderation?page=${page}`)).status).toBe(200);
+  test.each(['0', '-1', '999', 'text', '1e30', '9007199254740991'])(
+    'the page number %s shows an existing page',
+    async (page) => {
+      expect((await moderator.request(`/moderation?page=${page}`)).status).toBe(200);
+    },
+  );
+
+  test('a page past the end shows the last page', async () => {
+    await createPendingProfile('Newest Performer');
+
+    expect((await moderator.request('/moderation?page=999')).html).toContain('Newest Performer');
   });
 
   test('an edit shows the words that changed', async () => {

@@ -19,11 +19,13 @@ const isOpenReportOf = ({ targetType, targetId }: Target) =>
 export const countPendingProfiles = (database: Database) => database.$count(profiles, IS_PENDING);
 export const countDecisions = (database: Database) => database.$count(decisions);
 
+/** The ordering makes PostgreSQL count along the index, where it would otherwise hash every report and spill to disk. */
 export async function countReportedTargets(database: Database): Promise<number> {
   const targets = database
     .selectDistinct({ targetType: reports.targetType, targetId: reports.targetId })
     .from(reports)
     .where(IS_OPEN)
+    .orderBy(reports.targetType, reports.targetId)
     .as('targets');
   return getOnlyRow(await database.select({ count: count() }).from(targets)).count;
 }
@@ -86,15 +88,22 @@ export async function closeReports(database: Database, target: Target) {
   await database.update(reports).set({ state: 'closed' }).where(isOpenReportOf(target));
 }
 
-/** Newest first. */
+/** Newest first. The page is chosen from the index alone. */
 export function findDecisions(database: Database, pageNumber: number) {
+  const order = [desc(decisions.createdAt), desc(decisions.id)];
+  const page = database
+    .select({ id: decisions.id })
+    .from(decisions)
+    .orderBy(...order)
+    .limit(PAGE_SIZE)
+    .offset(getOffset(pageNumber))
+    .as('page');
   return database
     .select({ ...getTableColumns(decisions), moderatorEmail: moderators.email })
-    .from(decisions)
+    .from(page)
+    .innerJoin(decisions, eq(decisions.id, page.id))
     .innerJoin(moderators, eq(moderators.id, decisions.moderatorId))
-    .orderBy(desc(decisions.createdAt), decisions.id)
-    .limit(PAGE_SIZE)
-    .offset(getOffset(pageNumber));
+    .orderBy(...order);
 }
 export type DecisionRecord = Awaited<ReturnType<typeof findDecisions>>[number];
 

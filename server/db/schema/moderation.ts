@@ -43,6 +43,6 @@ export const decisions = pgTable(
   },
   (table) => [
     index('decisions_owner_id_index').on(table.ownerId),
-    index('decisions_created_at_index').on(table.createdAt),
+    index('decisions_created_at_id_index').on(table.createdAt, table.id),
   ],
 );
