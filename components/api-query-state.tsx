@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { View } from 'react-native';
 
 import { EmptyState, ErrorState, Notice, SkeletonList } from '@/components/ui';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useApiRefresh } from '@/hooks/use-api';
 import { useI18n } from '@/hooks/use-i18n';
 import { OfflineError } from '@/services/cloud/api-errors';
@@ -14,6 +15,7 @@ interface QueryProps {
 export function ApiQueryPlaceholder({ query: { error } }: QueryProps) {
   const { t } = useI18n();
   const refreshQueries = useApiRefresh();
+  useAnnouncement(error instanceof OfflineError ? t('common.error.offline') : undefined);
   if (!error) return <SkeletonList />;
   if (!(error instanceof OfflineError)) return <ErrorState error={error} onRetry={refreshQueries} />;
   return (
@@ -32,12 +34,14 @@ export function ApiQueryPlaceholder({ query: { error } }: QueryProps) {
 export function ApiRefreshNotice({ query: { data, error } }: QueryProps) {
   const { t, formatError } = useI18n();
   const refreshQueries = useApiRefresh();
-  if (!error || data === undefined) return null;
+  const message = error && data !== undefined ? formatError(error) : undefined;
+  useAnnouncement(message);
+  if (!message) return null;
   return (
     <Notice
       tone="warning"
       icon={error instanceof OfflineError ? 'cloud-offline-outline' : undefined}
-      message={formatError(error)}
+      message={message}
       action={{ label: t('common.action.retry'), onPress: refreshQueries }}
     />
   );

@@ -42,7 +42,8 @@ export function DigitsField({ label, length, hint, error, defaultValue = '', onC
   const { colors, colorScheme } = useTheme();
   const [digits, setDigits] = useState(defaultValue);
   const [isFocused, setIsFocused] = useState(false);
-  const activeIndex = isFocused ? Math.min(digits.length, length - 1) : null;
+  // A refused code is marked as a whole, with no active cell.
+  const activeIndex = isFocused && !error ? Math.min(digits.length, length - 1) : null;
   const inactiveColor = error ? colors.danger : colors.border;
   const borderColors = Array.from({ length }, (_, index) => (index === activeIndex ? colors.accent : inactiveColor));
   const cellStyle = { ...CELL_STYLE, color: colors.text, backgroundColor: colors.surface };

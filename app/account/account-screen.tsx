@@ -1,20 +1,23 @@
-import { View } from 'react-native';
-
 import type { ScreenProps } from '@/app/navigation/routes';
-import { Card, Header, ListRow, RowGroup, Screen, Section, Text } from '@/components/ui';
+import { Header, ListRow, RowGroup, Screen, Section } from '@/components/ui';
 import { useApiCall } from '@/hooks/use-api';
 import { requestConfirmation } from '@/hooks/use-confirmation';
 import { useI18n } from '@/hooks/use-i18n';
 import { useSessionActions } from '@/hooks/use-session';
 
-import { HostedProfileRow, SubscriptionRow } from './account-rows';
-import { HostingChecklist } from './hosting-checklist';
+import { AccountCard } from './account-card';
+import { SubscriptionRow } from './account-rows';
+import { HostedProfileCard } from './hosted-profile-card';
+import { HostingChecklist, useHostingBlockers } from './hosting-checklist';
+import { HostingStepButton } from './hosting-step-button';
 import type { AccountProps } from './with-account';
 
 export function AccountScreen({ navigation, account }: ScreenProps<'Account'> & AccountProps) {
   const { t } = useI18n();
   const callApi = useApiCall();
   const { endSession } = useSessionActions();
+  const blockers = useHostingBlockers();
+  const hasNextStep = blockers.length > 0 && !blockers.includes('age_restricted');
 
   async function confirmSignOut() {
     const isConfirmed = await requestConfirmation({
@@ -30,30 +33,19 @@ export function AccountScreen({ navigation, account }: ScreenProps<'Account'> & 
   }
 
   return (
-    <Screen header={<Header title={t('account.title')} />}>
-      <Card className="flex-row items-center">
-        <View aria-hidden className="h-14 w-14 items-center justify-center rounded-full bg-accent">
-          <Text variant="title" color="onAccent" allowFontScaling={false}>
-            {account.email.charAt(0).toUpperCase()}
-          </Text>
-        </View>
-        <View className="flex-1 items-start">
-          <Text variant="secondary" color="textMuted">
-            {t('account.email')}
-          </Text>
-          <Text variant="headline" selectable className="max-w-full">
-            {account.email}
-          </Text>
-        </View>
-      </Card>
+    <Screen
+      header={<Header title={t('account.title')} />}
+      footer={hasNextStep && <HostingStepButton needsDeclaration={blockers.includes('declaration_required')} />}
+    >
+      <AccountCard account={account} />
+      {blockers.length > 0 && (
+        <Section title={t('account.hosting.title')}>
+          <HostingChecklist />
+        </Section>
+      )}
+      <HostedProfileCard />
       <RowGroup>
         <SubscriptionRow />
-        <HostedProfileRow />
-      </RowGroup>
-      <Section title={t('account.hosting.title')}>
-        <HostingChecklist />
-      </Section>
-      <RowGroup>
         <ListRow icon="log-out-outline" title={t('account.signOut')} trailing={null} onPress={confirmSignOut} />
         <ListRow
           isDestructive

@@ -176,6 +176,35 @@ describe('subscription', () => {
   });
 });
 
+describe('the account screen', () => {
+  test('offers the plans as the step after the declaration', async () => {
+    signInFakeUser(services);
+    await renderApp(services, 'Account');
+
+    await pressControl('I am 18 or older');
+    await pressControl('I am 18 or older', 'checkbox');
+    await pressControl('Confirm');
+
+    expect(await screen.findByRole('button', { name: 'Choose a plan' })).toBeOnTheScreen();
+  });
+
+  test('offers no step to an account with the age signal of a minor', async () => {
+    signInFakeUser(services, { declared18: true, ageSignal: 'minor' });
+    await renderApp(services, 'Account');
+
+    await screen.findByRole('button', { name: 'Sign out' });
+
+    expect(screen.queryByRole('button', { name: 'Choose a plan' })).toBeNull();
+  });
+
+  test('shows a subscriber the remaining storage', async () => {
+    signInFakeVip(services);
+    await renderApp(services, 'Account');
+
+    expect(await screen.findByText('300 MB left of 300 MB')).toBeOnTheScreen();
+  });
+});
+
 test('a store age signal of a minor blocks hosting despite the declaration', async () => {
   signInFakeUser(services);
   services.requestAgeSignal.mockResolvedValue('minor');

@@ -1,6 +1,9 @@
+import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Button, Header, Icon, Notice, Screen, SegmentedControl, Text } from '@/components/ui';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useI18n } from '@/hooks/use-i18n';
 import type { AuthStep } from '@/lib/account/auth-form';
 import { isRefusal } from '@/services/cloud/api-errors';
@@ -21,16 +24,30 @@ const STEP_APPEARANCES = {
 export function AuthFlow({ initialStep = 'signIn' }: { initialStep?: AuthStep }) {
   const { t, formatError } = useI18n();
   const flow = useAuthFlow(initialStep);
-  const { step, error } = flow;
+  const { step, error, invalidFields } = flow;
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const message =
+    step === 'signIn' && flow.hasSessionExpired
+      ? t('account.refusal.unauthenticated')
+      : t(`account.step.${step}.message`, { email: flow.values.email.trim() });
+  const isPasswordInvalid = invalidFields.includes('password');
   const { icon, submitKey } = STEP_APPEARANCES[step];
   const modes = (['signIn', 'signUp'] as const).map((value) => ({
     value,
     label: t(STEP_APPEARANCES[value].submitKey),
   }));
 
+  // The steps share one screen, so a screen reader would not notice a new one.
+  useAnnouncement(message);
+  // On a small phone, the password's error is behind the footer.
+  useEffect(() => {
+    if (isPasswordInvalid) scrollRef.current?.scrollToEnd();
+  }, [isPasswordInvalid]);
+
   return (
     <Screen
       header={<Header title={t('account.title')} />}
+      scrollRef={scrollRef}
       footer={
         <>
           {error && !isRefusal(error, 'invalid_code') && <Notice tone="danger" message={formatError(error)} />}
@@ -38,20 +55,17 @@ export function AuthFlow({ initialStep = 'signIn' }: { initialStep?: AuthStep })
         </>
       }
     >
-      <View className="items-center gap-2 px-3 pb-3 pt-2">
-        <View className="mb-1 rounded-full bg-accent/15 p-4">
+      <View className="items-center gap-2 pb-2">
+        <View className="h-14 w-14 items-center justify-center rounded-full bg-accent/15">
           <Icon name={icon} size={28} color="accentText" />
         </View>
-        <Text role="heading" variant="title" className="text-center">
+        <Text role="heading" variant="title" maxFontSizeMultiplier={1.5} className="text-center">
           {t(`account.step.${step}.title`)}
         </Text>
         <Text color="textMuted" className="max-w-full text-center">
-          {t(`account.step.${step}.message`, { email: flow.values.email.trim() })}
+          {message}
         </Text>
       </View>
-      {step === 'signIn' && flow.hasSessionExpired && (
-        <Notice tone="warning" icon="time-outline" message={t('account.refusal.unauthenticated')} />
-      )}
       {(step === 'signIn' || step === 'signUp') && (
         <SegmentedControl label={t('account.title')} options={modes} value={step} onChange={flow.openStep} />
       )}

@@ -30,12 +30,12 @@ export function PlanPicker({ plans, selectedPlan, currentPlan, onSelect }: PlanP
             label={[name, formattedPrice, periodLabel, badgeLabel].filter(Boolean).join(', ')}
             className={mergeClassNames(
               CARD_CLASS_NAME,
-              'min-w-[136px] grow items-start border-2 p-3.5',
+              'min-w-[136px] grow items-start border-2 p-3',
               isSelected ? 'border-accent bg-accent/10' : 'border-border',
             )}
             onPress={() => onSelect(plan)}
           >
-            <View className="flex-row items-center justify-between gap-2 self-stretch pb-2">
+            <View className="flex-row items-center justify-between gap-1 self-stretch pb-2">
               <Text weight="semibold" className="shrink">
                 {name}
               </Text>

@@ -25,7 +25,7 @@ export function SubscriptionCard({ state, expiresAt }: { state: SubscriptionStat
           <View className="flex-row flex-wrap items-center justify-between gap-2">
             <View className="shrink flex-row items-center gap-2">
               <Icon name="star" color="accent" />
-              <Text role="heading" variant="title" className="shrink">
+              <Text role="heading" variant="title" maxFontSizeMultiplier={1.5} className="shrink">
                 {t('account.subscription.name')}
               </Text>
             </View>

@@ -3,6 +3,7 @@ import { ActivityIndicator } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routes';
 import { Button, Header, Icon, ListRow, Notice, RowGroup, Screen, Section, Skeleton, Text } from '@/components/ui';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useI18n } from '@/hooks/use-i18n';
 import { useNow } from '@/hooks/use-now';
 import { useAccount } from '@/hooks/use-session';
@@ -28,6 +29,8 @@ export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>) 
   const currentPlan = isRunning ? (subscription?.plan ?? null) : null;
   const selectedPlan = chosenPlan ?? subscription?.plan ?? 'monthly';
   const openSignIn = () => navigation.navigate('SignIn');
+  const storeMessage = storeError ? formatError(storeError) : undefined;
+  useAnnouncement(storeMessage);
 
   function renderPrimaryAction() {
     if (!account) return <Button label={t('account.signIn')} onPress={openSignIn} />;
@@ -52,10 +55,10 @@ export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>) 
 
   return (
     <Screen header={<Header title={t('account.subscription.title')} />} footer={renderPrimaryAction()}>
-      {storeError && (
+      {storeMessage && (
         <Notice
           tone="warning"
-          message={formatError(storeError)}
+          message={storeMessage}
           action={{ label: t('common.action.retry'), onPress: retryStore }}
         />
       )}

@@ -2,6 +2,9 @@ import { captureScreen } from '@/tests/support/capture-screen';
 import { openCloudApp, typeDigits } from '@/tests/support/cloud-preview';
 import { getButton, openRoute } from '@/tests/support/preview';
 import { expect, test } from '@/tests/support/server/fixture';
+import { createModerator } from '@/tests/support/server/profile';
+import { createSampleProfile } from '@/tests/support/server/sample-profile';
+import { createMp4 } from '@/tests/support/server/videos';
 
 test('signing in and up', async ({ page, server }) => {
   await openCloudApp(page, server);
@@ -24,13 +27,14 @@ test('signing in and up', async ({ page, server }) => {
   await getButton(page, 'Back').click();
   await page.getByRole('radio', { name: 'Sign in' }).click();
   await getButton(page, 'Forgot your password?').click();
+  await captureScreen(page, 'account-recover');
   await getButton(page, 'Send code').click();
   await expect(page.getByLabel('New password', { exact: true })).toBeVisible();
   await captureScreen(page, 'account-reset');
 });
 
 test('account and subscription', async ({ page, server }) => {
-  const account = await server.createAccount({ isVip: false, declared18: false });
+  const account = await server.createAccount({ email: 'jonas.okafor@sidelight.test', isVip: false, declared18: false });
   await openCloudApp(page, server, { account });
   await getButton(page, 'Account').click();
   await captureScreen(page, 'account');
@@ -61,4 +65,17 @@ test('account and subscription', async ({ page, server }) => {
   await openRoute(page, 'Storage');
   await expect(page.getByRole('heading', { name: 'Welcome back' })).toBeVisible();
   await captureScreen(page, 'account-session-expired');
+});
+
+test('account of a subscriber', async ({ page, server }) => {
+  const { account } = await createSampleProfile(server, await createModerator(server));
+  const room = await server.createRoom(account);
+  await server.uploadVideo(account, room.id, await createMp4({ sizeBytes: 28_000_000 }));
+  await openCloudApp(page, server, { account });
+  await getButton(page, 'Account').click();
+  await expect(page.getByText(/^272\sMB left/).last()).toBeVisible();
+  await captureScreen(page, 'account-vip');
+
+  await getButton(page, 'Sign out').click();
+  await captureScreen(page, 'account-sign-out');
 });
