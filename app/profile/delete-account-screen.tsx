@@ -19,7 +19,7 @@ function DeletionSummary({ email }: { email: string }) {
   return (
     <>
       <View className="items-start gap-1 py-1">
-        <Text role="heading" variant="title">
+        <Text role="heading" variant="title" maxFontSizeMultiplier={1.5}>
           {t('profile.deletion.title')}
         </Text>
         <Text color="textMuted">{t('profile.deletion.message')}</Text>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import { ActionSheet, Badge, Icon, Section, Text, Touchable, type SheetAction } from '@/components/ui';
+import { ActionSheet, Icon, Section, Text, Touchable, type SheetAction } from '@/components/ui';
 import { useI18n } from '@/hooks/use-i18n';
 import { useTheme } from '@/hooks/use-theme';
 import { movePhoto, type DraftPhoto } from '@/lib/profile/draft';
@@ -10,11 +10,12 @@ import { PROFILE_LIMITS } from '@/shared/cloud-limits';
 import { ProfilePhoto } from './profile-photo';
 import type { DraftEditor } from './use-profile-draft';
 
-function AddPhotosTile({ editor: { draft, addPhotos, isAddingPhotos } }: { editor: DraftEditor }) {
+function AddPhotosTile({ editor: { addPhotos, isAddingPhotos } }: { editor: DraftEditor }) {
   const { t } = useI18n();
   const { colors } = useTheme();
   return (
-    <View className={draft.photos.length === 0 ? 'w-full p-1' : 'w-1/3 p-1'}>
+    // It fills the rest of the row, and takes a row of its own where its label needs more than one column.
+    <View className="min-w-[120px] grow basis-1/3 p-1">
       <Touchable
         label={t('profile.photos.add')}
         aria-busy={isAddingPhotos}
@@ -73,10 +74,24 @@ export function PhotoGrid({ editor }: { editor: DraftEditor }) {
       <View className="-m-1 flex-row flex-wrap">
         {photos.map((photo, index) => (
           <View key={photo.id} className="w-1/3 p-1">
-            <Touchable label={getLabel(index)} onPress={() => setSelectedIndex(index)}>
+            <Touchable
+              label={getLabel(index)}
+              accessibilityHint={index === 0 ? t('profile.photos.cover') : undefined}
+              onPress={() => setSelectedIndex(index)}
+            >
               <ProfilePhoto uri={editor.getPhotoUri(photo)} className="rounded-xl">
                 {index === 0 && (
-                  <Badge tone="overlay" label={t('profile.photos.cover')} className="absolute bottom-1.5 start-1.5" />
+                  <View className="absolute inset-x-0 bottom-0 bg-scrim/60 px-1 py-1">
+                    <Text
+                      variant="caption"
+                      weight="semibold"
+                      color="onScrim"
+                      maxFontSizeMultiplier={1.4}
+                      className="text-center"
+                    >
+                      {t('profile.photos.cover')}
+                    </Text>
+                  </View>
                 )}
               </ProfilePhoto>
             </Touchable>

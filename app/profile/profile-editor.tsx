@@ -7,6 +7,7 @@ import { useHostingBlockers } from '@/app/account';
 import { CopyLinkButton, HeaderLinkButtons } from '@/components/link-buttons';
 import { Button, Header, Notice, Screen, SegmentedControl } from '@/components/ui';
 import { WorkProgress } from '@/components/work-progress';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useApiRefresh } from '@/hooks/use-api';
 import { confirmDiscard } from '@/hooks/use-discard-guard';
 import { useI18n } from '@/hooks/use-i18n';
@@ -37,6 +38,8 @@ export function ProfileEditor({ userId, query }: ProfileEditorProps) {
   const submission = useProfileSubmission(userId, () => setHasTriedSubmit(false));
   const publicLink = profile?.closedReason === null ? profile.link : null;
   const canSubmit = !profile || profile.review === 'rejected' || editor.hasChanges;
+  const refreshMessage = query.error && !submission.error ? formatError(query.error) : undefined;
+  useAnnouncement(refreshMessage);
 
   function submitDraft() {
     Keyboard.dismiss();
@@ -87,10 +90,10 @@ export function ProfileEditor({ userId, query }: ProfileEditorProps) {
   ];
   return (
     <Screen header={header} scrollRef={scrollRef} footer={canSubmit && submitControls}>
-      {query.error && !submission.error && (
+      {refreshMessage && (
         <Notice
           tone="warning"
-          message={formatError(query.error)}
+          message={refreshMessage}
           action={{ label: t('common.action.retry'), onPress: refreshQueries }}
         />
       )}

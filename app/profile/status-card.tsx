@@ -72,11 +72,11 @@ export function StatusCard({ profile, children }: { profile: Profile | null; chi
     <>
       <Card>
         <View className="flex-row items-center gap-3.5">
-          <View className={`rounded-full p-3 ${TONES[tone].className}`}>
-            <Icon name={icon} size={26} color={TONES[tone].color} />
+          <View className={`h-12 w-12 items-center justify-center rounded-full ${TONES[tone].className}`}>
+            <Icon name={icon} size={24} color={TONES[tone].color} />
           </View>
           <View className="flex-1 items-start gap-0.5">
-            <Text role="heading" variant="title">
+            <Text role="heading" variant="title" maxFontSizeMultiplier={1.5}>
               {t(`profile.status.${status}.title`)}
             </Text>
             <Text variant="secondary" color="textMuted">

@@ -9,7 +9,8 @@ import { createSamplePhotos, createSampleProfile, SAMPLE_TEXT } from '@/tests/su
 test.describe.configure({ mode: 'default' });
 
 test('writing and submitting a profile', async ({ page, server }) => {
-  await openCloudApp(page, server, { account: await server.createAccount() });
+  const account = await server.createAccount();
+  await openCloudApp(page, server, { account });
   await openRoute(page, 'HostedProfile');
   await getButton(page, 'Submit').click();
   await captureScreen(page, 'profile-name-missing');
@@ -46,6 +47,10 @@ test('writing and submitting a profile', async ({ page, server }) => {
   await getButton(page, 'Submit').click();
   await expect(page.getByRole('heading', { name: 'In review' })).toBeVisible();
   await captureScreen(page, 'profile-pending');
+  await (await createModerator(server)).reject(account, 'The first photo is too dark to review.');
+  await page.evaluate(() => window.sidelight.refreshQueries());
+  await expect(page.getByRole('heading', { name: 'Not approved' })).toBeVisible();
+  await captureScreen(page, 'profile-rejected');
 });
 
 test('review states', async ({ page, server }) => {
@@ -94,6 +99,11 @@ test('without VIP, and account deletion', async ({ page, server }) => {
 
   await openRoute(page, 'DeleteAccount');
   await captureScreen(page, 'delete-account');
+  await page.getByLabel('Password', { exact: true }).fill('wrong password');
+  await getButton(page, 'Delete account').click();
+  await getButton(page, 'Delete').click();
+  await expect(page.getByText('Wrong password.')).toBeVisible();
+  await captureScreen(page, 'delete-account-wrong-password');
   await page.getByLabel('Password', { exact: true }).fill(account.password);
   await getButton(page, 'Delete account').click();
   await captureScreen(page, 'delete-account-confirm');
