@@ -38,29 +38,35 @@ function PortraitLayout(parts: RecorderLayoutProps) {
   );
 }
 
-/** Text keeps to one column at the side, which leaves the subject in the middle uncovered. */
+/** Text keeps to one side and to the bottom edge, which leaves the face in the middle uncovered. */
 function LandscapeLayout(parts: RecorderLayoutProps) {
   const areSidesSwapped = useRecorderSettings((settings) => settings.areSidesSwapped);
   // The sides follow the lens, not the direction of the text.
   const isRightToLeft = useI18n().direction === 'rtl';
+  const isTextAtStart = areSidesSwapped === isRightToLeft;
   return (
     <View
       pointerEvents="box-none"
       className="flex-1 gap-2 p-2"
-      style={{ flexDirection: areSidesSwapped === isRightToLeft ? 'row' : 'row-reverse' }}
+      style={{ flexDirection: isTextAtStart ? 'row' : 'row-reverse' }}
     >
-      <View pointerEvents="box-none" className="gap-1.5" style={{ width: '32%' }}>
-        <View className="min-h-11 flex-row items-center gap-1">
-          {parts.closeButton}
-          {parts.status}
-        </View>
-        <View pointerEvents="box-none" className="flex-1 gap-1.5 overflow-hidden">
+      <View
+        pointerEvents="box-none"
+        className="flex-1 gap-1.5"
+        style={{ alignItems: isTextAtStart ? 'flex-start' : 'flex-end' }}
+      >
+        <View pointerEvents="box-none" className="w-[42%] min-w-[200px] flex-1 gap-1.5 overflow-hidden">
+          <View className="min-h-11 flex-row items-center gap-1">
+            {parts.closeButton}
+            {parts.status}
+          </View>
           {parts.prompt}
           {parts.indicators}
         </View>
-        {parts.tip}
+        <View pointerEvents="none" className="w-full max-w-[380px]">
+          {parts.tip}
+        </View>
       </View>
-      <View pointerEvents="none" className="flex-1" />
       <View pointerEvents="box-none" className="w-11 justify-between">
         <View className="h-11">{parts.switchButton}</View>
         {parts.tools}

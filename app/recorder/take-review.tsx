@@ -80,7 +80,7 @@ export function TakeReview({ take, shot: { maxDurationMs, orientation }, wasInte
         <FittedVideo uri={files.getUri(take.filePath)} aspectRatio={take.width / take.height} />
         <ScrollView
           alwaysBounceVertical={false}
-          className={isLandscape ? 'w-64 grow-0' : 'grow-0'}
+          className={isLandscape ? 'w-[36%] grow-0' : 'grow-0'}
           contentContainerClassName="grow justify-center gap-3"
         >
           {warning && <Notice tone="warning" message={warning} />}

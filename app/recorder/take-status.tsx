@@ -37,7 +37,7 @@ export function TakeStatus({ shot, startedAtMs }: { shot: Shot; startedAtMs: num
         weight="semibold"
         color={isOverLimit ? 'danger' : 'onScrim'}
         isTabular
-        className="shrink"
+        className="shrink text-center"
       >
         {maxDurationMs === null
           ? t('recorder.status', { label, elapsed })

@@ -18,6 +18,8 @@ test('recorder in landscape', async ({ page }) => {
   await getButton(page, 'Recording options').click();
   await page.getByRole('switch', { name: 'Teleprompter' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await captureScreen(page, 'recorder-landscape-teleprompter');
   await getButton(page, 'Start recording').click();
   await expect(page.getByRole('timer')).not.toContainText('0:00');
   await captureScreen(page, 'recorder-landscape-recording');
