@@ -1,6 +1,6 @@
-import type { RouteProp } from '@react-navigation/native';
 import { useState } from 'react';
 
+import type { ScreenProps } from '@/app/navigation/routes';
 import { EmptyState, Header, Screen } from '@/components/ui';
 import { findDraft } from '@/db/drafts';
 import { useI18n } from '@/hooks/use-i18n';
@@ -8,10 +8,9 @@ import { useServices } from '@/hooks/use-services';
 
 import { CorruptDraftView } from './corrupt-draft-view';
 import { EditorView } from './editor-view';
-import type { EditorRoutes } from './routes';
 
 /** Reads the draft once: from then on the editor's session holds it, and a query would parse it after every write. */
-export function EditorScreen({ route }: { route: RouteProp<EditorRoutes, 'Editor'> }) {
+export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>) {
   const { draftId, tool = 'trim' } = route.params;
   const { t } = useI18n();
   const { database } = useServices();
@@ -21,7 +20,12 @@ export function EditorScreen({ route }: { route: RouteProp<EditorRoutes, 'Editor
   if (!draft) {
     return (
       <Screen isAlwaysDark header={<Header title={t('editor.title')} />}>
-        <EmptyState illustration="film-outline" title={t('common.error.title')} message={t('editor.missing')} />
+        <EmptyState
+          illustration="film-outline"
+          title={t('common.error.title')}
+          message={t('editor.missing')}
+          action={{ label: t('common.action.close'), onPress: navigation.goBack }}
+        />
       </Screen>
     );
   }
