@@ -20,6 +20,15 @@ test('a recipient opens the room and switches version by keyboard alone', async 
   });
 });
 
+test('a desktop player seeks to the first frame, which replaces the poster', async ({ page, server }) => {
+  const { room } = await createSampleRoom(server);
+  await page.setViewportSize({ width: 1280, height: 860 });
+
+  await openRoomPage(page, room.link);
+
+  await expect(page.locator('video')).toHaveJSProperty('currentTime', 0.001);
+});
+
 test('a note keeps the time at which typing began', async ({ page, server }) => {
   const { account, room } = await createRoomWithVideo(server);
   await openRoomPage(page, room.link);

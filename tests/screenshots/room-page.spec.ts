@@ -16,6 +16,8 @@ test('PIN, wrong PIN, locked and unavailable', async ({ page, server }) => {
   await captureScreen(page, 'room-page-locked');
   await page.goto(`${server.url}/r/unknown`);
   await captureScreen(page, 'room-page-unavailable');
+  await page.goto(`${server.url}/unknown`);
+  await captureScreen(page, 'room-page-not-found');
 });
 
 test('room, note and report', async ({ page, server }) => {
@@ -30,9 +32,9 @@ test('room, note and report', async ({ page, server }) => {
   await captureScreen(page, 'room-page-note-sent');
   await page.getByRole('button', { name: 'Report' }).click();
   await captureScreen(page, 'room-page-report');
-  await page.reload();
-  await seekVideo(page, 4);
   await page.setViewportSize({ width: 1280, height: 860 });
+  await page.reload();
+  await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
   await captureScreen(page, 'room-page-desktop');
 });
 
