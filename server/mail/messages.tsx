@@ -1,3 +1,4 @@
+import type { CSSProperties } from 'react';
 import { renderToStaticMarkup } from 'react-dom/server';
 
 import { COLORS, RADII } from '@/constants/design-tokens';
@@ -18,20 +19,40 @@ interface Message {
 
 const colors = COLORS.light;
 
+const STYLES = {
+  body: { margin: 0, padding: 16, background: colors.background, color: colors.text, font: '15px/1.5 sans-serif' },
+  card: { maxWidth: 480, margin: 'auto', overflow: 'hidden', borderRadius: RADII.sheet, background: colors.surface },
+  banner: { padding: '20px 24px', background: colors.featured, color: colors.accent, fontSize: 17, fontWeight: 700 },
+  heading: { margin: 0, fontSize: 22, lineHeight: 1.3 },
+  code: {
+    margin: '20px 0',
+    padding: 12,
+    borderRadius: RADII.card,
+    background: colors.surfaceMuted,
+    fontSize: 34,
+    fontWeight: 700,
+    letterSpacing: 6,
+    textAlign: 'center',
+  },
+  footer: { margin: 0, fontSize: 13, color: colors.textMuted },
+} satisfies Record<string, CSSProperties>;
+
 // Mail clients load no style sheets and webmail drops the root element, so the styles and the direction are inline.
 function renderMail(language: Language, { subject, body, code, footer }: Message): MailContent {
   const html = renderToStaticMarkup(
     <html lang={language}>
-      <body style={{ padding: 16, background: colors.background, color: colors.text, font: '15px/1.5 sans-serif' }}>
-        <div
-          dir={getTextDirection(language)}
-          style={{ maxWidth: 420, margin: 'auto', padding: 32, borderRadius: RADII.sheet, background: colors.surface }}
-        >
-          <strong style={{ color: colors.accentText }}>Sidelight</strong>
-          <h1 style={{ fontSize: 22 }}>{subject}</h1>
-          <p>{body}</p>
-          {code && <p style={{ fontSize: 34, fontWeight: 700, letterSpacing: 6 }}>{code}</p>}
-          <p style={{ fontSize: 13, color: colors.textMuted }}>{footer}</p>
+      <head>
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+      </head>
+      <body style={STYLES.body}>
+        <div dir={getTextDirection(language)} style={STYLES.card}>
+          <div style={STYLES.banner}>Sidelight</div>
+          <div style={{ padding: 24 }}>
+            <h1 style={STYLES.heading}>{subject}</h1>
+            <p>{body}</p>
+            {code && <p style={STYLES.code}>{code}</p>}
+            <p style={STYLES.footer}>{footer}</p>
+          </div>
         </div>
       </body>
     </html>,

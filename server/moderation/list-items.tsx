@@ -25,11 +25,13 @@ function Item({ targetType, title, details, date, href, children }: ItemProps) {
       <span className="item-icon">
         <Icon name={targetType === 'room' ? 'video' : 'person'} />
       </span>
-      <div className="item-text">
-        <h2 dir="auto">{href ? <a href={href}>{title}</a> : title}</h2>
+      <div>
+        <h2>
+          <bdi>{href ? <a href={href}>{title}</a> : title}</bdi>
+        </h2>
         {details.map((detail, index) => (
-          <p key={index} className="secondary" dir="auto">
-            {detail}
+          <p key={index} className="secondary">
+            <bdi>{detail}</bdi>
           </p>
         ))}
       </div>

@@ -19,7 +19,7 @@ export function sendSignInPage(response: Response, { csrfToken, refusedEmail }: 
           <input type="hidden" name="csrfToken" value={csrfToken} />
           <label className="field">
             {t('moderation.email')}
-            <input name="email" type="email" autoComplete="username" defaultValue={refusedEmail} required />
+            <input name="email" type="email" dir="ltr" autoComplete="username" defaultValue={refusedEmail} required />
           </label>
           <label className="field">
             {t('moderation.password')}

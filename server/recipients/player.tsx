@@ -67,7 +67,9 @@ export function VersionList({ t, versions, isDownloadEnabled }: CommonProps & { 
               {version.posterUrl ? <img src={version.posterUrl} alt="" /> : <Icon name="video" />}
             </span>
             <span className="version-text">
-              <bdi id={`label-${version.id}`}>{version.label}</bdi>
+              <span id={`label-${version.id}`}>
+                <bdi>{version.label}</bdi>
+              </span>
               <span className="secondary">{`${version.ratio} · ${version.timecode}`}</span>
             </span>
           </label>

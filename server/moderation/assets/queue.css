@@ -7,8 +7,9 @@ header {
 
   nav {
     display: flex;
-    flex-wrap: wrap;
-    gap: 0 24px;
+    gap: min(24px, 4vw);
+    overflow-x: auto;
+    white-space: nowrap;
   }
 
   a {
@@ -17,6 +18,7 @@ header {
     color: inherit;
     font: 700 var(--font-body) var(--heading);
     text-decoration: none;
+    outline-offset: -2px;
   }
 
   [aria-current] {
@@ -56,6 +58,12 @@ main.stack {
   max-width: 72rem;
   margin: auto;
   padding: 28px 16px;
+}
+
+@media (max-width: 30rem) {
+  main h1 {
+    font: 700 var(--font-title) var(--heading);
+  }
 }
 
 .warning {
@@ -153,9 +161,4 @@ main.stack {
   border-radius: 12px;
   background: var(--surfaceMuted);
   place-items: center;
-}
-
-.item-text {
-  display: grid;
-  justify-items: start;
 }

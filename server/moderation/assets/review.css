@@ -47,7 +47,7 @@
 .photo-changes,
 .videos {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(8.5rem, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(8.5rem, 45%), 1fr));
   gap: 8px;
   padding: 0;
   list-style: none;
@@ -83,8 +83,9 @@
 
   .pill {
     position: absolute;
-    top: 8px;
+    bottom: 8px;
     inset-inline-start: 8px;
+    background: var(--surface);
   }
 }
 

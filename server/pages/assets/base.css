@@ -33,6 +33,15 @@ body {
   overflow-wrap: anywhere;
 }
 
+/* By default these languages break a line inside a word. */
+body:lang(ja) {
+  word-break: auto-phrase;
+}
+
+body:lang(ko) {
+  word-break: keep-all;
+}
+
 h1 {
   font: 700 var(--font-display) var(--heading);
   letter-spacing: -0.02em;
@@ -131,6 +140,7 @@ h2 {
   border-radius: 12px;
   background: color-mix(in srgb, currentColor 8%, transparent);
   text-align: start;
+  text-wrap: wrap;
 }
 
 .success {

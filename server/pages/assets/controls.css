@@ -88,9 +88,9 @@ legend {
   }
 }
 
-/* The live region stays rendered while it is empty, so its gap in the stack is cancelled. */
+/* The live region stays rendered while it is empty, but outside the stack, where it would add a gap. */
 .form-status:not(:has(> :not([hidden]))) {
-  margin-top: -12px;
+  position: absolute;
 }
 
 /* A bottom sheet on a phone, and centred on a wider screen. */

@@ -114,7 +114,7 @@ footer {
   }
 }
 
-@media (width < 48rem) {
+@media (width < 48rem) and (orientation: portrait) {
   /* The only crop, which keeps the name on the first screen. Faces are usually above the centre. */
   .hero img {
     width: 100%;
@@ -123,12 +123,13 @@ footer {
   }
 }
 
-@media (min-width: 48rem) {
+/* A short window, such as a phone on its side, would crop the cover to a strip. */
+@media (min-width: 48rem), (orientation: landscape) {
   .hero {
     grid-template: auto / minmax(0, 5fr) minmax(0, 6fr);
     align-items: center;
     gap: 5vw;
-    padding: 56px max(32px, 50% - 36rem);
+    padding: min(56px, 5vw) max(32px, 50% - 36rem);
 
     &:has([data-orientation='landscape']) {
       grid-template-columns: minmax(0, 6fr) minmax(0, 5fr);
@@ -144,7 +145,9 @@ footer {
     gap: 28px;
     padding: 0;
   }
+}
 
+@media (min-width: 48rem) {
   .gallery {
     gap: 16px;
     padding: 56px 32px 0;

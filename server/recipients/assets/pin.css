@@ -1,7 +1,7 @@
 .pin {
   position: relative;
   display: flex;
-  gap: 8px;
+  gap: min(8px, 1.5vw);
 
   input {
     width: 100%;
@@ -27,9 +27,9 @@
     span {
       display: grid;
       flex: 1;
-      min-height: 56px;
+      min-height: min(56px, 15vw);
       border: 1px solid color-mix(in srgb, var(--textMuted) 50%, var(--border));
-      border-radius: 12px;
+      border-radius: min(12px, 3vw);
       background: var(--surfaceMuted);
       font: 700 var(--font-title) var(--heading);
       place-items: center;

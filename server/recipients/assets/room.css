@@ -8,7 +8,7 @@ body {
 }
 
 footer p {
-  flex: 1 1 10rem;
+  flex: 1 1 8rem;
 }
 
 .room-heading {
@@ -148,7 +148,6 @@ video {
 
 .version-text {
   display: grid;
-  justify-items: start;
   font: 700 var(--font-body) var(--heading);
 }
 
