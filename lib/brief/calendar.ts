@@ -1,6 +1,7 @@
 // Calendar dates are yyyy-MM-dd strings, computed in UTC so that the device's zone cannot shift them.
 
-const DAY_MS = 86_400_000;
+const HOUR_MS = 3_600_000;
+const DAY_MS = 24 * HOUR_MS;
 
 const formatIsoDate = (timeMs: number) => new Date(timeMs).toISOString().slice(0, 10);
 
@@ -15,6 +16,12 @@ export function isValidDate(year: number, month: number, day: number): boolean {
 
 export function addDays(date: string, dayCount: number): string {
   return formatIsoDate(Date.parse(date) + dayCount * DAY_MS);
+}
+
+/** `time` is HH:mm. */
+export function addHours(date: string, time: string, hourCount: number): { date: string; time: string } {
+  const result = new Date(Date.parse(`${date}T${time}Z`) + hourCount * HOUR_MS).toISOString();
+  return { date: result.slice(0, 10), time: result.slice(11, 16) };
 }
 
 export function countDaysBetween(earlierDate: string, laterDate: string): number {

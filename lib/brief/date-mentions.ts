@@ -1,13 +1,15 @@
-import { captureEach, createMention, type DateMention, type DateParts } from './date-parts';
-import { findDatesInWords } from './dates-in-words';
+import { captureEach, createMention, type DateMention } from './date-parts';
+import { findDatesInWords, findWeekdayOfMonth } from './dates-in-words';
 import { BOUNDARY, type Lexicon } from './lexicon';
-import { findNearest, getGap, joinRanges, keepLongest, type Sentence } from './sentence';
+import { findRelativeDates } from './relative-dates';
+import { findNearest, getGap, joinRanges, keepLongest, overlaps, type Sentence } from './sentence';
 import type { TextRange } from './types';
 
 const YEAR = '20\\d\\d';
-const YEAR_FIRST_DATE = /(?<!\d)(20\d\d) ?[-/.] ?(\d\d?) ?[-/.] ?(\d\d?)(?!\d)/g;
+const YEAR_FIRST_DATE = /(?<!\d[./]?)(20\d\d) ?[-/.] ?(\d\d?) ?[-/.] ?(\d\d?)(?!\d)/g;
 const FULL_NUMERIC_DATE = /(?<!\d[./]?)(\d\d?)([-/.]) ?(\d\d?)\2(?: ?(20\d\d)|(\d\d))(?![\d:]|[./-]\d\d(?![./]))/g;
-const SHORT_NUMERIC_DATE = /(?<![\d/$£€]|\d[.:])(\d\d?)(?:\/(\d\d?)|\. ?(\d\d?)\.(?!\d)|\.(\d\d))(?![\d/%]|\.\d)/g;
+const SHORT_NUMERIC_DATE =
+  /(?<![\d/$£€]|\d[.:])(\d\d?)(?:\/(\d\d?)|\. ?(\d\d?)\.(?!\d)|\.(\d\d|\d(?= ?\([월화수목금토일])))(?![\d/%]|\.\d)/g;
 /** The largest gap between a weekday and the date that it belongs to: "Friday, the 15th". */
 const MAX_WEEKDAY_GAP = 7;
 
@@ -43,7 +45,6 @@ function findNamedDates(sentence: Sentence): DateMention[] {
       () =>
         `${month()}\\.? ?(?:the )?(?:\\d\\d?(?:st|nd|rd|th)?-(?=\\d\\d?(?![\\d:])))?${getDaySource(lexicon)}(?! ?[ap]\\.?m)${year()}`,
     )
-    .filter((match) => !dayFirstDates.some((date) => date.start < match.start && date.end > match.start))
     .map(({ groups, ...range }) =>
       createMention(range, {
         kind: 'named',
@@ -52,7 +53,15 @@ function findNamedDates(sentence: Sentence): DateMention[] {
         year: parseYear(groups[13]),
       }),
     );
-  return [...dayFirstDates, ...monthFirstDates];
+  // Two readings overlap in "17 Sept 28 Sept" and "Sept 17 Sept 28". In English the first to start decides.
+  const dates: DateMention[] = [];
+  const ownMonthFirstDates = monthFirstDates.filter(
+    (date) => lexicon.language === 'en' || !dayFirstDates.some((other) => overlaps(date, other)),
+  );
+  for (const date of [...dayFirstDates, ...ownMonthFirstDates].sort((first, second) => first.start - second.start)) {
+    if (!dates.some((other) => overlaps(date, other))) dates.push(date);
+  }
+  return dates;
 }
 
 /** Finds dates such as "5月14日". */
@@ -108,6 +117,7 @@ function findNumericDates(sentence: Sentence): DateMention[] {
   const shortDates = sentence
     .matchRegExp(SHORT_NUMERIC_DATE)
     .filter((match) => match.groups[3] === undefined || isDottedDate(sentence, match))
+    .filter((match) => !sentence.findNear('half', match, 0) || !isQuantity(sentence, match))
     .filter(
       (match) =>
         !sentence.findNear('threeQuarter', match, 0) &&
@@ -126,38 +136,13 @@ function findNumericDates(sentence: Sentence): DateMention[] {
   return [...yearFirstDates, ...fullDates, ...shortDates];
 }
 
-/** Matches a `concept` whose pattern holds a number, and passes that number to `createParts`. */
-function findCountedDates(
-  sentence: Sentence,
-  concept: 'inDays' | 'inHours' | 'inWeeks' | 'dayOfMonth',
-  createParts: (count: number) => DateParts,
-): DateMention[] {
-  const { lexicon } = sentence;
-  if (!sentence.mayMatch(lexicon.getPattern(concept))) return [];
-  const number =
-    concept === 'dayOfMonth' ? '(?<![\\d:./])(\\d\\d?)(?![\\d:/]|\\.\\d)' : `(${lexicon.smallNumberSource})`;
-  return sentence
-    .matchSource(`counted ${concept}`, () => lexicon.getSource(concept).replace(/#/g, number))
-    .map((match) => createMention(match, createParts(lexicon.parseNumber(match.groups.find(Boolean) ?? '0'))));
-}
-
-function findRelativeDates(sentence: Sentence): DateMention[] {
-  const createRelativeParts = (dayCount: number): DateParts => ({ kind: 'relative', dayCount: Math.floor(dayCount) });
-  const dayCounts = { today: 0, tomorrow: 1, dayAfterTomorrow: 2 };
-  return [
-    ...sentence
-      .findAny(['today', 'tomorrow', 'dayAfterTomorrow'])
-      .map((term) => createMention(term, { kind: 'relative', dayCount: dayCounts[term.concept] })),
-    ...findCountedDates(sentence, 'inDays', createRelativeParts),
-    ...findCountedDates(sentence, 'inHours', (hourCount) => createRelativeParts(hourCount / 24)),
-    ...findCountedDates(sentence, 'inWeeks', (weekCount) => createRelativeParts(weekCount * 7)),
-    ...findCountedDates(sentence, 'dayOfMonth', (day) => ({ kind: 'dayOfMonth', day })),
-  ];
-}
-
 function createWeekdayMention(sentence: Sentence, range: TextRange, weekday: number): DateMention {
   const dayOfMonth = /^,? (\d\d?)(?:st|nd|rd|th)?(?![\d:a-z]|\.\d)/.exec(sentence.text.slice(range.end));
-  if (dayOfMonth && !isQuantity(sentence, { start: range.end, end: range.end + dayOfMonth[0].length })) {
+  // In English a word after the number makes it a count: "by Friday, 2 takes each".
+  const isCount =
+    sentence.lexicon.language === 'en' &&
+    /^,? \d\d? (?!at |by |before |noon|mid|eod|cob)[a-z]/.test(sentence.text.slice(range.end));
+  if (dayOfMonth && !isCount && !isQuantity(sentence, { start: range.end, end: range.end + dayOfMonth[0].length })) {
     const end = range.end + dayOfMonth[0].length;
     return { start: range.start, end, weekday, parts: { kind: 'dayOfMonth', day: Number(dayOfMonth[1]) } };
   }
@@ -172,7 +157,8 @@ function mergeRestatedDates(dates: DateMention[]): DateMention[] {
   const mergedDates: DateMention[] = [];
   for (const date of dates) {
     const previous = mergedDates[mergedDates.length - 1];
-    const isRestated = previous?.parts.kind === 'relative' && getGap(previous, date) <= 3;
+    const isCounted = previous && ['relative', 'hoursAhead'].includes(previous.parts.kind);
+    const isRestated = isCounted && getGap(previous, date) <= 3;
     if (isRestated)
       mergedDates[mergedDates.length - 1] = {
         ...(date.parts.kind === 'weekday' ? previous : date),
@@ -181,6 +167,12 @@ function mergeRestatedDates(dates: DateMention[]): DateMention[] {
     else mergedDates.push(date);
   }
   return mergedDates;
+}
+
+function addWeekLater(sentence: Sentence, date: DateMention): DateMention {
+  const isNamedDay = date.parts.kind === 'weekday' || (date.parts.kind === 'relative' && date.parts.dayCount <= 1);
+  const term = isNamedDay && sentence.findNear('weekLater', date, 1);
+  return term ? { ...date, ...joinRanges(date, term), isWeekLater: true } : date;
 }
 
 /** Returns the dates that `sentence` states, in text order. A weekday beside a date becomes part of it. */
@@ -212,7 +204,8 @@ export function findDateMentions(sentence: Sentence): DateMention[] {
       getGap(date, match) <= MAX_WEEKDAY_GAP &&
       !sentence.has('rangeConnector', { start: Math.min(date.end, match.end), end: Math.max(date.start, match.start) });
     if (isAttached) Object.assign(date, joinRanges(date, match), { weekday });
-    else weekdayDates.push(createWeekdayMention(sentence, match, weekday));
+    else
+      weekdayDates.push(findWeekdayOfMonth(sentence, match, weekday) ?? createWeekdayMention(sentence, match, weekday));
   }
-  return mergeRestatedDates(keepLongest([...dates, ...weekdayDates]));
+  return mergeRestatedDates(keepLongest([...dates, ...weekdayDates])).map((date) => addWeekLater(sentence, date));
 }

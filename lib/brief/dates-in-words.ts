@@ -1,6 +1,7 @@
 import { captureEach, createMention, type DateMention } from './date-parts';
 import { BOUNDARY } from './lexicon';
 import { joinRanges, type Match, type Sentence } from './sentence';
+import type { TextRange } from './types';
 
 function matchMonths(sentence: Sentence): Match[] {
   const { lexicon } = sentence;
@@ -60,6 +61,16 @@ function findMonthEnds(sentence: Sentence, months: Match[]): DateMention[] {
     const term = sentence.findNear('endOfMonth', range, 1);
     return term ? createMention(joinRanges(range, term), { kind: 'endOfMonth', month }) : [];
   });
+}
+
+/** Returns the date of "the first Monday in April", given the range of its weekday. */
+export function findWeekdayOfMonth(sentence: Sentence, range: TextRange, weekday: number): DateMention | undefined {
+  const term = sentence.findAny(['firstOfMonth', 'lastOfMonth']).find(({ end }) => end === range.start - 1);
+  const month =
+    term && matchMonths(sentence).find(({ start }) => start > range.end && start <= range.end + ' of '.length);
+  if (!term || !month) return undefined;
+  const parts = { month: getMatchedMonth(month), isLast: term.concept === 'lastOfMonth' };
+  return { ...createMention(joinRanges(term, month), { kind: 'weekdayOfMonth', ...parts }), weekday };
 }
 
 /** Finds the dates whose day is not written in digits. */

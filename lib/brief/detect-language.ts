@@ -26,7 +26,8 @@ export function detectLanguage(foldedText: string): BriefLanguage | null {
   );
   if (script) return script[0];
 
-  const words = sample.match(/[a-z]+/g) ?? [];
+  // After a digit, "am" is no German word.
+  const words = sample.replace(/\d ?am\b/g, '').match(/[a-z]+/g) ?? [];
   let bestLanguage: BriefLanguage | null = null;
   let bestCount = words.length * MIN_COMMON_WORD_FRACTION;
   for (const language of BRIEF_LANGUAGES) {

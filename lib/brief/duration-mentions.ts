@@ -106,13 +106,11 @@ function findElidedDuration(sentence: Sentence, previous: DurationMention | unde
 
 /** Returns the durations that `sentence` states, in text order. */
 export function findDurationMentions(sentence: Sentence): DurationMention[] {
-  const fixedDurations = sentence.lexicon.fixedDurations
-    .filter(([, pattern]) => sentence.mayMatch(pattern))
-    .flatMap(([seconds, { source }]) =>
-      sentence
-        .matchSource(`fixedDuration ${seconds}`, () => source)
-        .map(({ start, end }) => ({ start, end, seconds, lowerSeconds: null, isExplicit: true })),
-    );
+  const fixedDurations = sentence.lexicon.fixedDurations.flatMap(([seconds, pattern]) =>
+    sentence
+      .matchPattern(pattern)
+      .map(({ start, end }) => ({ start, end, seconds, lowerSeconds: null, isExplicit: true })),
+  );
   const notatedDurations = (
     sentence.hasDigit ? [...sentence.matchRegExp(CLOCK_DURATION), ...sentence.matchRegExp(PRIME_DURATION)] : []
   ).flatMap((match) => {

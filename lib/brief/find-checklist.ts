@@ -77,11 +77,12 @@ export function findChecklistTopics(
 }
 
 export function findSubtitles(sentences: Sentence[]): Suggestion<true> | null {
-  for (const sentence of sentences) {
-    const terms = sentence.find('subtitles');
-    if (terms[0]) return terms.some((term) => isNegated(sentence, term)) ? null : sentence.suggest(true, terms[0]);
-  }
-  return null;
+  const mentions = sentences.filter((sentence) => sentence.has('subtitles'));
+  // A statement settles what a question only raises.
+  const sentence = mentions.find(({ text }) => !text.endsWith('?')) ?? mentions[0];
+  const terms = sentence?.find('subtitles') ?? [];
+  if (!sentence || !terms[0] || terms.some((term) => isNegated(sentence, term))) return null;
+  return sentence.suggest(true, terms[0]);
 }
 
 /** Lists the files of a brief that asks for separate ones: the slate, then each named or counted piece. */

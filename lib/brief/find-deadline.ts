@@ -1,117 +1,17 @@
-import { addDays, countDaysBetween } from './calendar';
+import { addDays } from './calendar';
 import { findDateMentions } from './date-mentions';
-import type { DateMention } from './date-parts';
-import { inferDateOrder, resolveDate, type DateOrder, type ResolvedDate } from './resolve-date';
-import { mergeDateRanges, MIN_DEADLINE_SCORE, scoreDeadline } from './score-deadline';
-import { contains, findBest, findNearest, getGap, joinRanges, type Sentence } from './sentence';
+import { findTime, listCandidates, MAX_TIME_GAP, type Candidate } from './deadline-candidates';
+import { inferDateOrder } from './resolve-date';
+import { MIN_DEADLINE_SCORE } from './score-deadline';
+import { findBest, findNearest, getGap, joinRanges, type Sentence } from './sentence';
 import { readSource } from './source-text';
-import { CHAT_TIMESTAMP } from './split-sentences';
-import { findTimeMentions, findZoneMentions, type TimeMention } from './time-mentions';
+import { findTimeMentions, type TimeMention } from './time-mentions';
 import type { BriefLanguage, DeadlineSuggestion, ParseBriefOptions, TextRange } from './types';
+import { findZoneMentions } from './zone-mentions';
 
-interface Candidate extends ResolvedDate {
-  sentence: Sentence;
-  nextSentence: Sentence | undefined;
-  mention: DateMention;
-  /** The text between the neighbouring dates. */
-  window: TextRange;
-  /** Whether the date is in an older message that a reply quotes. */
-  isQuoted: boolean;
-  score: number;
-}
-
-/** "Tomorrow" counts from a message's own date if that is at most this long before the import. */
-const MAX_MESSAGE_AGE_DAYS = 30;
-const MAX_TIME_GAP = 45;
 const MIN_OVERDUE_SCORE = 4;
 const OVERDUE_PENALTY = 1.5;
 const QUOTED_PENALTY = 3;
-
-function isMessageHeader(sentence: Sentence): boolean {
-  const label = sentence.getLabel();
-  return (
-    CHAT_TIMESTAMP.test(sentence.text) ||
-    sentence.has('replyHeader') ||
-    (label !== null && sentence.find('sentHeader').some(({ start, end }) => start === 0 && end >= label.end - 2))
-  );
-}
-
-/** Returns the evidence beyond the date's own sentence terms. `previousSentence` is one without dates. */
-function scoreContext(candidate: Candidate, previousSentence: Sentence | undefined, referenceDate: string): number {
-  if (candidate.score < 0) return 0;
-  const isAnnounced = previousSentence?.has('deadline') === true && !previousSentence.has('negation');
-  const isExtended =
-    previousSentence?.has('extension') === true && !previousSentence.has('negation') && !previousSentence.has('shoot');
-  const isTimed = candidate.date > referenceDate && findTime(candidate)?.sentence === candidate.sentence;
-  if (candidate.score >= MIN_DEADLINE_SCORE) return (isExtended ? 4 : 0) + (isTimed ? 0.5 : 0);
-  // Of the dates that no term explains, one with a time and a label or zone is the deadline.
-  const { sentence } = candidate;
-  const isScheduled = isTimed && (sentence.getLabel() !== null || findZoneMentions(sentence).length > 0);
-  return isScheduled || isAnnounced ? MIN_DEADLINE_SCORE : 0;
-}
-
-function listCandidates(
-  sentences: Sentence[],
-  mentions: DateMention[][],
-  order: DateOrder,
-  referenceDate: string,
-): Candidate[] {
-  let messageDate = referenceDate;
-  let isQuoted = false;
-  return sentences.flatMap((sentence, sentenceIndex) => {
-    const dates = mergeDateRanges(sentence, mentions[sentenceIndex] ?? []);
-    isQuoted ||= sentence.has('replyHeader');
-    if (dates[0] && isMessageHeader(sentence)) {
-      const sentDate = resolveDate(dates[0], order, referenceDate)?.date ?? referenceDate;
-      const ageDays = countDaysBetween(sentDate, referenceDate);
-      if (ageDays >= 0 && ageDays <= MAX_MESSAGE_AGE_DAYS) messageDate = sentDate;
-      return [];
-    }
-    return dates.flatMap((mention, index) => {
-      const resolvedDate = resolveDate(mention, order, messageDate);
-      if (!resolvedDate) return [];
-      const window = { start: dates[index - 1]?.end ?? 0, end: dates[index + 1]?.start ?? sentence.text.length };
-      const nextSentence = mentions[sentenceIndex + 1]?.length === 0 ? sentences[sentenceIndex + 1] : undefined;
-      const candidate = {
-        ...resolvedDate,
-        sentence,
-        nextSentence,
-        mention,
-        window,
-        isQuoted,
-        score: scoreDeadline(sentence, dates, index),
-      };
-      const previousSentence = mentions[sentenceIndex - 1]?.length === 0 ? sentences[sentenceIndex - 1] : undefined;
-      return { ...candidate, score: candidate.score + scoreContext(candidate, previousSentence, referenceDate) };
-    });
-  });
-}
-
-function findTime({
-  sentence,
-  nextSentence,
-  mention,
-  window,
-}: Candidate): { sentence: Sentence; time: TimeMention } | null {
-  const times = findTimeMentions(sentence, [mention]).filter(
-    (time) => contains(window, time) && getGap(time, mention) <= MAX_TIME_GAP,
-  );
-  // A time directly after the previous date is that date's.
-  const ownTimes = times.filter(
-    ({ start }) => window.start === 0 || start > mention.start || start - window.start > mention.start - start,
-  );
-  const time = findNearest(ownTimes, mention);
-  if (time) return { sentence, time };
-  if (!nextSentence || CHAT_TIMESTAMP.test(nextSentence.text)) return null;
-
-  const [nextTime] = findTimeMentions(nextSentence, []);
-  const isContinuation =
-    nextTime &&
-    !nextSentence.has('otherEvent') &&
-    !nextSentence.has('max') &&
-    (nextTime.start <= 8 || nextSentence.has('deadline'));
-  return isContinuation ? { sentence: nextSentence, time: nextTime } : null;
-}
 
 /** Finds the time of "we need it by 4pm that day". */
 function findSameDayTime(sentences: Sentence[]): { sentence: Sentence; time: TimeMention } | undefined {
@@ -168,7 +68,7 @@ export function findDeadline(
   const date = timed?.time.isNextDay ? addDays(best.date, 1) : best.date;
   const deadline = {
     date,
-    time: timed?.time.time ?? null,
+    time: best.time ?? timed?.time.time ?? null,
     utcOffsetMinutes: zoned?.zone.getOffsetMinutes(date) ?? null,
   };
   return {

@@ -1,11 +1,12 @@
 import { findDurationMentions, type DurationMention } from './duration-mentions';
 import { contains, findBest, findNearest, getGap, type Sentence } from './sentence';
 import { findSubject } from './subject';
-import type { ParsedBrief, Suggestion } from './types';
+import type { ParsedBrief, Suggestion, TextRange } from './types';
 
 const MAX_BOUND_GAP = 40;
 const MAX_DURATION_SEC = 3600;
 const MIN_DURATION_SCORE = 1;
+const CORRECTION_SCORE = 2;
 /** A limit this small with no subject is a photo's or a document's. */
 const MAX_ATTACHMENT_MB = 10;
 
@@ -15,6 +16,19 @@ interface DurationCandidate {
   bound: 'min' | 'max' | null;
   score: number;
 }
+
+/** True for the last value of "60 seconds, not 2 minutes". */
+function isReplaced(sentence: Sentence, value: TextRange): boolean {
+  const isBound = (term: TextRange) => sentence.findNear('max', term, 0) !== undefined;
+  return (
+    sentence.find('superseded').some((term) => term.end <= value.start && getGap(term, value) <= 1 && !isBound(term)) ||
+    (sentence.has('extension') &&
+      sentence.find('supersededAfter').some((term) => term.start >= value.end && getGap(term, value) <= 1))
+  );
+}
+
+/** A correction outranks the limit that an earlier message gave. */
+const getCorrectionScore = (sentence: Sentence) => (sentence.has('extension') ? CORRECTION_SCORE : 0);
 
 /** Returns the bound that is nearest to `mention` and nearer to it than to any other of `mentions`. */
 function findBound(sentence: Sentence, mention: DurationMention, mentions: DurationMention[]): 'min' | 'max' | null {
@@ -68,7 +82,8 @@ export function findDurations(
     return mentions.flatMap((mention): DurationCandidate[] => {
       const bound = mention.lowerSeconds === null ? findBound(sentence, mention, mentions) : 'max';
       const score = scoreDuration(sentence, mention, bound !== null, hasSeparateFiles);
-      return score >= MIN_DURATION_SCORE ? [{ sentence, mention, bound, score }] : [];
+      if (score < MIN_DURATION_SCORE || isReplaced(sentence, mention)) return [];
+      return [{ sentence, mention, bound, score: score + getCorrectionScore(sentence) }];
     });
   });
   // Of equally likely lengths the longest is the whole video's, and the others are its parts.
@@ -117,10 +132,10 @@ export function findMaxFileSize(sentences: Sentence[]): Suggestion<number> | nul
           sentence.findAny(['min', 'max']).filter((term) => getGap(term, match) <= 3),
           match,
         )?.concept === 'min';
-      if (sizeMB <= 0 || isAttachment || isMinimum) return [];
+      if (sizeMB <= 0 || isAttachment || isMinimum || isReplaced(sentence, match)) return [];
       return {
         suggestion: sentence.suggest(sizeMB, match),
-        score: (isVideo ? 1 : 0) + (sentence.has('max') ? 1 : 0) - (isSmall ? 2 : 0),
+        score: (isVideo ? 1 : 0) + (sentence.has('max') ? 1 : 0) - (isSmall ? 2 : 0) + getCorrectionScore(sentence),
       };
     });
   });

@@ -37,6 +37,7 @@ function computeFoldedCharacter(character: string): string {
   if (zero !== undefined) return String(codePoint - zero);
   // A circled number is a bullet: as a digit it would join the value after it.
   if (/[①-⑳]/.test(character)) return '•';
+  if (character === '½') return '.5';
   const normalized = character.normalize(codePoint <= LAST_CYRILLIC_CODE_POINT ? 'NFKD' : 'NFKC').toLowerCase();
   return REPLACEMENTS.reduce((text, [pattern, replacement]) => text.replace(pattern, replacement), normalized);
 }

@@ -16,8 +16,8 @@ export const BOUNDARY = `(?!(?<=${LETTER})${LETTER})`;
 const SEPARATOR = '(?:[ -](?![ -]))*';
 const ABSENT: PrunedPattern = { source: `(?:${NO_MATCH})`, keywords: [] };
 const DIGITS = String.raw`(?<![\d.]|\d[,:/])\d{1,5}(?:[.,]\d{1,3})?|(?<=[a-z]\.)\d{1,5}`;
-/** The "(2)" of "two (2) minutes". */
-const RESTATED_DIGITS = String.raw`(?: \(\d+\))?`;
+/** The parenthesis of "two (2) minutes" and "2 (two) minutes". */
+const RESTATED_NUMBER = String.raw`(?: \((?:\d+|[a-zа-я -]{3,20})\))?`;
 
 const LATIN_LANGUAGES: BriefLanguage[] = ['es', 'fr', 'de', 'it', 'pt'];
 /** English terms that other Latin-script languages borrow. The rest has false friends, such as Italian "due". */
@@ -45,7 +45,21 @@ const RELATIVE_DATE_CONCEPTS: Concept[] = [
   'inHours',
   'inWeeks',
   'thisMonth',
+  'dayBefore',
+  'daysBefore',
+  'hoursBefore',
 ];
+
+/** Returns the value of each spelling that `foldedText` contains, the longest spelling first. */
+function readSpellings(spellingsByValue: Record<number, string>, foldedText: string): Map<string, number> {
+  const entries = Object.entries(spellingsByValue).flatMap(([value, spellings]) =>
+    foldPattern(spellings)
+      .split('|')
+      .filter((spelling) => foldedText.includes(spelling))
+      .map((spelling) => [spelling, Number(value)] as const),
+  );
+  return new Map(entries.sort(([first], [second]) => second.length - first.length));
+}
 
 interface PatternList {
   sources: string[];
@@ -61,8 +75,8 @@ function listPatterns(patterns: PrunedPattern[]): PatternList {
  * uses few of the phrases, so leaving out the rest saves most of the time to compile and to match.
  */
 export class Lexicon {
-  /** The number words that the text contains. */
-  private readonly numberValues = new Map<string, number>();
+  private readonly numberValues: Map<string, number>;
+  readonly hourValues: Map<string, number>;
   /** The source of a number in digits or words. */
   private readonly numberSource: string;
   /** Like `numberSource`, with at most three words. It compiles several times faster. */
@@ -73,6 +87,7 @@ export class Lexicon {
   /** A date without a digit contains one of these. */
   readonly dateWords: { keywords: string[] };
   readonly zones: [ZoneId, PrunedPattern][];
+  readonly fixedDayCounts: [dayCount: number, PrunedPattern][];
   readonly fixedDurations: [seconds: number, PrunedPattern][];
   private readonly unspacedText: string;
   private readonly vocabulary: Vocabulary;
@@ -92,15 +107,12 @@ export class Lexicon {
     this.vocabularies =
       language === 'en' || LATIN_LANGUAGES.includes(language) ? [this.vocabulary] : [this.vocabulary, en];
     this.wordStart = BOUNDARY + (this.vocabulary.wordPrefix ?? '');
-    for (const [value, spellings] of Object.entries(this.vocabulary.numbers)) {
-      for (const spelling of foldPattern(spellings).split('|')) {
-        if (foldedText.includes(spelling)) this.numberValues.set(spelling, Number(value));
-      }
-    }
+    this.numberValues = readSpellings(this.vocabulary.numbers, foldedText);
+    this.hourValues = readSpellings(this.vocabulary.hours ?? {}, foldedText);
     const word = this.getNumberWordSource();
     const shortCompound = `${word}(?:${SEPARATOR}(?:${this.getSource('and')} ?)?${word}){0,2}`;
-    this.numberSource = `(?:${DIGITS}|(?:${this.getSpelledNumberSource()})${RESTATED_DIGITS})`;
-    this.smallNumberSource = `(?:${DIGITS}|${shortCompound}${RESTATED_DIGITS})`;
+    this.numberSource = `(?:${DIGITS}|${this.getSpelledNumberSource()})${RESTATED_NUMBER}`;
+    this.smallNumberSource = `(?:${DIGITS}|${shortCompound})${RESTATED_NUMBER}`;
     this.months = listPatterns(
       en.months.map((_, index) => this.expand(this.vocabularies.map(({ months }) => months[index]))),
     );
@@ -108,20 +120,19 @@ export class Lexicon {
       en.weekdays.map((_, index) => this.expand(this.vocabularies.map(({ weekdays }) => weekdays[index]))),
     );
     this.spelledDays = listPatterns(this.vocabulary.spelledDays?.split(',').map((day) => this.expand([day])) ?? []);
+    this.fixedDayCounts = this.expandEach(this.vocabulary.fixedDayCounts);
     this.dateWords = {
       keywords: [
         this.months,
         this.weekdays,
+        ...this.fixedDayCounts.map(([, pattern]) => pattern),
         ...RELATIVE_DATE_CONCEPTS.map((concept) => this.getPattern(concept)),
       ].flatMap(({ keywords }) => keywords),
     };
     this.zones = [...new Set([this.vocabulary, en])].flatMap(({ zones }) =>
       Object.entries(zones).map(([id, pattern]): [ZoneId, PrunedPattern] => [id as ZoneId, this.expand([pattern])]),
     );
-    this.fixedDurations = Object.entries(this.vocabulary.fixedDurations ?? {}).map(([seconds, pattern]) => [
-      Number(seconds),
-      this.expand([pattern]),
-    ]);
+    this.fixedDurations = this.expandEach(this.vocabulary.fixedDurations);
   }
 
   getPattern(concept: Concept): PrunedPattern {
@@ -145,7 +156,7 @@ export class Lexicon {
     const words = [...this.numberValues]
       .filter(([, value]) => value >= minValue && value <= maxValue)
       .map(([word]) => word);
-    return `(?:${words.sort((first, second) => second.length - first.length).join('|') || NO_MATCH})`;
+    return `(?:${words.join('|') || NO_MATCH})`;
   }
 
   /** Returns a global regular expression for whole words. `createSource` runs once for each `key`. */
@@ -168,7 +179,8 @@ export class Lexicon {
   }
 
   /** Returns the value of text that `numberSource` matched. */
-  parseNumber(text: string): number {
+  parseNumber(restatedText: string): number {
+    const [text = ''] = restatedText.split(' (');
     if (/^\d+[.,]\d{3}$/.test(text)) return Number(text.replace(/[.,]/, ''));
     if (/^\d/.test(text)) return Number(text.replace(',', '.'));
     let total = 0;
@@ -197,6 +209,10 @@ export class Lexicon {
     const multipliers = `(?:${this.getNumberWordSource(10, 10)}|${hundreds})`;
     const and = ` ?${this.getSource('and')} ?`;
     return `${tens}${and}${units}|${units}${and}${tens}|(?:${units} )?${hundreds}${and}${tens}|(?:${units}${SEPARATOR})?${multipliers}(?:${SEPARATOR}${word}){0,3}|${tens}(?:${SEPARATOR}${word})?|${word}`;
+  }
+
+  private expandEach(patternsByValue: Record<number, string> = {}): [number, PrunedPattern][] {
+    return Object.entries(patternsByValue).map(([value, pattern]) => [Number(value), this.expand([pattern])]);
   }
 
   /** Converts the vocabulary's `patterns` to the source of one non-capturing group. */

@@ -3,6 +3,7 @@ import type { TextRange } from './types';
 
 const MAX_GAP_BEFORE = 42;
 const MAX_GAP_AFTER = 28;
+const MAX_SHORT_ANSWER_LENGTH = 30;
 
 /** Narrows the clause of `range` at parentheses: "landscape (not portrait)" negates only the second term. */
 function getScope(sentence: Sentence, range: TextRange): TextRange {
@@ -34,11 +35,18 @@ function isListOfProhibitions(sentence: Sentence): boolean {
   });
 }
 
-/** "Can I film in portrait? No." negates the question. */
+/** "Can I film in portrait? No." and "Captions? They aren't required." negate the question. */
 function isAnsweredWithNo({ answer }: Sentence): boolean {
+  if (!answer) return false;
+  const label = answer.getLabel();
+  // Only a one-word label, such as "Answer:", leaves the line an answer.
+  const labelLength = label && !answer.getText(label).includes(' ') ? label.end : 0;
+  const opensAnswer = ({ start, end }: TextRange) =>
+    start <= Math.max(3, labelLength + 1) && !/^ ?[^ .,!。।-]/.test(answer.text.slice(end));
+  const isShort = answer.text.length <= MAX_SHORT_ANSWER_LENGTH;
   return (
-    answer?.find('negation').some(({ start, end }) => start <= 3 && !/^ ?[^ .,!-]/.test(answer.text.slice(end))) ??
-    false
+    [...answer.find('negation'), ...answer.find('denial')].some(opensAnswer) ||
+    (isShort && !answer.text.includes(',') && answer.find('negationAfter').some((term) => !isIdiom(answer, term)))
   );
 }
 

@@ -134,6 +134,10 @@ describe('names', () => {
 });
 
 describe('files', () => {
+  test('takes a corrected size limit', () => {
+    expect(parse('Videos up to 500 MB.\n\nCorrection: keep the video under 200 MB.').maxFileMB?.value).toBe(200);
+  });
+
   test('proposes the lower end of a range as the minimum length', () => {
     expect(parse('The video should run 60-90 seconds.').minDurationSec?.value).toBe(60);
   });

@@ -62,8 +62,22 @@ function listReadings(
         [year, year + 1].map((candidate) => toIsoDate(candidate, month + 1, 0)).find((date) => date >= referenceDate),
       ];
     }
+    case 'weekdayOfMonth': {
+      const year = Number(referenceDate.slice(0, 4));
+      const dates = [year, year + 1].map((candidate) => {
+        const weekStart = parts.isLast
+          ? toIsoDate(candidate, parts.month + 1, -6)
+          : toIsoDate(candidate, parts.month, 1);
+        return addDays(weekStart, ((weekday ?? 0) - getWeekday(weekStart) + 7) % 7);
+      });
+      return [dates.find((date) => date >= referenceDate)];
+    }
     case 'relative':
       return [addDays(referenceDate, parts.dayCount)];
+    case 'hoursAhead':
+      return [addDays(referenceDate, Math.floor(parts.hourCount / 24))];
+    case 'before':
+      return [addDays(referenceDate, -parts.dayCount)];
     case 'dayOfMonth': {
       const [year, month] = [Number(referenceDate.slice(0, 4)), Number(referenceDate.slice(5, 7))];
       const dates = [month, month + 1, month + 2].map((candidate) => toIsoDate(year, candidate, parts.day));
@@ -81,9 +95,11 @@ function listReadings(
   }
 }
 
-/** Returns the calendar date of `mention`, or null if no such date exists. */
+/** Returns the calendar date of `mention`, or null if none exists. A relative mention counts from `referenceDate`. */
 export function resolveDate(mention: DateMention, order: DateOrder, referenceDate: string): ResolvedDate | null {
-  const readings = [...new Set(listReadings(mention, order, referenceDate))].filter((date) => date !== undefined);
+  const readings = [...new Set(listReadings(mention, order, referenceDate))]
+    .filter((date) => date !== undefined)
+    .map((date) => (mention.isWeekLater ? addDays(date, 7) : date));
   const weekdayReadings = readings.filter((date) => getWeekday(date) === mention.weekday);
   const [date, alternativeDate = null] = weekdayReadings.length > 0 ? weekdayReadings : readings;
   if (!date) return null;

@@ -1,8 +1,10 @@
 import { resemblesSpeech } from '@/lib/script/text-features';
 
 import type { DateMention } from './date-parts';
+import { findColumnEvent, findEvents, findOwnEvent, type EventTerm } from './date-events';
 import { isNegated } from './negation';
-import { contains, findBest, getGap, joinRanges, type Sentence, type Term } from './sentence';
+import { contains, findBest, getGap, type Sentence } from './sentence';
+import { findTimeMentions } from './time-mentions';
 import type { TextRange } from './types';
 
 /** A date needs this much evidence to be suggested. */
@@ -11,101 +13,29 @@ export const MIN_DEADLINE_SCORE = 2;
 const EVENT_SCORES = { deadline: 4, submit: 2, shoot: -4, otherEvent: -4 };
 const UNTIL_SCORE = 2;
 const VIDEO_SCORE = 0.75;
+const OWN_REQUEST_SCORE = 3;
+const UNCHANGED_SCORE = 4;
 const EXTENSION_SCORE = 7;
 /** The largest gap between "by" and its date, which leaves room for a time and a zone. */
 const MAX_UNTIL_GAP = 28;
-const OTHER_CLAUSE_DISTANCE = 60;
+/** Leaves room for an adjective: "for the summer". */
+const MAX_PURPOSE_LENGTH = 16;
 /** A request without a verb of delivery is terse: "by Friday at the latest". */
-const MAX_TERSE_REQUEST_LENGTH = 70;
-
-type EventTerm = Term<keyof typeof EVENT_SCORES>;
-
-const findEvents = (sentence: Sentence) => sentence.findAny(['otherEvent', 'deadline', 'shoot', 'submit']);
-
-/** "5 to 30 April" is a range whose first date has no month. */
-function followsBareDay(sentence: Sentence, date: TextRange): boolean {
-  const connectors = sentence.matchSource(
-    'bareDay',
-    () => `\\d\\d?\\.? ?(?:-|${sentence.lexicon.getSource('rangeConnector')})`,
-  );
-  return connectors.some(({ end }) => end <= date.start && end >= date.start - 1);
-}
-
-/** Joins "1 June to 13 June" into one mention with the later date. */
-export function mergeDateRanges(sentence: Sentence, dates: DateMention[]): (DateMention & { isRange: boolean })[] {
-  const mergedDates: (DateMention & { isRange: boolean })[] = [];
-  for (const date of dates) {
-    const previous = mergedDates[mergedDates.length - 1];
-    const between = { start: previous?.end ?? 0, end: date.start };
-    const isRange =
-      previous &&
-      between.end - between.start <= 20 &&
-      !/[,;] ?[^\d ]/.test(sentence.getText(between)) &&
-      (sentence.has('rangeConnector', between) ||
-        (sentence.has('between') && sentence.has('and', between)) ||
-        /[-~]/.test(sentence.getText(between))) &&
-      !findEvents(sentence).some((term) => contains(between, term));
-    if (isRange) mergedDates[mergedDates.length - 1] = { ...date, ...joinRanges(previous, date), isRange };
-    else mergedDates.push({ ...date, isRange: followsBareDay(sentence, date) });
-  }
-  return mergedDates;
-}
-
-/** Returns the event that `date` belongs to: the nearest in its clause, preferring one before it. */
-function findOwnEvent(
-  sentence: Sentence,
-  date: TextRange,
-  window: TextRange,
-  events: EventTerm[],
-): EventTerm | undefined {
-  const clause = sentence.getClause(date);
-  const label = sentence.getLabel();
-  // A term between two dates of one clause belongs to the nearer one.
-  const isForNextDate = (event: EventTerm) =>
-    window.end < sentence.text.length &&
-    event.start > date.start &&
-    sentence.getClause(event).end >= window.end &&
-    window.end - event.end < getGap(event, date);
-  // "Results on 4 May, party on 9 May": a term in the previous date's clause is that date's.
-  const isForPreviousDate = (event: EventTerm) =>
-    window.start > 0 && sentence.getClause(event).start <= window.start && !contains(clause, event);
-  const ownEvents = events.filter(
-    (event) =>
-      contains(window, event) &&
-      !isForNextDate(event) &&
-      !isForPreviousDate(event) &&
-      (event.start < date.start ||
-        contains(clause, event) ||
-        event.concept === 'deadline' ||
-        event.concept === 'submit'),
-  );
-  const labelEvents =
-    label && window.start === 0 ? ownEvents.filter((event) => contains(label, event) && contains(clause, event)) : [];
-  // "Callback deadline" is about the callback, and "shoot tapes due" about the tapes.
-  const labelEvent =
-    labelEvents.find(({ concept }) => concept === 'otherEvent') ??
-    labelEvents.find(({ concept }) => concept === 'deadline');
-  return (
-    labelEvent ??
-    findBest(ownEvents, (event) => {
-      const distance = event.start < date.start ? getGap(event, date) : getGap(event, date) * 2 + 12;
-      return -distance - (contains(clause, event) ? 0 : OTHER_CLAUSE_DISTANCE);
-    })
-  );
-}
+const MAX_TERSE_REQUEST_LENGTH = 48;
 
 function getHeadingScore({ heading }: Sentence): number {
   const event = heading && findBest(findEvents(heading), ({ concept }) => Math.abs(EVENT_SCORES[concept]));
   return event ? EVENT_SCORES[event.concept] + (event.concept === 'deadline' ? 1 : 0) : 0;
 }
 
-/** True for the first date of "not by Friday but by Monday" and of "Friday, or Monday at the latest". */
+/** True for the first date of "Friday → Monday", "not by Friday but by Monday" and "Friday, or Monday at the latest". */
 function yieldsToNextDate(sentence: Sentence, date: TextRange, window: TextRange): boolean {
   if (window.end === sentence.text.length) return false;
   const between = { start: date.end, end: window.end };
   const isLinkedBy = (concept: 'contrast' | 'or') =>
     between.end - between.start <= MAX_UNTIL_GAP && sentence.has(concept, between);
   return (
+    /^ ?(?:\d[^ ]* ?)?(?:→|⇒|->) ?$/.test(sentence.getText(between)) ||
     (isLinkedBy('contrast') && isNegated(sentence, date)) ||
     (isLinkedBy('or') && sentence.has('untilAfter', { start: date.end, end: sentence.text.length }))
   );
@@ -134,6 +64,13 @@ function hasUntilTerm(sentence: Sentence, date: TextRange, window: TextRange): b
   ].some((term) => getGap(term, date) <= (contains(clause, term) ? MAX_UNTIL_GAP : MAX_UNTIL_GAP / 2));
 }
 
+/** True for 9 May in "send it the day before 9 May" and in "we watch tapes on 9 May, so send it the day before". */
+function isAnchor(sentence: Sentence, dates: DateMention[], index: number, window: TextRange): boolean {
+  const [previousDate, date, nextDate] = [dates[index - 1], dates[index], dates[index + 1]];
+  if (date && previousDate?.parts.kind === 'before') return contains(sentence.getClause(previousDate), date);
+  return nextDate?.parts.kind === 'before' && !sentence.has('deadline', { start: window.start, end: date?.end ?? 0 });
+}
+
 function isSynopsis(sentence: Sentence): boolean {
   const label = sentence.getLabel();
   const hasLabel = label !== null && sentence.has('synopsis', label);
@@ -142,63 +79,106 @@ function isSynopsis(sentence: Sentence): boolean {
   return (hasLabel || hasHeading) && !sentence.has('video');
 }
 
-/** True for a long sentence in the third person that says nothing about the video, as in an unlabelled plot summary. */
-function isNarration(sentence: Sentence): boolean {
+/** True for a sentence in the third person that says nothing about the video, as in an unlabelled plot summary. */
+function isNarration(sentence: Sentence, date: TextRange, hasEvent: boolean): boolean {
+  if (sentence.has('video') || sentence.has('scene') || resemblesSpeech(sentence.text)) return false;
+  if (sentence.has('story')) return true;
+  const otherLength = sentence.text.length - (date.end - date.start);
+  const isInStory = sentence.previous?.has('story') === true && otherLength > MAX_TERSE_REQUEST_LENGTH / 2;
+  const isSchedule =
+    sentence.getLabel() !== null || sentence.text.includes('@') || findTimeMentions(sentence, [date]).length > 0;
+  return !hasEvent && (isInStory || (otherLength > MAX_TERSE_REQUEST_LENGTH && !isSchedule));
+}
+
+/** Returns the events that can own `date`, without those that the request for the video only mentions. */
+function listRelevantEvents(sentence: Sentence, date: DateMention, window: TextRange, hasUntil: boolean): EventTerm[] {
+  const events = findEvents(sentence);
+  const isRequest = hasUntil && events.some((event) => EVENT_SCORES[event.concept] > 0 && contains(window, event));
+  const isIncidental = (event: EventTerm) => {
+    // The event beside "the day before" is the one that it counts from.
+    if (date.parts.kind === 'before') return isRequest || event.start >= date.end;
+    // In "shoot it and send it by Friday" the shoot is the performer's.
+    if (event.concept === 'shoot') return isRequest && !date.isRange;
+    // "Send your tape for the workshop by Friday", "send your tape and contract by Friday".
+    if (!isRequest || event.end > date.start || !sentence.has('video', { start: window.start, end: event.start }))
+      return false;
+    const lastWords = { start: event.start - MAX_PURPOSE_LENGTH, end: event.start };
+    return (
+      sentence.findNear('paperwork', event, 0) !== undefined ||
+      (sentence.has('purpose', lastWords) && !sentence.has('and', lastWords))
+    );
+  };
+  return events.filter((event) => EVENT_SCORES[event.concept] > 0 || !isIncidental(event));
+}
+
+/** Returns the score of the event that `date` belongs to: its own, an earlier one that carries over, or the heading's. */
+function scoreEvent(
+  sentence: Sentence,
+  date: TextRange,
+  window: TextRange,
+  events: EventTerm[],
+  isExtension: boolean,
+): number {
+  const event = findOwnEvent(sentence, date, window, events);
+  if (event && EVENT_SCORES[event.concept] < 0) return EVENT_SCORES[event.concept];
+  // "Your kit left on 16 April and should be there by 22 April" is about the kit throughout.
+  const isOtherSubject = (term: EventTerm) => term.concept === 'otherEvent' && contains(sentence.getClause(date), term);
+  if (!event) {
+    const earlierEvent = events.find(
+      (term) => term.start < date.start && (isExtension || term.concept === 'shoot' || isOtherSubject(term)),
+    );
+    return earlierEvent ? EVENT_SCORES[earlierEvent.concept] : getHeadingScore(sentence);
+  }
+  if (events.some((term) => term.concept === 'deadline' && contains(window, term))) return EVENT_SCORES.deadline;
+  const isArrival = sentence.findNear('arrival', event, 0) && !sentence.has('video', window);
+  const isOtherArrival = isArrival && events.some((term) => term.start < event.start && isOtherSubject(term));
+  return EVENT_SCORES[isOtherArrival ? 'otherEvent' : event.concept];
+}
+
+/** Returns the evidence that ranks `date` above the brief's other deadlines. */
+function scorePrecedence(sentence: Sentence, date: TextRange, window: TextRange): number {
+  // Of a schedule's several deliveries, the video's is the deadline.
+  const isAboutVideo = sentence.find('video', window).some((term) => contains(sentence.getClause(date), term));
+  // An agent who names casting's deadline still needs the tape earlier.
+  const isOwnRequest =
+    sentence.has('ownRequest', { start: window.start, end: date.start }) &&
+    (sentence.has('deadline') || sentence.previous?.has('deadline'));
+  const isConfirmed =
+    sentence.has('deadline', window) && sentence.has('unchanged', window) && sentence.previous?.has('extension');
   return (
-    sentence.text.length > MAX_TERSE_REQUEST_LENGTH &&
-    !sentence.hasDigit &&
-    !sentence.has('video') &&
-    !resemblesSpeech(sentence.text)
+    (isAboutVideo ? VIDEO_SCORE : 0) + (isOwnRequest ? OWN_REQUEST_SCORE : 0) + (isConfirmed ? UNCHANGED_SCORE : 0)
   );
 }
 
 /** Returns the evidence that `dates[index]` is the deadline. A negative score is evidence of another event. */
-export function scoreDeadline(
-  sentence: Sentence,
-  dates: (DateMention & { isRange: boolean })[],
-  index: number,
-): number {
-  const date = dates[index];
+export function scoreDeadline(sentence: Sentence, dates: DateMention[], index: number): number {
+  const [previousDate, date] = [dates[index - 1], dates[index]];
   if (!date) return 0;
-  const window = { start: dates[index - 1]?.end ?? 0, end: dates[index + 1]?.start ?? sentence.text.length };
+  const window = { start: previousDate?.end ?? 0, end: dates[index + 1]?.start ?? sentence.text.length };
   if (isSuperseded(sentence, date, window)) return -1;
-  if (isSynopsis(sentence)) return EVENT_SCORES.otherEvent;
+  if (isSynopsis(sentence) || isAnchor(sentence, dates, index, window)) return EVENT_SCORES.otherEvent;
+  const columnEvent = findColumnEvent(sentence, dates, index);
+  if (columnEvent) return EVENT_SCORES[columnEvent.concept] > 0 ? EVENT_SCORES.deadline : EVENT_SCORES.otherEvent;
 
-  const hasUntil = hasUntilTerm(sentence, date, window);
-  const allEvents = findEvents(sentence);
-  // In "shoot it and send it by Friday" the shoot is the performer's.
-  const isOwnShoot =
-    hasUntil && !date.isRange && allEvents.some((event) => EVENT_SCORES[event.concept] > 0 && contains(window, event));
-  const events = allEvents.filter(({ concept }) => !(isOwnShoot && concept === 'shoot'));
-  const event = findOwnEvent(sentence, date, window, events);
-  if (event && EVENT_SCORES[event.concept] < 0) return EVENT_SCORES[event.concept];
-
-  const previousDate = dates[index - 1];
+  const hasUntil = date.parts.kind === 'before' || hasUntilTerm(sentence, date, window);
   const replacesPreviousDate =
     previousDate !== undefined && isSuperseded(sentence, previousDate, { start: 0, end: date.start });
   const isExtension = replacesPreviousDate || sentence.find('extension').some((term) => !isNegated(sentence, term));
-  // "Your kit left on 16 April and should be there by 22 April" is about the kit throughout.
-  const isOtherSubject = (term: EventTerm) => term.concept === 'otherEvent' && contains(sentence.getClause(date), term);
-  const earlierEvent = events.find(
-    (term) => term.start < date.start && (isExtension || term.concept === 'shoot' || isOtherSubject(term)),
-  );
-  const subject = event ?? earlierEvent;
-  const hasDeadlineTerm = events.some((term) => term.concept === 'deadline' && contains(window, term));
-  const eventScore = subject
-    ? EVENT_SCORES[hasDeadlineTerm && event ? 'deadline' : subject.concept]
-    : getHeadingScore(sentence);
+  const events = listRelevantEvents(sentence, date, window, hasUntil);
+  const eventScore = scoreEvent(sentence, date, window, events, isExtension);
   if (eventScore < 0) return eventScore;
-  // "Today" and weekdays occur in small talk: "sending you this today".
-  const isCasual =
-    date.parts.kind === 'relative' && date.parts.dayCount === 0 && !hasUntil && eventScore < EVENT_SCORES.deadline;
-  // In "moved from 4 May to 9 May" the later mention is the new date.
-  if (isExtension) return EXTENSION_SCORE + (eventScore > 0 ? 1 : 0) + Math.min(index, 1) * 2;
-  // "Within 14 days" is as often the sender's promise.
-  if (eventScore === 0 && date.parts.kind === 'relative' && date.parts.dayCount > 2) return 0;
-  if (eventScore === 0 && isNarration(sentence)) return 0;
-  const isPeriodEnd = date.isRange && eventScore > 0;
+  // In "moved from 4 May to 9 May" the later mention is the new date, unlike in "moved to 9 May (was 4 May)".
+  if (isExtension)
+    return EXTENSION_SCORE + (eventScore > 0 ? 1 : 0) + (index > 0 && !sentence.isParenthesized(date) ? 2 : 0);
+  // "Within 14 days" is as often the sender's promise, and "don't cut your hair before 19 March" asks for no delivery.
+  const isPeriod = date.parts.kind === 'relative' && date.parts.dayCount > 2;
+  if (eventScore === 0 && (isPeriod || isNegated(sentence, date))) return 0;
+  const isNamed = eventScore >= EVENT_SCORES.deadline;
+  if (!isNamed && isNarration(sentence, date, eventScore > 0)) return -1;
+
+  // "Today" occurs in small talk: "sending you this today".
+  const isCasual = date.parts.kind === 'relative' && date.parts.dayCount === 0 && !hasUntil && !isNamed;
+  const isPeriodEnd = date.isRange === true && eventScore > 0;
   const score = eventScore + (hasUntil || isPeriodEnd ? UNTIL_SCORE : 0) - (isCasual ? 1 : 0);
-  // Of a schedule's several deliveries, the video's is the deadline.
-  const isAboutVideo = sentence.find('video', window).some((term) => contains(sentence.getClause(date), term));
-  return score >= MIN_DEADLINE_SCORE && isAboutVideo ? score + VIDEO_SCORE : score;
+  return score < MIN_DEADLINE_SCORE ? score : score + scorePrecedence(sentence, date, window);
 }

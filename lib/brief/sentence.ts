@@ -1,5 +1,5 @@
 import type { Lexicon } from './lexicon';
-import { removeSeparators } from './prune-pattern';
+import { removeSeparators, type PrunedPattern } from './prune-pattern';
 import type { Suggestion, TextRange } from './types';
 import type { Concept } from './vocabulary/types';
 
@@ -58,6 +58,7 @@ const CLAUSE_PUNCTUATION = /\([^()]*\)|(?<!\d),|,(?!\d)|;| [-/+•·] /g;
 export class Sentence {
   /** The heading or label line that this sentence stands under. */
   heading: Sentence | null = null;
+  previous: Sentence | null = null;
   /** The sentence that follows this one, if this one is a question. */
   answer: Sentence | null = null;
   readonly hasDigit: boolean;
@@ -98,16 +99,26 @@ export class Sentence {
     return this.matchRegExp(this.lexicon.getRegExp(key, createSource));
   }
 
+  /** Matches `pattern` as whole words. */
+  matchPattern(pattern: PrunedPattern): Match[] {
+    return this.mayMatch(pattern) ? this.matchSource(pattern.source, () => pattern.source) : [];
+  }
+
+  /** Returns the numbers in digits or words, each with its text as the first group. */
+  findNumbers(): Match[] {
+    return (this.numbers ??= this.matchRegExp(this.lexicon.getNumberRegExp()));
+  }
+
   /**
    * Matches a number, which is the first group, and the source that follows it. Number words are slow to compile,
    * so all callers share one pattern of them.
    */
   matchAfterNumber(key: string, createSource: () => string): Match[] {
-    this.numbers ??= this.matchRegExp(this.lexicon.getNumberRegExp());
-    if (this.numbers.length === 0) return [];
+    const numbers = this.findNumbers();
+    if (numbers.length === 0) return [];
     const suffixRegExp = this.lexicon.getSuffixRegExp(key, createSource);
     const matches: Match[] = [];
-    for (const { start, end, groups } of this.numbers) {
+    for (const { start, end, groups } of numbers) {
       if (start < (matches[matches.length - 1]?.end ?? 0)) continue;
       suffixRegExp.lastIndex = end;
       const suffix = suffixRegExp.exec(this.text);
@@ -165,6 +176,10 @@ export class Sentence {
   getLabel(): TextRange | null {
     this.labelLength ??= LABEL.exec(this.text)?.[0].length ?? 0;
     return this.labelLength > 0 ? { start: 0, end: this.labelLength } : null;
+  }
+
+  isParenthesized({ start }: TextRange): boolean {
+    return this.text.lastIndexOf('(', start) > this.text.lastIndexOf(')', start);
   }
 
   getText({ start, end }: TextRange): string {

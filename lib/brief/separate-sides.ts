@@ -4,6 +4,7 @@ import { FRAMINGS } from '@/shared/framing';
 
 import { detectLanguage } from './detect-language';
 import { Lexicon } from './lexicon';
+import type { Sentence } from './sentence';
 import { splitSentences } from './split-sentences';
 import type { TextRange } from './types';
 import { unwrapText } from './unwrap-text';
@@ -25,13 +26,32 @@ const TECHNICAL_CONCEPTS = [
 const MIN_TECHNICAL_CONCEPT_COUNT = 2;
 /** A longer script is no misread heading. */
 const MAX_CHECKED_SPEECH_COUNT = 4;
+const MAX_CHAT_MESSAGE_COUNT = 30;
+/** A brief that has this much text outside its dialogue states the requirements there. */
+const MAX_CHAT_PREFACE_LENGTH = 120;
+
+const isLengthLimit = (sentence: Sentence) => sentence.has('max') && (sentence.has('minute') || sentence.has('second'));
+const isVideoRequest = (sentence: Sentence) => sentence.has('video') && sentence.has('submit');
 
 /** A heading in capitals above instructions has the layout of a speech, but not its words. */
 function isInstruction(text: string, range: TextRange): boolean {
   const folded = unwrapText(text, [range]);
   const sentences = splitSentences(folded, new Lexicon(detectLanguage(folded.text) ?? 'en', folded.text));
   const concepts = TECHNICAL_CONCEPTS.filter((concept) => sentences.some((sentence) => sentence.has(concept)));
-  return concepts.length >= MIN_TECHNICAL_CONCEPT_COUNT;
+  const requests = [isLengthLimit, isVideoRequest].filter((isRequest) => sentences.some(isRequest));
+  return concepts.length + requests.length >= MIN_TECHNICAL_CONCEPT_COUNT;
+}
+
+/** A copied chat and a list of questions and answers alternate like a scene, but they are the whole brief. */
+function isChat(text: string, speeches: ParsedLine[]): boolean {
+  const range = { start: speeches[0]?.range.start ?? 0, end: speeches[speeches.length - 1]?.range.end ?? 0 };
+  return (
+    speeches.length > 1 &&
+    speeches.length <= MAX_CHAT_MESSAGE_COUNT &&
+    text.length - (range.end - range.start) <= MAX_CHAT_PREFACE_LENGTH &&
+    !SCENE_HEADING.test(text) &&
+    isInstruction(text, range)
+  );
 }
 
 function listInstructionRanges(text: string, script: ParsedLine[]): TextRange[] {
@@ -50,6 +70,7 @@ function listInstructionRanges(text: string, script: ParsedLine[]): TextRange[] 
 /** Splits `text` into its dialogue, where "due Monday" is no requirement, and the ranges outside it. */
 export function separateSides(text: string): { script: ParsedLine[]; instructionRanges: TextRange[] } {
   const speeches = parseScript(text);
+  if (isChat(text, speeches)) return { script: [], instructionRanges: listInstructionRanges(text, []) };
   const script =
     speeches.length > MAX_CHECKED_SPEECH_COUNT ? speeches : speeches.filter(({ range }) => !isInstruction(text, range));
   return { script, instructionRanges: listInstructionRanges(text, script) };

@@ -7,7 +7,7 @@ const MAX_SENTENCE_LENGTH = 500;
 const MAX_HEADING_LENGTH = 40;
 
 const TIMESTAMP = String.raw`(?:\[[^\]\n]{0,24}\d:\d\d[^\]\n]{0,16}\]|\d[\d./]{5,9},? \d\d?:\d\d(?: ?[ap]m)? -(?= [^:\n]{1,30}:))`;
-export const CHAT_TIMESTAMP = new RegExp(`^(?:\\[[^\\]]{1,30}\\] ?|[^[\\]]{1,30}, )?${TIMESTAMP}$`);
+export const CHAT_TIMESTAMP = new RegExp(`^(?:\\[[^\\]]{1,30}\\] ?|[^[\\]]{1,30},? )?${TIMESTAMP}$`);
 
 const ABBREVIATIONS =
   'max|min|mins|sec|seg|sek|approx|aprox|ca|env|incl|inkl|mind|bzw|spat|vs|dr|mr|mrs|ms|no|nr|ep|rev|rs|ext|int|hrs?|[ap]\\.m|[a-zа-я]|мин|сек|макс';
@@ -22,6 +22,7 @@ const INNER_FULL_STOP = new RegExp(
     `(?<=(?:^|[ (])(?:dr|mr|mrs|ms|e\\.g|i\\.e|z\\. ?b|incl|inkl|approx|ca|[ap]\\.m|г))\\.\\)? `,
     `(?<=\\b(?:${SHORT_MONTHS}|${SHORT_WEEKDAYS}))\\. (?:\\d|(?:${SHORT_MONTHS})[a-z]*\\.? \\d)`,
     '(?<=\\d)\\. (?:\\d|\\(|um |bis |jan|feb|mar|apr|mai|jun|jul|aug|sep|okt|nov|dez)',
+    '(?<=\\d\\.\\d\\d?| (?:vom|am|zum|den|dem) \\d\\d?)\\. (?:auf|an|bei|zu|per|und|oder|statt|(?:ein|hoch|ver|vor)[a-z]*)[ .,]',
   ].join('|'),
   'y',
 );
@@ -44,7 +45,7 @@ export function splitSentences({ text, offsets }: FoldedText, lexicon: Lexicon):
   let heading: Sentence | null = null;
   let start = 0;
   for (const { 0: terminator, index } of text.matchAll(SENTENCE_END)) {
-    const isListNumber = terminator === '. ' && index - start <= 2 && /^\d+$/.test(text.slice(start, index));
+    const isListNumber = terminator === '. ' && index - start <= 2 && /^(?:\d+|[qa])$/.test(text.slice(start, index));
     if (isInnerFullStop(text, index) || isListNumber) continue;
     const end = index + terminator.trimEnd().length;
     if (text[start] === ' ') start++;
@@ -53,8 +54,8 @@ export function splitSentences({ text, offsets }: FoldedText, lexicon: Lexicon):
       const partEnd = Math.min(end, start + MAX_SENTENCE_LENGTH);
       const sentence = new Sentence(text.slice(start, partEnd), offsets.slice(start, partEnd), lexicon);
       sentence.heading = heading;
-      const previousSentence = sentences[sentences.length - 1];
-      if (previousSentence?.text.endsWith('?')) previousSentence.answer = sentence;
+      sentence.previous = sentences[sentences.length - 1] ?? null;
+      if (sentence.previous?.text.endsWith('?')) sentence.previous.answer = sentence;
       sentences.push(sentence);
     }
     const lastSentence = sentences[sentences.length - 1];

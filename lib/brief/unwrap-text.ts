@@ -27,6 +27,7 @@ const DANGLING_WORDS = new Set(
 const HYPHENATED_END = /[a-zа-я]-$/;
 const QUOTE_PREFIX = /^[>\s]*/;
 const ITEM_START = /^(?:[-*+•·▪◆■●○★※→✓✔▶▷◇□・[【]|[\ud83c-\ud83e]|[^.,:;()]{1,24}[^\d.,:;()]:(?!\/))/;
+const CHAT_MESSAGE_START = /^\d[\d./]{5,9},? \d\d?:\d\d(?: ?[ap]m)? - [^:]{1,30}:/;
 const ITEM_NUMBER = /^(\d{1,2})[.)] (?!\d)/;
 const PAGE_NUMBER =
   /(?:^| )(?:page|seite|pagina|pag\.|стр\.?|страница) \d+(?: ?(?:of|von|de|di|sur|из|\/) ?\d+)?$|^- ?\d+ ?-$/;
@@ -103,7 +104,12 @@ const parseItemNumber = ({ text }: Line) => Number(ITEM_NUMBER.exec(text)?.[1]);
 /** "24. First rehearsal" may continue "due January", so a number starts an item only in a sequence. */
 function startsItem(line: Line, itemNumbers: ReadonlySet<number>): boolean {
   const itemNumber = parseItemNumber(line);
-  return ITEM_START.test(line.text) || itemNumbers.has(itemNumber - 1) || itemNumbers.has(itemNumber + 1);
+  return (
+    ITEM_START.test(line.text) ||
+    CHAT_MESSAGE_START.test(line.text) ||
+    itemNumbers.has(itemNumber - 1) ||
+    itemNumbers.has(itemNumber + 1)
+  );
 }
 
 /** Returns, for each line of a paragraph, whether it continues on the next line. */

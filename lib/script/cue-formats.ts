@@ -28,18 +28,21 @@ const ABBREVIATION = /\b(?:dr|dra|mr|mrs|ms|sr|sra|srta|st|jr|lt|sgt|det|capt|pr
 const TITLED_NAME = /^(?:Dr\.|Mrs?\.|Miss|Lady|Lord|Sir) [A-Z][a-z]+$/;
 const EXTENSION =
   /^(?:cont['’]?d\.?|cont\.?|continued|continuing|[vo]\.? ?[osc]\.?|off|voz en off|voix off|f\.? ?c\.?|suite|sigue|pre-?lap|filtered|з\/?к|[nemf]|画外音|声)$/i;
+/** What follows the sender's name in a copied chat. */
+const CLOCK_TIME = /^\d\d?:\d\d(?: ?[APap][Mm])?$/;
 const PARENTHETICAL = /[(（[]([^()（）[\]]*)[)）\]]/g;
 /** A name, then up to two parentheticals. */
 const HEAD = '([^:：()（）[\\]「」]{1,32}?)((?: {0,2}[(（[][^()（）[\\]]{0,80}[)）\\]]){0,2})';
 
 const BLOCK_CUE = new RegExp(`^${HEAD} ?[:：]?$`);
-const COLON_CUE = new RegExp(`^(?:[-–•] |\\d{1,3}\\. +)?${HEAD} {0,8}[:：]-? *(\\S.*)$`);
+const COLON_CUE = new RegExp(`^(?:[-–•] |\\d{1,3}\\. +)?${HEAD} {0,8}(?:(?<!\\d)[:：]|[:：](?!\\d\\d))-? *(\\S.*)$`);
 const BRACKET_CUE = new RegExp(`^${HEAD} {0,8}([「『][^」』]*(?:[」』](?:.*[」』)）])?。?)?)$`);
 const STAGE_CUE = new RegExp(
-  `^((?:(?:DRA?|MRS?|MS|SRA?|M|D|Dr|Mrs?)\\. )?[^.:：,()–—]{1,28}?)( ?\\([^()]{0,80}\\)|, [^.]{1,40})?(?:\\. ?[-–—] *|\\. +| [-–—] +)(\\S.*)$`,
+  `^((?:(?:DRA?|MRS?|MS|SRA?|M|D|Dr|Mrs?)\\. )?[^.:：,()–—]{1,28}?)( ?\\([^()]{0,80}\\)|, [^.\\d]{1,40})?(?:\\. ?[-–—] *|\\. +| [-–—] +)(\\S.*)$`,
 );
 const WIDE_SPACED_CUE = new RegExp(`^${HEAD} {2,}([^\\s「『].*)$`);
 const ENCLOSED_CUE = new RegExp(`^【${HEAD}】[:：]? *(\\S.*)$`);
+const SQUARE_BRACKET_CUE = /^\[([A-Z][A-Z\d .'#-]{1,24}?)( ?\([^()]{0,40}\))?\]:? +(\S.*)$/;
 const HANGUL_SPACED_CUE = /^([\uac00-\ud7af]{1,4}\d?)(\([^()]{0,40}\))? (\S.*)$/;
 
 function isName(name: string): boolean {
@@ -61,7 +64,7 @@ function matchCue(pattern: RegExp, text: string, isAmbiguous: (name: string) => 
   const [, name = '', parentheticals = '', speech = ''] = match;
   // Japanese and Chinese scripts pad short names to align them.
   const speaker = name.trim().replace(/ +/g, UNSPACED_CHARACTER.test(name.charAt(0)) ? '' : ' ');
-  if (!isName(speaker)) return undefined;
+  if (!isName(speaker) || CLOCK_TIME.test(speech)) return undefined;
   return { speaker, speech: `${keepDirections(parentheticals)} ${speech}`.trim(), isAmbiguous: isAmbiguous(speaker) };
 }
 
@@ -91,7 +94,10 @@ export const CUE_FORMATS: CueFormat[] = [
   { name: 'colon', match: (text) => (text.includes(':') ? matchLowerCaseCue(COLON_CUE, text) : undefined) },
   { name: 'block', match: (text) => matchLowerCaseCue(BLOCK_CUE, text) },
   { name: 'bracket', match: (text) => (/[「『]/.test(text) ? matchCue(BRACKET_CUE, text, () => false) : undefined) },
-  { name: 'enclosed', match: (text) => matchCue(ENCLOSED_CUE, text, () => false) },
+  {
+    name: 'enclosed',
+    match: (text) => matchCue(ENCLOSED_CUE, text, () => false) ?? matchCue(SQUARE_BRACKET_CUE, text, () => false),
+  },
   {
     name: 'stage',
     match: (text) => matchCue(STAGE_CUE, text, (name) => isMixedCaseName(name) && !TITLED_NAME.test(name)),

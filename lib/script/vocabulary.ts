@@ -22,17 +22,17 @@ export const ROLE_LABELS = splitEntries([
 export const HEADER_LABELS = splitEntries([
   ...ROLE_LABELS,
   'from|to|cc|bcc|re|fwd|sent|date|dates|subject|attachment|attachments|deadline|due|submit|submission|submissions|send|upload|project|title|roles|characters|cast|casting|breakdown|synopsis|logline|storyline|description|context|setting|tone|genre|note|notes|nb|n.b|ps|p.s|important|reminder|update|edit|correction|warning|attention|tip|tips|format|framing|frame|shot|length|duration|size|file|files|filename|label|naming|slate|callback|callbacks|recall|shoot|shoots|shooting|filming|location|rate|pay|fee|budget|usage|union|wardrobe|accent|age|gender|height|ethnicity|contact|email|e-mail|phone|tel|link|website|instructions|requirements|details|specs|setup|background|lighting|sound|audio|video|camera|time|place|when|where|what|how|who|why|q|question|questions|answer|faq|option|step|take|name|production|rehearsals|deliverables|thanks|regards|sincerely|disclaimer|confidential|tape',
-  'de|para|asunto|fecha|fechas|enviado|plazo|entrega|envío|proyecto|personajes|sinopsis|nota|notas|importante|ojo|aviso|formato|encuadre|plano|duración|tamaño|archivo|rodaje|lugar|edad|contacto|correo|vestuario|requisitos|instrucciones|remuneración|fondo|pd|p.d',
-  'à|objet|envoyé|envoi|délai|projet|personnages|résumé|remarque|cadre|cadrage|durée|taille|poids|fichier|tournage|lieu|âge|tenue|consignes|consigne|rémunération|cachet|fond',
-  'von|an|betreff|gesendet|datum|abgabe|frist|einsendeschluss|projekt|rollen|inhalt|hinweis|hinweise|wichtig|achtung|bildausschnitt|länge|dauer|größe|datei|dateiname|dreh|drehzeit|drehort|ort|alter|spielalter|kontakt|gage|kostüm',
-  'da|oggetto|data|inviato|scadenza|consegna|invio|progetto|personaggi|sinossi|attenzione|inquadratura|durata|dimensione|riprese|luogo|età|contatti|compenso|istruzioni|requisiti',
-  'assunto|prazo|envio|projeto|personagens|sinopse|obs|observação|atenção|enquadramento|duração|tamanho|arquivo|gravação|gravações|filmagem|local|idade|contato|cachê|figurino|instruções',
-  '发件人|收件人|主题|日期|截止|时间|時間|地点|地點|项目|片名|人物|简介|簡介|要求|注意|备注|備註|提示|说明|說明|格式|时长|時長|大小|命名|邮箱|信箱|联系|聯絡|电话|微信|片酬|年龄|性别|身高|景别|背景|方式',
-  '件名|差出人|宛先|締切|〆切|締め切り|期限|日時|撮影|場所|作品|あらすじ|備考|形式|長さ|容量|ファイル|提出|連絡先|問い合わせ|出演料|報酬|年齢|性別|服装|衣装|審査|応募|設定',
-  '제목|보낸사람|받는사람|날짜|마감|기한|기간|일정|일시|장소|작품|줄거리|참고|주의|비고|유의|형식|길이|분량|용량|파일|제출|접수|문의|연락처|이메일|출연료|나이|성별|의상|촬영|오디션|상황',
-  'विषय|प्रेषक|तिथि|तारीख|तारीख़|समय|स्थान|प्रोजेक्ट|नोट|ध्यान|सूचना|ज़रूरी|अवधि|फ़ाइल|फाइल|फ़ॉर्मेट|शूटिंग|मानदेय|उम्र|संपर्क|ईमेल|निर्देश|पात्र',
-  'от|кому|тема|дата|срок|сроки|дедлайн|проект|роли|синопсис|примечание|важно|внимание|формат|план|кадр|длительность|хронометраж|размер|файл|съёмка|съемка|съёмки|съемки|место|возраст|контакты|почта|гонорар|требования|одежда',
-  'من|إلى|الموضوع|التاريخ|الموعد|موعد|المشروع|ملاحظة|ملاحظات|تنبيه|هام|مهم|المدة|الحجم|الملف|الصيغة|التصوير|المكان|العمر|الأجر|للتواصل|التواصل|البريد|الشروط|المطلوب',
+  'de|para|asunto|fecha|fechas|enviado|plazo|entrega|envío|proyecto|personajes|sinopsis|nota|notas|importante|ojo|aviso|formato|encuadre|plano|duración|tamaño|archivo|rodaje|lugar|edad|contacto|correo|vestuario|requisitos|instrucciones|remuneración|fondo|pregunta|respuesta|pd|p.d',
+  'à|objet|envoyé|envoi|délai|projet|personnages|résumé|remarque|cadre|cadrage|durée|taille|poids|fichier|tournage|lieu|âge|tenue|consignes|consigne|rémunération|cachet|fond|réponse',
+  'von|an|betreff|gesendet|datum|abgabe|frist|einsendeschluss|projekt|rollen|inhalt|hinweis|hinweise|wichtig|achtung|bildausschnitt|länge|dauer|größe|datei|dateiname|dreh|drehzeit|drehort|ort|alter|spielalter|kontakt|gage|kostüm|frage|antwort',
+  'da|oggetto|data|inviato|scadenza|consegna|invio|progetto|personaggi|sinossi|attenzione|inquadratura|durata|dimensione|riprese|luogo|età|contatti|compenso|istruzioni|requisiti|domanda|risposta',
+  'assunto|prazo|envio|projeto|personagens|sinopse|obs|observação|atenção|enquadramento|duração|tamanho|arquivo|gravação|gravações|filmagem|local|idade|contato|cachê|figurino|instruções|pergunta|resposta',
+  '发件人|收件人|主题|日期|截止|时间|時間|地点|地點|项目|片名|人物|简介|簡介|要求|注意|备注|備註|提示|说明|說明|格式|时长|時長|大小|命名|邮箱|信箱|联系|聯絡|电话|微信|片酬|年龄|性别|身高|景别|背景|方式|问|問|答',
+  '件名|差出人|宛先|締切|〆切|締め切り|期限|日時|撮影|場所|作品|あらすじ|備考|形式|長さ|容量|ファイル|提出|連絡先|問い合わせ|出演料|報酬|年齢|性別|服装|衣装|審査|応募|設定|質問|回答',
+  '제목|보낸사람|받는사람|날짜|마감|기한|기간|일정|일시|장소|작품|줄거리|참고|주의|비고|유의|형식|길이|분량|용량|파일|제출|접수|문의|연락처|이메일|출연료|나이|성별|의상|촬영|오디션|상황|질문|답변',
+  'विषय|प्रेषक|तिथि|तारीख|तारीख़|समय|स्थान|प्रोजेक्ट|नोट|ध्यान|सूचना|ज़रूरी|अवधि|फ़ाइल|फाइल|फ़ॉर्मेट|शूटिंग|मानदेय|उम्र|संपर्क|ईमेल|निर्देश|पात्र|प्रश्न|उत्तर',
+  'от|кому|тема|дата|срок|сроки|дедлайн|проект|роли|синопсис|примечание|важно|внимание|формат|план|кадр|длительность|хронометраж|размер|файл|съёмка|съемка|съёмки|съемки|место|возраст|контакты|почта|гонорар|требования|одежда|вопрос|ответ',
+  'من|إلى|الموضوع|التاريخ|الموعد|موعد|المشروع|ملاحظة|ملاحظات|تنبيه|هام|مهم|المدة|الحجم|الملف|الصيغة|التصوير|المكان|العمر|الأجر|للتواصل|التواصل|البريد|الشروط|المطلوب|سؤال|جواب',
 ]);
 
 export const MONOLOGUE_TITLES = splitEntries([

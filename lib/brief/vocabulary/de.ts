@@ -3,18 +3,20 @@ import type { Vocabulary } from './types';
 export const de: Vocabulary = {
   terms: {
     commonWords:
-      'der|die|das|und|bitte|mit|bis|im|ein|eine|fur|den|von|zu|ist|wir|du|sie|dein|deine|nicht|uhr|auf|als|zum|am|vor|kein|datei|hallo|dreh',
+      'der|die|das|und|bitte|mit|bis|im|ein|eine|fur|den|von|zu|ist|wir|du|sie|dein|deine|nicht|uhr|auf|als|zum|am|vor|kein|datei|hallo|dreh|sind|wird|werden|oder|uns|bei|nach|ihr|ihre|dich|minuten|sekunden|einsendeschluss|abgabe|hochladen',
     deadline:
-      '~schluss(?<!(?:an|ab)schluss)(?<!zum schluss)|~frist|abgabe~|stichtag|spätestens|dead line|bewerbungszeitraum|fällig|(?:bewerbung|portal)~…(?:endet|schließt)',
+      '~schluss(?<!(?:an|ab)schluss)(?<!zum schluss)|~frist|abgabe~|stichtag|spätestens|dead line|bewerbungszeitraum|fällig|(?:bewerbung|portal)~…(?:endet|schließt)|letzte[nr]? (?:tag|termin|möglichkeit)|(?:einsende|einreich|bewerbungs|upload|liefer|rücksende)(?:ungs)?(?:termin|datum|ende|phase|fenster|zeitraum)|allerspätestens|nehmen…(?:entgegen|nichts mehr an)|(?:upload|link|formular|ausschreibung)~…(?:endet|schließt|läuft ab)|einzureichen|einzusenden|hochzuladen',
     submit:
-      '~schick~|~send(?:e|en|et|ung|ungen)|einreich~|hoch lad~|hochgeladen|lad(?:e|en|et)|upload~|bewerb~|bewirb|brauch~|bräucht~|benötig~|vorliegen|eingeh~|eingegangen|bei (?:uns|mir)|e casting|self tapes?|liefer~|zeit',
-    until: 'bis|spätestens|vor dem',
-    shoot: 'dreh~|gedreht|shooting|aufzeichnung|produktionszeit~',
+      '~schick~|~send(?:e|en|et|ung|ungen)|einreich~|hoch lad~|hochgeladen|lad(?:e|en|et)|upload~|bewerb~|bewirb|brauch~|bräucht~|benötig~|vorliegen|eingeh~|eingegangen|bei (?:uns|mir)|e casting|self tapes?|liefer~|zeit|eingereicht|eingang|eintreffen|da sein|ankommen|zukommen|abgeben|abgegeben|übermitt~|mail(?:e|en|t)|hätten? (?:es|das|sie) gerne?|im postfach|erwart~|annehmen|angenommen|hoch(?=[.,!]|$)|her damit|vorzuliegen|formular|(?:geöffnet|offen)(?= bis)',
+    until:
+      'bis|spätestens|vor dem|nicht später als|vor(?= (?:montag|dienstag|mittwoch|donnerstag|freitag|samstag|sonntag))',
+    shoot: 'dreh~|gedreht|shooting|aufzeichnung|produktionszeit~|wir (?:drehen|filmen)|aufnahmetag~|studiotermin~',
     otherEvent:
-      'ergebnis~|rückmeldung~|zusagen?|proben~|anprobe|kostümprobe|(?:zweite|2[.]) runde|endrunde|live casting|vor ort|premiere|ausstrahlung|veröffentlich~|online ab|stand|zahlung|bestätig~|verfügbar~|sperrtermine?|semester~|beginn~|schrieb|entscheid~|melden uns|produktversand|freigabe|paket|sendestart|gewinner~|vorsprechen (?:ist|findet|am)',
+      'ergebnis~|rückmeldung~|zusagen?|proben~|anprobe|kostümprobe|(?:zweite|2[.]) runde|endrunde|live casting|vor ort|premiere|ausstrahlung|veröffentlich~|online ab|stand|zahlung|bestätig~|verfügbar~|sperrtermine?|semester~|beginn~|schrieb|entscheid~|melden uns|produktversand|freigabe|paket|sendestart|gewinner~|vorsprechen (?:ist|findet|am)|re calls?|call backs?|konstellations~|leseprobe|fitting|zugangsprüfung|aufnahmeprüfung|einladungen|eingeladen|bekanntgabe|benachrichtig~|bescheid|absagen?|sicht(?:en|ung)|workshop|vorstellungen|spielzeit|tournee|vertrag|rechnung|urlaub|ob (?:du|ihr|sie)|gebühr~|auswahl(?:tag|termin)~|box|go live|posting|danke für (?:dein|ihr|das)|maße|gültig',
     extension:
-      'verläng~|verschoben|verschiebt|vorgezogen|neue[rs]? (?:frist|termin|dead line|abgabe~|einsendeschluss)|jetzt bis|nun bis',
-    superseded: '(?:an)?statt|ursprünglich~|war|bisher~|nicht(?: mehr)?',
+      'verläng~|verschoben|verschiebt|vorgezogen|neue[rs]? (?:frist|termin|dead line|abgabe~|einsendeschluss)|jetzt bis|nun bis|korrektur|berichtigung|mehr zeit|aufschub|verlegt|vorverlegt|geändert|vertippt|jetzt (?:der|am)|neu(?=:)',
+    superseded:
+      '(?:an)?statt|ursprünglich~|war|bisher~|nicht(?: mehr)?|(?:war|bisher|ursprünglich|vorher|statt|nicht(?: mehr)?) bis(?: zum)?|(?:vorher|zuvor)(?=:? (?:\\d|am|der))|alt(?:e frist)?(?=:)|anstelle|vom(?=.{0,30} auf )',
     sameTime: '(?:gleiche|selbe)~ (?:uhr)?zeit',
     sentHeader: 'datum|gesendet',
     contrast: 'sondern',
@@ -24,23 +26,23 @@ export const de: Vocabulary = {
     tomorrow: '(?<!(?:guten|am|heute) )morgen',
     dayAfterTomorrow: 'übermorgen',
     inWeeks: '(?:in|innerhalb(?: von)?|binnen) # wochen?',
-    inDays: '(?:in|innerhalb von|binnen) # tagen',
-    inHours: '(?:in|innerhalb von|binnen) # stunden',
-    nextWeek: '(?:nächste|kommende)[rn]? woche',
+    inDays: '(?:in|innerhalb von|binnen) # tagen|(?:hast|habt|haben) # tage|innerhalb der nächsten # tage',
+    inHours: '(?:in|innerhalb von|binnen) # stunden|(?:hast|habt|haben) # stunden|innerhalb der nächsten # stunden',
+    nextWeek: '(?:nächste|kommende)[nr]? woche|übernächste[nr]? woche',
     nextWeekday: 'nächste[nr]?',
     dayOfMonth: 'bis zum #[.]',
     rangeConnector: 'bis',
-    hourPrefix: 'um',
+    hourPrefix: 'um|gegen',
     hourSuffix: 'uhr|h',
-    am: 'morgens|früh|vormittags',
-    pm: 'nachmittags?',
-    night: 'abends?',
-    noon: 'mittags?|(?<=tag|woch)mittag',
+    am: 'morgens|früh|vormittags|vormittag|~(?:tag|woch)(?:vormittag|morgen|früh)',
+    pm: 'nachmittags?|~(?:tag|woch)nachmittag',
+    night: 'abends?|~(?:tag|woch)abend|nachts',
+    noon: 'mittags?|~(?:tag|woch)mittag',
     midnight: 'mitternacht',
     minute: 'minuten?|min|minütig~',
     second: 'sekunden?|sek|sec|s|sekündig~|sekünder',
     half: 'einhalb',
-    max: 'max|maximal~|höchst~|(?:nicht|kein~)…(?:länger|mehr|größer|über)|nicht überschreit~|bis(?: zu)?|unter|~limit|obergrenze|begrenzt|[<≤]|nicht übersteig~|kleiner als|kürzer als|weniger als',
+    max: 'max|maximal~|höchst~|(?:nicht|kein~)…(?:länger|mehr|größer|über)|nicht überschreit~|bis(?: zu)?|unter|~limit|obergrenze|begrenzt|[<≤]|nicht übersteig~|kleiner als|kürzer als|weniger als|längstens|allerhöchstens|nicht (?:über|drüber)|reich(?:t|en)|genüg~|beschränk~|deckel|oder (?:weniger|kürzer)',
     min: 'mind|mindest~|minimal|wenigstens|nicht kürzer',
     between: 'zwischen',
     total: '(?:ins)?gesamt~|zusammen|das ganze',
@@ -57,35 +59,36 @@ export const de: Vocabulary = {
     clauseBreak: 'aber|dann|danach|anschließend|sondern|weil',
     negation: 'nicht|kein~|nie(?:mals)?|ohne|(?:an)?statt|vermeid~|verzicht~|weder',
     negationAfter:
-      'nicht(?! (?:vergessen|länger|größer|mehr|im|in|hoch|quer|zu))|optional|freiwillig|unerwünscht|unnötig|weglassen|aussortiert|verzicht~|nein|keine$|(?:machen|ergänzen|übernehmen|erstellen) wir',
+      'nicht(?! (?:vergessen|länger|größer|mehr|im|in|hoch|quer|zu))|optional|freiwillig|unerwünscht|unnötig|weglassen|aussortiert|verzicht~|nein|keine(?=[.!]?$)|(?:machen|ergänzen|übernehmen|erstellen) wir|entfallen|brauchst du nicht|kein muss|tabu|verboten|egal|überflüssig',
     affirmation: '(?:vergiss|vergesst|vergessen sie)(?: bitte)? nicht|nicht vergessen|nicht nur',
-    landscape: 'quer(?:format)?|waagerecht|horizontal~|breitbild',
-    portrait: 'hoch(?:format|kant)~|senkrecht|vertikal~',
+    landscape: 'quer(?:format)?|waagerecht|horizontal~|breitbild|liegend|breitformat',
+    portrait: 'hoch(?:format|kant)~|senkrecht|vertikal~|aufrecht(?<=handy aufrecht)|stehendes format',
     subtitles: 'untertitel~',
     closeUp: 'groß(?:aufnahme|einstellung)|nahaufnahme|nur (?:das|dein|ihr) gesicht',
     mediumCloseUp:
-      'kopf (?:und|bis) (?:zur )?(?:schultern?|brust)|brustbild|(?:ab|bis)(?: der| zur)? brust~|brust aufwärts|nahe einstellung|(?<=: )nah|schulter aufwärts',
-    medium: 'halb nah~|(?:ab|bis|von)(?: der| zur)? (?:hüfte|taille|bauchnabel)|(?:hüfte|taille) aufwärts|oberkörper',
+      'kopf (?:und|bis) (?:zur )?(?:schultern?|brust)|brustbild|(?:ab|bis)(?: der| zur)? brust~|brust aufwärts|nahe einstellung|(?<=: )nah|schulter aufwärts|(?:ab|bis) (?:den |zu den )?schultern|schulterbild|büste|einstellung:? nah',
+    medium:
+      'halb nah~|(?:ab|bis|von)(?: der| zur)? (?:hüfte|taille|bauchnabel)|(?:hüfte|taille) aufwärts|oberkörper|hüftbild|ab (?:dem )?(?:gürtel|bauch)',
     threeQuarter:
       'amerikanisch~(?! (?:akzent|englisch|serie|film|produktion))|(?:ab|bis)(?: den| zum| zu den| dem)? (?:knie~|oberschenkel~)|dreiviertel~|knie aufwärts',
     fullBody:
-      'ganzkörper~|kopf bis fuß|(?:halb)?totalen?|ganze[nr]? (?:körper|figur)|(?:komplett|ganz|vollständig) (?:im bild|zu sehen)',
+      'ganzkörper~|kopf bis fuß|(?:halb)?totalen?|ganze[nr]? (?:körper|figur)|(?:komplett|ganz|vollständig) (?:im bild|zu sehen)|scheitel bis (?:zur )?sohle|ganzfigur',
     slate:
-      '(?:selbst|kurz)?vorstellung(?:svideo)?|stell~ (?:dich|sie sich|euch)|(?:dich|sich|euch)…vor(?:zu)?stell~|(?:nenn|sag)~…namen|about me|vorstellen(?<!(?:mir|uns) vorstellen)|wer (?:du bist|sie sind)|wie (?:du heißt|sie heißen)',
+      '(?:selbst|kurz)?vorstellung(?:svideo)?|stell~ (?:dich|sie sich|euch)|(?:dich|sich|euch)…vor(?:zu)?stell~|(?:nenn|sag)~…namen|about me|vorstellen(?<!(?:mir|uns) vorstellen)|wer (?:du bist|sie sind)|wie (?:du heißt|sie heißen)|kurz vorstellen|ansage|vorstellungsrunde',
     profiles:
       '(?:seiten)?profile|(?:im|linkes|rechtes) profil|seitenansicht~|profil (?:links|rechts|von)|von beiden seiten(?<!hände von beiden seiten)|profilen',
     hands: 'händen?',
     headshot:
-      'portr[aä]i?t(?:foto|bild|aufnahme)~|portr[aä]i?ts?(?! (?:modus|format))|aktuelle~ fotos?|passfoto|passbild',
-    resume: 'lebenslauf|vita|cv',
+      'portr[aä]i?t(?:foto|bild|aufnahme)~|portr[aä]i?ts?(?! (?:modus|format))|aktuelle~ fotos?|passfoto|passbild|gesichtsfoto~|sedcard',
+    resume: 'lebenslauf|vita|cv|filmografie|werdegang',
     fileName:
       'datei(?:name|benennung|bezeichnung)~|benenn~|benannt|beschrift~|(?:datei|video)…(?:nennen|heißen)|nenn~ (?:sie )?die datei',
     plainBackground:
       '(?:neutral|einfarbig|schlicht|weiß|hell|grau|ruhig|leer|kahl|uni)~(?:,? [a-z]+)? (?:hintergrund|wand)|hintergrund…(?:neutral|einfarbig|schlicht|weiß|hell|grau|ruhig)',
     singleFile:
-      '(?:in|als|zu) (?:eine[rm]?|ein)(?: (?:einzig|gemeinsam|zusammenhängend)~)? (?:datei|video|clip)~|einzige[ns]? (?:datei|video)|zusammen(?:ge)?schn~|nur eine datei',
+      '(?:in|als|zu) (?:eine[rm]?|ein)(?: (?:einzig|gemeinsam|zusammenhängend)~)? (?:datei|video|clip)~|einzige[ns]? (?:datei|video)|zusammen(?:ge)?schn~|nur eine datei|am stück in|aneinander (?:ge)?(?:häng|schn)~|eine gesamtdatei',
     separateFiles:
-      '(?:getrennt|separat|einzeln|eigen)~ (?:datei|video|clip)~|einzeldateien|(?:datei|video) pro|(?:einzeln|getrennt|separat) (?:hoch|schick|send|einreich)~|(?:zwei|drei|[23]) (?:dateien|videos)|(?:vorstellung|szene)n?…(?:separat|getrennt|extra)|extra (?:datei|video|clip)~',
+      '(?:getrennt|separat|einzeln|eigen)~ (?:datei|video|clip)~|einzeldateien|(?:datei|video) pro|(?:einzeln|getrennt|separat) (?:hoch|schick|send|einreich)~|(?:zwei|drei|[23]) (?:dateien|videos)|(?:vorstellung|szene)n?…(?:separat|getrennt|extra)|extra (?:datei|video|clip)~|je (?:szene|monolog|take) eine|pro (?:szene|monolog|take|lied) eine?',
     titleLabel: 'projekt|titel|produktion|kampagne|film|serie',
     roleLabel: 'rolle(?: der| des)?|figur',
     piece: 'szenen?|monologe?|lied(?:er)?',
@@ -102,6 +105,24 @@ export const de: Vocabulary = {
     halfTo: 'halb',
     quarterPast: 'viertel nach',
     quarterTo: 'viertel vor|drei viertel',
+    arrival: 'ankommen|eintreffen|da sein',
+    story:
+      'erzählt|handelt von|spielt (?:im|in|am)|hauptfigur|(?:sein|ihr)~ (?:vater|mutter|bruder|schwester)~|schulden|lösegeld|entführ~|mord~|sonst verliert',
+    supersededAfter: 'entfällt|gilt nicht mehr|ist hinfällig',
+    allTimes: 'alle (?:uhr)?zeit~',
+    weekLater: 'in (?:einer woche|acht tagen)(?<!heute in einer woche)|übernächste[nr]?',
+    dayBefore: 'vor(?:abend|tag)|(?:tag|abend) (?:davor|vorher|zuvor|vor)',
+    daysBefore: '# tagen? vor(?:her)?',
+    hoursBefore: '# stunden vor(?:her)?',
+    minutesPast: 'nach',
+    minutesTo: 'vor',
+    denial: 'nein|nö|nicht nötig',
+    ownRequest: 'bei mir|ich brauche (?:es|das video)|schick(?:e|t)? (?:es )?mir',
+    firstOfMonth: 'erste[nr]',
+    lastOfMonth: 'letzte[nr]',
+    paperwork: 'vertrag|maße|sperrtermine?|verfügbarkeit~',
+    purpose: 'für(?: (?:den|die|das))?|zur|zum',
+    unchanged: 'bleibt|weiterhin|unverändert',
   },
   months: [
     'jan(?:uar)?|jänner',

@@ -3,18 +3,21 @@ import type { Vocabulary } from './types';
 export const es: Vocabulary = {
   terms: {
     commonWords:
-      'el|la|los|las|de|y|en|con|para|por|un|una|del|que|tu|al|es|hasta|antes|hola|plazo|fecha|envia|rodaje|plano|archivo|sin|te|lo|fondo',
+      'el|la|los|las|de|y|en|con|para|por|un|una|del|que|tu|al|es|hasta|antes|hola|plazo|fecha|envia|rodaje|plano|archivo|sin|te|lo|fondo|se|su|tus|dia|horas|minutos|segundos|debe|enviar|limite|entrega|mas|pero',
     deadline:
-      'plazo|fecha (?:límite|tope|máxima|de (?:entrega|cierre|envío))|límite de (?:entrega|envío)|cierr[ae]n?|último día|a más tardar|como (?:muy )?tarde|vence|dead line|entrega(?=:)|entrega de(?! (?:premios|producto))|(?:convocatoria|inscripción|recepción)…(?:termina|finaliza)',
+      'plazo|fecha (?:límite|tope|máxima|de (?:entrega|cierre|envío))|límite de (?:entrega|envío)|cierr[ae]n?|último día|a más tardar|como (?:muy )?tarde|vence|dead line|entrega(?=:)|entrega de(?! (?:premios|producto))|(?:convocatoria|inscripción|recepción)…(?:termina|finaliza)|dejamos de (?:recibir|aceptar)|(?:periodo|fechas?) de (?:inscripción|recepción|postulación|envío)|fecha (?:final|de vencimiento|de corte)|vencimiento|última fecha|hora (?:límite|tope)|tope de entrega|recepción de (?:vídeos|material|pruebas|candidaturas|self tapes)|fin de (?:la convocatoria|inscripciones)',
     submit:
-      'env[ií]~|m[aá]nd~|entreg~|sub(?:e|ir|an|id|elo|ela)|recib~|recepción|necesit~|inscri~|postul~|candidaturas|solicitudes|tienes|tenés|tenéis|lleg~|pás(?:amelo|ame)|esper(?:o|amos)|acept~|quieren|material|self tapes?|convocatoria|tenerl[oa]|compart~',
-    until: 'antes del?|hasta|para(?= (?:el|este|mañana|hoy|pasado))|a más tardar|como (?:muy )?tarde|máximo',
-    shoot: 'rodaje|rueda|rodar~|se grab~|grabaci(?:ón|ones)|grabamos|filmación|se filma|jornada|llamado|shooting',
+      'env[ií]~|m[aá]nd~|entreg~|sub(?:e|ir|an|id|elo|ela)|recib~|recepción|necesit~|inscri~|postul~|candidaturas|solicitudes|tienes|tenés|tenéis|lleg~|pás(?:amelo|ame)|esper(?:o|amos)|acept~|quieren|material|self tapes?|convocatoria|tenerl[oa]|compart~|remit~|carg(?:a|ar|uen|ue|alo)|adjunt~|hac(?:er|ed|ernos)(?:lo|la)? llegar|hazme llegar|pasa(?:r|rme|rnos|nos|lo)|tienen (?:hasta|tiempo|chance)|hay tiempo|(?:lo|la|los|las) (?:quiero|queremos|quiere|piden)|en mi (?:correo|bandeja|poder)|súbe~|admit~|formulario|(?:habilitad|abiert)[oa]s?(?= hasta)',
+    until:
+      'antes del?|hasta|para(?= (?:el|este|mañana|hoy|pasado))|a más tardar|como (?:muy )?tarde|máximo|no más tarde del?|de aquí al?|como límite',
+    shoot:
+      'rodaje|rueda|rodar~|se grab~|grabaci(?:ón|ones)|grabamos|filmación|se filma|jornada|llamado|shooting|filmamos|filmar(?:emos|á)|grabar(?:emos|á)|rodamos|días? de trabajo',
     otherEvent:
-      'resultados?|seleccionad~|ensayos?|vestuario|presencial~|segunda (?:fase|ronda|etapa)|estreno|publica~|emisión|lanzamiento|pago|abre|apertura|confirm~|disponib~|funciones|clases|entrevistas?|escribió|avisaremos|comunicar~|nacid~|(?:envío|entrega) del? productos?|aprobación|kit|paquete|muestras?|al aire|ganador~|responder~|(?:enviar|mandar|llamar|contactar)emos',
+      'resultados?|seleccionad~|ensayos?|vestuario|presencial~|segunda (?:fase|ronda|etapa)|estreno|publica~|emisión|lanzamiento|pago|abre|apertura|confirm~|disponib~|funciones|clases|entrevistas?|escribió|avisaremos|comunicar~|nacid~|(?:envío|entrega) del? productos?|aprobación|kit|paquete|muestras?|al aire|ganador~|responder~|(?:enviar|mandar|llamar|contactar)emos|call backs?|pruebas? de (?:vestuario|cámara|maquillaje)|lectura (?:de guion|de mesa)|casting (?:en vivo|final)|finalistas|preseleccionad~|notific~|anunci(?:aremos|ará~|an)|fallo|matrícula|curso|taller|(?:la|de) gira|temporada|contrato|factura|caja|vacaciones|si (?:estás|están|estáis) libres?|avísame si|dime si|reunión|visionado|veremos|vemos (?:los|las)|gracias por (?:enviar|mandar|tu vídeo)~|tallas|medidas',
     extension:
-      'ampl[ií]~|prórroga|prorrog~|ext(?:iende|endi~|ensión)|nuev[ao] (?:fecha|plazo)|aplaz~|pospon~|adelant~|se (?:pasa|mueve|movió|recorre)|cambi[aó]~',
-    superseded: 'en (?:vez|lugar) del?|era|ya no|originalmente|inicialmente|no(?= el)',
+      'ampl[ií]~|prórroga|prorrog~|ext(?:iende|endi~|ensión)|nuev[ao] (?:fecha|plazo)|aplaz~|pospon~|adelant~|se (?:pasa|mueve|movió|recorre)|cambi[aó]~|pasa al?|se (?:alarga|retrasa|corre|corrió|traslada|posterga)|posterg~|más (?:tiempo|días)|corrección|rectific~|fe de erratas|ahora (?:es|tienes|tienen|tenéis|vence|cierra)|me equivoqué',
+    superseded:
+      'en (?:vez|lugar) del?|era|ya no|originalmente|inicialmente|no(?= el)|(?:era|antes|no es|ya no es) (?:hasta|para) el|antes(?=:)|anteriormente|(?:plazo|fecha) anterior|en principio|previst[oa] para el|no es el|(?:pasa|cambia|mueve|amplía) del',
     sameTime: 'misma hora',
     sentHeader: 'fecha|enviado(?: el)?',
     contrast: 'sino',
@@ -24,8 +27,8 @@ export const es: Vocabulary = {
     tomorrow: '(?<!(?:la|esta) )mañana',
     dayAfterTomorrow: 'pasado mañana',
     inWeeks: '(?:en|dentro de) # semanas?',
-    inDays: '(?:en|dentro de) # días',
-    inHours: '(?:en|dentro de)(?: las próximas)? # horas',
+    inDays: '(?:en|dentro de) # días|tienes # días|plazo de # días',
+    inHours: '(?:en|dentro de)(?: las próximas)? # horas|tienes # horas|plazo de # horas',
     nextWeek: '(?:próxima|siguiente) semana|semana (?:que viene|próxima|siguiente)',
     nextWeekday: 'próximo|que viene',
     dateConnector: 'del?',
@@ -34,9 +37,9 @@ export const es: Vocabulary = {
     rangeConnector: 'al?|hasta',
     hourPrefix: 'las?',
     hourSuffix: 'horas|hrs?|hs|h',
-    am: 'a[.]? m|de la mañana',
-    pm: 'p[.]? m|de la tarde',
-    night: 'de la noche',
+    am: 'a[.]? m|de la mañana|por la mañana|de la madrugada',
+    pm: 'p[.]? m|de la tarde|por la tarde|a la tarde',
+    night: 'de la noche|por la noche|a la noche',
     noon: '(?:del )?medio día',
     midnight: 'media noche',
     minute: 'minutos?|minutitos?|mins?',
@@ -44,7 +47,7 @@ export const es: Vocabulary = {
     half: 'y medi[oa]',
     megabyte: 'megas?',
     gigabyte: 'gigas?',
-    max: 'máx|máxim[oa]s?|como mucho|a lo sumo|no…(?:más|super~|exced~|pas~|mayor|sobrepas~)|sin (?:pasar|superar|exceder)~|hasta|menos de|límite|tope|o menos|inferior|[<≤]|ningun[oa] (?:pase|supere|exceda)|sin que (?:pase|supere)',
+    max: 'máx|máxim[oa]s?|como mucho|a lo sumo|no…(?:más|super~|exced~|pas~|mayor|sobrepas~)|sin (?:pasar|superar|exceder)~|hasta|menos de|límite|tope|o menos|inferior|[<≤]|ningun[oa] (?:pase|supere|exceda)|sin que (?:pase|supere)|cuando mucho|a lo (?:mucho|más)|no mayor|por debajo|como tope|nada de más de|basta|alcanza con',
     min: 'mínim[oa]|al menos|por lo menos|no menos de',
     between: 'entre',
     total: 'total|en conjunto|completo',
@@ -63,33 +66,35 @@ export const es: Vocabulary = {
     clauseBreak: 'pero|luego|después|porque|sino|a continuación',
     negation: 'no|nunca|sin|ni|nada de|evit~|jamás|en (?:vez|lugar) de|opcional',
     negationAfter:
-      'no (?:se |serán? |son |es |hacen? )?(?:acept~|admit~|necesari~|falta|sirve~|vale~|válid~|obligatori~)|no$|opcional~|descart~|prohibid~|los ponemos',
+      'no (?:se |serán? |son |es |hacen? )?(?:acept~|admit~|necesari~|falta|sirve~|vale~|válid~|obligatori~)|no(?=[.!]?$)|opcional~|descart~|prohibid~|los ponemos|no (?:los |las )?(?:queremos|necesitamos|pongas|hacen falta)|sobran|a tu (?:gusto|elección)|nos encargamos|innecesari~',
     affirmation: 'no (?:te |se |os )?olvid~|sin falta|no solo',
-    landscape: 'apaisad[oa]|horizontal~|acostado|panorámico|echado|de lado(?<=(?:móvil|celular|teléfono) de lado)',
+    landscape:
+      'apaisad[oa]|horizontal~|acostado|panorámico|echado|de lado(?<=(?:móvil|celular|teléfono) de lado)|tumbad[oa]',
     portrait: 'vertical~|(?:celular|teléfono|móvil) parado|(?:modo|formato) retrato',
     subtitles: 'subt[ií]tul~',
     closeUp: 'primer(?:ísimo)? plano|plano (?:cerrado|corto)|solo (?:la cara|el rostro)',
     mediumCloseUp:
-      'plano medio corto|(?:del?|desde el) pecho|hasta el pecho|(?:cabeza|cara) y hombros|de (?:los )?hombros (?:para|hacia)|plano (?:de )?(?:busto|pecho)',
+      'plano medio corto|(?:del?|desde el) pecho|hasta el pecho|(?:cabeza|cara) y hombros|de (?:los )?hombros (?:para|hacia)|plano (?:de )?(?:busto|pecho)|hombros (?:para|hacia) arriba|medio primer plano|primer plano (?:abierto|largo)',
     medium: 'plano medio|(?:de|desde|hasta)(?: la)? cintura|medio cuerpo',
     threeQuarter: 'plano americano|tres cuartos|plano 3/4|(?:de|desde|hasta)(?: las?)? rodillas?',
     fullBody:
-      'cuerpo (?:entero|completo)|plano (?:entero|general|completo|abierto)|de (?:pies a cabeza|la cabeza a los pies)|todo (?:el|tu|su) cuerpo|figura (?:entera|completa)',
+      'cuerpo (?:entero|completo)|plano (?:entero|general|completo|abierto)|de (?:pies a cabeza|la cabeza a los pies)|todo (?:el|tu|su) cuerpo|figura (?:entera|completa)|de arriba (?:a )?abajo|cuerpo completo',
     slate:
       '(?<!(?:plazo|fecha|forma|límite) de )presentación(?! de (?:solicitud|candidatur|material|propuesta)~)|preséntate|preséntese|preséntense|presentaos|presentarte|presentarse|presentándo~|te presentes|(?:di|diga|digan|decir|diciendo|dinos|decí|digas|menciona)~ (?:tu|su|vuestro) nombre|claqueta|(?:di|decí|diga~|dec[ií]r~|diciendo|dinos|menciona~|indica~|cuéntanos)…nombre|quién eres|presentación personal|presentate|(?:empieza|comienza|inicia)~ con (?:tu|su) nombre|diga su nombre|cómo (?:te llamas|se llama)',
-    profiles: 'perfiles|(?:de|ambos|cada) perfil|perfil (?:izquierdo|derecho)',
+    profiles:
+      'perfiles|(?:de|ambos|cada) perfil|perfil (?:izquierdo|derecho)|ambos lados de la cara|de (?:ambos|los dos) lados(?<!manos de (?:ambos|los dos) lados)',
     hands: '(?<!de las )manos|(?:plano|detalle|foto|vídeo|dorso|palma|toma|lado|cara)s?…de las manos',
     headshot:
       '(?:foto|fotografía)s?…(?:rostro|cara|primer plano|retrato|carnet|recientes?|actual~)|retratos?(?<!(?:modo|formato) retrato)|primer plano(?= y (?:otra|una))|foto(?= y (?:cv|curr|hoja))|(?<=(?:cv|currículum) y )foto',
-    resume: 'cv|curr[ií]cul~|hoja de vida',
+    resume: 'cv|curr[ií]cul~|hoja de vida|trayectoria (?:actoral|artística)|semblanza|ficha artística',
     fileName:
-      '(?:re)?n[oó]mbr~ (?:el|los|tu|cada|del?|de los) (?:archivo|vídeo|fichero)s?|nómbral[oa]s?|(?:archivo|fichero|vídeo)s?…(?:llamarse|nombrad~|nombrarse|titulad~)|guárdalo como|guarda…como|renombr~|nomenclatura|con el nombre|nombre del? archivo|llev~ (?:por|como|el|tu|su) nombre|titul~ (?:el|los) (?:archivo|vídeo)s?|etiquet~ (?:el|los) (?:archivo|vídeo)s?',
+      '(?:re)?n[oó]mbr~ (?:el|los|tu|cada|del?|de los) (?:archivo|vídeo|fichero)s?|nómbral[oa]s?|(?:archivo|fichero|vídeo)s?…(?:llamarse|nombrad~|nombrarse|titulad~)|guárdalo como|guarda…como|renombr~|nomenclatura|con el nombre|nombre del? archivo|llev~ (?:por|como|el|tu|su) nombre|titul~ (?:el|los) (?:archivo|vídeo)s?|etiquet~ (?:el|los) (?:archivo|vídeo)s?|nombre…(?:al|en el) archivo',
     plainBackground:
-      '(?:fondo|pared)…(?:lis[oa]|neutr[oa]|blanc[oa]|gris|clar[oa]|uniforme|limpi[oa]|despejad[oa]|plano)',
+      '(?:fondo|pared)…(?:lis[oa]|neutr[oa]|blanc[oa]|gris|clar[oa]|uniforme|limpi[oa]|despejad[oa]|plano)|(?:fondo|pared) (?:sin|vací[oa])',
     singleFile:
-      '(?:un (?:solo|único|mismo)|el mismo|único) (?:archivo|vídeo|clip|fichero)|todo (?:junto|en un (?:vídeo|archivo))|archivo único|en un (?:vídeo|archivo)(?! (?:aparte|distinto|separado))',
+      '(?:un (?:solo|único|mismo)|el mismo|único) (?:archivo|vídeo|clip|fichero)|todo (?:junto|en un (?:vídeo|archivo))|archivo único|en un (?:vídeo|archivo)(?! (?:aparte|distinto|separado))|(?:une|unir|junta|juntar|edita)~…(?:escenas|vídeos|tomas)|un vídeo (?:único|solo)',
     separateFiles:
-      '(?:archivos|vídeos|clips|ficheros) (?:separados|distintos|independientes|diferentes|individuales)|por separado|escena por (?:archivo|vídeo)|(?:archivo|vídeo) (?:aparte|por (?:cada|escena|toma)|para cada|distinto|independiente)|(?:dos|tres|[23]) (?:archivos|vídeos)|un vídeo…y…(?:en )?otro|en otro (?:archivo|vídeo)',
+      '(?:archivos|vídeos|clips|ficheros) (?:separados|distintos|independientes|diferentes|individuales)|por separado|escena por (?:archivo|vídeo)|(?:archivo|vídeo) (?:aparte|por (?:cada|escena|toma)|para cada|distinto|independiente)|(?:dos|tres|[23]) (?:archivos|vídeos)|un vídeo…y…(?:en )?otro|en otro (?:archivo|vídeo)|cada (?:escena|toma|monólogo|canción) en (?:un|su)',
     titleLabel: 'proyecto|título|producción|campaña|serie|película',
     roleLabel: 'personaje(?: de)?|papel(?: de)?|rol(?: de)?|prueba para',
     piece: 'escenas?|monólogos?|canci(?:ón|ones)|tomas?',
@@ -104,6 +109,28 @@ export const es: Vocabulary = {
     synopsis: 'sinopsis|historia|argumento|trama',
     opening:
       'primero|al (?:principio|inicio|comienzo)|antes de (?:la escena|empezar|comenzar)|(?:empieza|comienza|empezar|comenzar) (?:con|por)',
+    arrival: 'lleg~|recib~',
+    story:
+      'protagonista (?:debe|tiene|es una?)|cuenta la historia|trata (?:de|sobre)|ambientad[ao]|transcurre|su (?:padre|madre|herman[oa]|espos[oa]|marido|abuel[oa])|deuda|rescate|desahuci~|secuestr~|asesin~|o perderá',
+    supersededAfter: 'queda sin efecto|ya no (?:vale|aplica)',
+    allTimes: 'todos los horarios|todas las horas',
+    weekLater: 'en ocho(?: días)?',
+    dayBefore: '(?:el día|la noche|la tarde) (?:anterior|antes|previ[oa])|la víspera',
+    daysBefore: '# días? antes',
+    hoursBefore: '# horas antes',
+    plusQuarter: 'y cuarto',
+    minusQuarter: 'menos cuarto',
+    quarterTo: '(?:un )?cuarto para las?',
+    plusMinutes: 'y|con',
+    minusMinutes: 'menos',
+    minutesTo: 'para las?',
+    denial: 'no hace falta|no es necesario|para nada',
+    ownRequest: '(?:mánda|envía|pása)mel[oa]|(?:lo|la) necesito',
+    firstOfMonth: 'primer',
+    lastOfMonth: 'último',
+    paperwork: 'contrato|tallas|medidas|disponibilidad',
+    purpose: 'para(?: (?:el|la|los|las|nuestr[oa]))?(?: (?:segunda|nueva))?',
+    unchanged: 'sigue|se mantiene|no cambia',
   },
   months: [
     'ene(?:ro)?',
@@ -123,6 +150,7 @@ export const es: Vocabulary = {
   spelledDays:
     'uno|primero,dos,tres,cuatro,cinco,seis,siete,ocho,nueve,diez,once,doce,trece,catorce,quince,dieciséis,diecisiete,dieciocho,diecinueve,veinte,veintiuno,veintidos,veintitres,veinticuatro,veinticinco,veintiseis,veintisiete,veintiocho,veintinueve,treinta,treinta y uno',
   numbers: {
+    0.5: 'medio',
     1: 'un|uno|una',
     2: 'dos',
     3: 'tres',

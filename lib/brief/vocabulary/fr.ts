@@ -3,18 +3,21 @@ import type { Vocabulary } from './types';
 export const fr: Vocabulary = {
   terms: {
     commonWords:
-      'le|la|les|de|des|du|et|en|pour|avec|un|une|vous|votre|ton|ta|au|sur|dans|est|pas|avant|merci|bonjour|tournage|fichier|date|ou|nous|fond',
+      'le|la|les|de|des|du|et|en|pour|avec|un|une|vous|votre|ton|ta|au|sur|dans|est|pas|avant|merci|bonjour|tournage|fichier|date|ou|nous|fond|il|ce|qui|sont|vos|tes|par|heures|envoyer|limite|essais|duree|jusqu|mais',
     deadline:
-      'date (?:limite|butoir|de (?:rendu|remise|clôture))|clôtur~|dernier délai|délai|au plus tard|échéance|dead line|à rendre|rendu(?= :)|retour(?= :)|remise|livraison(?! du produit)|fin des (?:candidatures|inscriptions)',
+      "date (?:limite|butoir|de (?:rendu|remise|clôture))|clôtur~|dernier délai|délai|au plus tard|échéance|dead line|à rendre|rendu(?= :)|retour(?= :)|remise|livraison(?! du produit)|fin des (?:candidatures|inscriptions)|date (?:de (?:dépôt|retour|réception|tombée)|d'envoi|maximale)|heure limite|dernier (?:jour|carat)|période de (?:candidature|dépôt|inscription)|(?:candidatures|inscriptions|dépôts?|plateforme|portail)…(?:ferme~|se termine~|prennent fin)|fermeture des|(?:n'accept|ne prend?)~ plus|à (?:envoyer|renvoyer|retourner|remettre|déposer)",
     submit:
-      'envo[iy]~|renvo[iy]~|dépos~|dépôt|transm~|parvenir|rendre|remettre|candidat~|inscri~|postul~|besoin|faut|faudrait|recev~|reçu~|réception|attend~|livr~|self tapes?|essais|tu as|vous avez|attendue?s?|retourn~',
+      'envo[iy]~|renvo[iy]~|dépos~|dépôt|transm~|parvenir|rendre|remettre|candidat~|inscri~|postul~|besoin|faut|faudrait|recev~|reçu~|réception|attend~|livr~|self tapes?|essais|tu as|vous avez|attendue?s?|retourn~|télévers~|upload~|soum(?:et|is)~|adress(?:er|ez)|me (?:la|le|les) faut|(?:la|le|les) (?:veut|veux|voulons|veulent|voudrai~)|dans ma boîte|arriv~|accept~|balanc~|partag~|formulaire|ouverte?s?(?= jusqu)',
     until:
-      "avant|jusqu'(?:au|à)|d'ici|au plus tard|pour(?= (?:le|ce|demain|lundi|mardi|mercredi|jeudi|vendredi|samedi|dimanche))|dernier délai",
-    shoot: 'tournage|tourn(?:é|ée|era|ons)|shooting|prises de vues?',
+      "avant|jusqu'(?:au|à)|d'ici|au plus tard|pour(?= (?:le|ce|demain|lundi|mardi|mercredi|jeudi|vendredi|samedi|dimanche))|dernier délai|pas (?:plus tard que|après)|avant la fin",
+    shoot:
+      'tournage|tourn(?:é|ée|era|ons)|shooting|prises de vues?|on tourne|tourner(?:a|ons)|se tourne|enregistrement en studio|captation|jours? de travail|pat',
     otherEvent:
-      'rappels?|résultats?|réponses?|répétitions?|essayages?|(?:second|deuxième|2e|2nd) tour|présentiel|diffusion|mise en ligne|publi(?:cation|é~)|sortie|paiement|ouverture|confirm~|dispo~|représentations|rentrée|entretiens?|a écrit|retenus|sélectionnés|(?:envoi|réception|livraison) d(?:u|es) produits?|validation|colis|kit|post|épreuves|gagnant~|lauréat~|(?:enverr|recontacter|contacter|reviendr)ons',
-    extension: 'prolong~|report~|repouss~|décal~|avancée?|nouve(?:lle date|au délai)|finalement|désormais',
-    superseded: 'au lieu d[ue]|initialement|était|et non|non plus|pas(?= le)',
+      "rappels?|résultats?|réponses?|répétitions?|essayages?|(?:second|deuxième|2e|2nd) tour|présentiel|diffusion|mise en ligne|publi(?:cation|é~)|sortie|paiement|ouverture|confirm~|dispo~|représentations|rentrée|entretiens?|a écrit|retenus|sélectionnés|(?:envoi|réception|livraison) d(?:u|es) produits?|validation|colis|kit|post|épreuves|gagnant~|lauréat~|(?:enverr|recontacter|contacter|reviendr)ons|call backs?|auditions? (?:en salle|sur place|finale)|convocations?|convoqué~|admissib~|annoncer~|annonce des|(?:sera|seront) annonc~|délibération|stage|(?:en|la) tournée|première(?= (?:le|aura|:))|contrat|facture|congés|vacances|si (?:tu es|vous êtes) libres?|dis moi si|rendez vous(?! sur)|rdv|visionn(?:ons|age|e|erons)|regard(?:ons|erons)|résidence|frais|merci (?:d'avoir|pour (?:ton|ta|votre))|mensurations|valable",
+    extension:
+      'prolong~|report~|repouss~|décal~|avancée?|nouve(?:lle date|au délai)|finalement|désormais|rectificati~|erratum|correction|plus de temps|délai supplémentaire|passe au|ramenée?|changement de date|me suis trompée?',
+    superseded:
+      "au lieu d[ue]|initialement|était|et non|non plus|pas(?= le)|(?:était|initialement|d'abord)(?: (?:prévue?|fixée?))? (?:pour le|au|le|jusqu'au)|(?:prévue?|fixée?) (?:au|le)(?=.{0,40}(?:repouss|report|prolong|avanc|décal))|anciennement|n'est plus|ancienne date|à la place d[ue]|(?:passe|reportée?|repoussée?|décalée?) du",
     sameTime: 'même heure',
     sentHeader: 'date|envoyé(?: le)?',
     contrast: 'mais',
@@ -24,17 +27,17 @@ export const fr: Vocabulary = {
     tomorrow: 'demain',
     dayAfterTomorrow: 'après demain',
     inWeeks: "(?:dans|sous|d'ici) # semaines?",
-    inDays: "(?:dans|sous|d'ici) # jours",
-    inHours: "(?:dans les|sous|d'ici) # (?:heures|h)",
+    inDays: "(?:dans|sous|d'ici) # jours|(?:tu as|vous avez|dans les) # jours",
+    inHours: "(?:dans les|sous|d'ici) # (?:heures|h)|(?:tu as|vous avez|dans) # (?:heures|h)",
     nextWeek: 'semaine prochaine',
     nextWeekday: 'prochain',
     ordinalSuffix: 'er',
     dayOfMonth: "(?:avant|pour|d'ici) le #",
     rangeConnector: "au|à|jusqu'au",
     hourSuffix: 'heures?|h',
-    am: 'du matin',
-    pm: "de l'après midi",
-    night: 'du soir',
+    am: 'du matin|(?:au )?matin',
+    pm: "de l'après midi|après midi",
+    night: 'du soir|(?:au )?soir',
     noon: '(?<!après )midi',
     midnight: 'minuit',
     minute: 'minutes?|min|mn',
@@ -42,7 +45,7 @@ export const fr: Vocabulary = {
     half: 'et demie?',
     megabyte: 'mo|méga octets?|mégas?',
     gigabyte: 'go|giga octets?|gigas?',
-    max: "maxi?|maximum|maximale?|au plus|pas…(?:plus|dépass~|excéd~)|sans (?:dépasser|excéder)|n'excéd~ pas|dépass~ pas|moins de|jusqu'à|limit~|inférieure?|au delà|[<≤]",
+    max: "maxi?|maximum|maximale?|au plus|pas…(?:plus|dépass~|excéd~)|sans (?:dépasser|excéder)|n'excéd~ pas|dépass~ pas|moins de|jusqu'à|limit~|inférieure?|au delà|[<≤]|grand max|tout au plus|plafon~|à tout casser|en dessous|ou moins|suffi~|pas au delà",
     min: 'minim~|mini|au moins|pas moins de',
     between: 'entre',
     total: "total~|en tout|l'ensemble",
@@ -59,10 +62,10 @@ export const fr: Vocabulary = {
     clauseBreak: 'mais|puis|ensuite|car|parce que',
     negation: 'pas|jamais|sans|ni|non|aucune?|évit~|inutile|au lieu de|plutôt que',
     negationAfter:
-      "pas (?:être )?(?:accept~|nécessaires?|obligatoires?|requis~|regard~|visionn~|utiles?|pris~)|facultati~|optionnel~|inutiles?|refusé~|interdit~|proscri~|non$|(?:nous|on) (?:nous en|s'en) (?:charg|occup)~|par nos soins",
+      "pas (?:être )?(?:accept~|nécessaires?|obligatoires?|requis~|regard~|visionn~|utiles?|pris~)|facultati~|optionnel~|inutiles?|refusé~|interdit~|proscri~|non(?=[.!]?$)|(?:nous|on) (?:nous en|s'en) (?:charg|occup)~|par nos soins|pas (?:demandé~|souhaité~|indispensables?|exigé~)|à (?:éviter|bannir)|au choix|on s'en occupe|exclue?s?",
     affirmation: "n'oubli~ pas|ne pas oublier|sans (?:faute|oublier)",
-    landscape: 'paysage|horizontal~',
-    portrait: 'vertical~|(?:format|mode|en|orientation) portrait',
+    landscape: "paysage|horizontal~|téléphone couché|en largeur|à l'italienne",
+    portrait: 'vertical~|(?:format|mode|en|orientation) portrait|téléphone (?:debout|droit)|en hauteur',
     subtitles: 'sous titr~',
     closeUp: 'gros plan|plan serré|cadr~ serré',
     mediumCloseUp:
@@ -71,21 +74,23 @@ export const fr: Vocabulary = {
       "plan (?:rapproché )?taille|(?:à|de|dès) la taille|plan moyen|mi corps|cadr~ taille|jusqu'à la taille|ceinture",
     threeQuarter: 'plan américain|plan italien|mi cuisses?|genoux|trois quarts',
     fullBody:
-      "(?:en|plein|plain) pied|plan (?:large|d'ensemble)|de la tête aux pieds|corps entier|corps…(?:en )?entier|en entier|tout (?:le|ton|votre) corps",
+      "(?:en|plein|plain) pied|plan (?:large|d'ensemble)|de la tête aux pieds|corps entier|corps…(?:en )?entier|en entier|tout (?:le|ton|votre) corps|des pieds à la tête|de plain pied",
     slate:
-      "présentation|présente[zr]? (?:toi|vous)|(?:te|vous|se) présent~|(?:dis|dites|donne[zr]?|indique[zr]?|disant|dire) (?:ton|votre|vos|tes) (?:pré)?noms?|être présenté~|identification|(?:dis|dites|donn~|indiqu~|annonc~|précis~|dire)…(?:pré)?nom|qui (?:tu es|vous êtes)|dit son (?:pré)?nom|comment (?:tu t'appelles|vous vous appelez)",
-    profiles: 'profils(?! recherch)(?<!des profils)|(?:de|chaque) profil|profil (?:gauche|droit)',
+      "présentation|présente[zr]? (?:toi|vous)|(?:te|vous|se) présent~|(?:dis|dites|donne[zr]?|indique[zr]?|disant|dire) (?:ton|votre|vos|tes) (?:pré)?noms?|être présenté~|identification|(?:dis|dites|donn~|indiqu~|annonc~|précis~|dire)…(?:pré)?nom|qui (?:tu es|vous êtes)|dit son (?:pré)?nom|comment (?:tu t'appelles|vous vous appelez)|nomme[zr]? (?:vous|toi)|identifie[zr]? (?:vous|toi)",
+    profiles:
+      'profils(?! recherch)(?<!des profils)|(?:de|chaque) profil|profil (?:gauche|droit)|(?:deux|2) côtés du visage',
     hands: 'mains',
     headshot:
       '(?:photo|photographie)s?…(?:portrait|visage|récentes?|identité)|(?:un|deux|\\d) portraits?|portraits? récents?|portrait(?<=(?:cv,|cv et|cv [+]) portrait)|photos?(?= et (?:cv|votre cv))|(?<=cv et )photos?|(?<=cv [+] )photos?',
-    resume: 'cv|curriculum',
+    resume: 'cv|curriculum|parcours artistique|fiche artistique',
     fileName:
-      '(?:re)?nomm~|nom (?:du|des|de) (?:fichier|la vidéo)s?|intitul~|nomenclature|(?:les?|la) appell?e~|appel~ (?:le|la|les|ton|ta|votre) (?:fichier|vidéo)s?',
-    plainBackground: '(?:fond|mur|arrière plan)…(?:unie?|neutre|blanc|gris|clair|nu|vierge)',
+      '(?:re)?nomm~(?! (?:vous|toi))|nom (?:du|des|de) (?:fichier|la vidéo)s?|intitul~|nomenclature|(?:les?|la) appell?e~|appel~ (?:le|la|les|ton|ta|votre) (?:fichier|vidéo)s?',
+    plainBackground:
+      '(?:fond|mur|arrière plan)…(?:unie?|neutre|blanc|gris|clair|nu|vierge)|(?:fond|mur) (?:sans|dégagé|épuré)',
     singleFile:
-      '(?:une? (?:seule?|même|unique)|la même|le même) (?:et même )?(?:fichier|vidéo)|fichier unique|bout à bout',
+      '(?:une? (?:seule?|même|unique)|la même|le même) (?:et même )?(?:fichier|vidéo)|fichier unique|bout à bout|à la suite dans|regroup~…(?:scènes|vidéos|prises)',
     separateFiles:
-      '(?:fichiers?|vidéos?) (?:séparé~|distinct~|différent~|à part|par (?:scène|prise|texte))|séparément|scène par (?:fichier|vidéo)|(?:deux|trois|[23]) (?:fichiers|vidéos)|(?:présentation|scène)s? (?:à part|séparée?s?)',
+      '(?:fichiers?|vidéos?) (?:séparé~|distinct~|différent~|à part|par (?:scène|prise|texte))|séparément|scène par (?:fichier|vidéo)|(?:deux|trois|[23]) (?:fichiers|vidéos)|(?:présentation|scène)s? (?:à part|séparée?s?)|chaque (?:scène|prise|texte) dans (?:un|son)',
     titleLabel: 'projet|titre|production|campagne|film|série',
     roleLabel: 'rôle(?: de)?|personnage(?: de)?',
     piece: 'scènes?|monologues?|chansons?|prises?',
@@ -99,6 +104,24 @@ export const fr: Vocabulary = {
     danglingWords: 'le|les|du|des|et|au|une',
     synopsis: 'synopsis|pitch|résumé|histoire|intrigue',
     opening: "d'abord|(?:au|en) début|en premier|avant (?:la scène|de commencer)|commence[rz]? par",
+    arrival: 'arriv~|recev~|reçu~|parvenir',
+    story:
+      'raconte|se (?:déroule|passe)|héro(?:s|ïne)|(?:son|sa) (?:père|mère|frère|sœur|mari|femme)|dette|rançon|expuls~|meurtre|enlèvement|sous peine de perdre',
+    allTimes: 'toutes les heures|tous les horaires',
+    weekLater: 'en huit',
+    dayBefore: "la veille|le (?:jour|soir) (?:d'avant|précédent)",
+    daysBefore: '# jours? avant',
+    hoursBefore: '# (?:heures|h) avant',
+    plusQuarter: 'et quart',
+    minusQuarter: 'moins (?:le )?quart',
+    minusMinutes: 'moins',
+    denial: 'pas (?:besoin|la peine|nécessaire)|surtout pas',
+    ownRequest: '(?:il )?me (?:la|le|les) faut|envoie[z]? (?:la|le|les) moi',
+    firstOfMonth: 'premier',
+    lastOfMonth: 'dernier',
+    paperwork: 'contrat|mensurations|dispo~|frais',
+    purpose: 'pour(?: (?:le|la|les|notre))?',
+    unchanged: 'reste|inchangée?|maintenue?|ne change pas',
   },
   months: [
     'janv(?:ier)?',
@@ -148,6 +171,7 @@ export const fr: Vocabulary = {
     100: 'cent|cents',
   },
   fixedDurations: { 30: 'une demi minute', 90: 'une minute trente', 150: 'deux minutes trente' },
+  fixedDayCounts: { 7: 'sous huitaine' },
   zones: {
     'Europe/Paris': 'heure (?:de (?:paris|bruxelles|genève|france)|française|belge|suisse)',
     'America/New_York': "heure (?:de l'est|de montréal|du québec)|hne|hae",

@@ -3,19 +3,21 @@ import type { Vocabulary } from './types';
 export const it: Vocabulary = {
   terms: {
     commonWords:
-      'il|lo|la|le|di|e|in|con|per|un|una|del|della|che|entro|non|ore|alle|da|al|dal|ciao|provino|riprese|sfondo|tuo|si|ti|massimo|gli|fai|nel|dell|sono|anche',
+      'il|lo|la|le|di|e|in|con|per|un|una|del|della|che|entro|non|ore|alle|da|al|dal|ciao|provino|riprese|sfondo|tuo|si|ti|massimo|gli|fai|nel|dell|sono|anche|nella|piu|minuti|secondi|scadenza|consegna|inviare|invia|figura|intera|entrambi|ruolo|durata|orizzontale|verticale|mi|va',
     deadline:
-      'scad~|termine|entro e non oltre|al più tardi|data (?:limite|ultima)|chiu(?:sura|dono|de)|dead line|consegna(?=:)',
+      'scad~|termine|entro e non oltre|al più tardi|data (?:limite|ultima)|chiu(?:sura|dono|de)|dead line|consegna(?=:)|ultimo giorno|ultima data|data di (?:consegna|invio|chiusura)|(?:iscrizioni|candidature|bando)…(?:terminano|termina|si chiud~)|non accett~ più|consegna (?:del |dei )?(?:self tape|video|provin[oi]|material[ei])|periodo di (?:invio|iscrizione)|tassativamente',
     submit:
-      'invi~|mand~|caric~|consegn~|arriv~|perven~|candidat~|iscri~|serv(?:e|ono|irebbe)|bisogno|ricev~|aspett~|tempo|self tapes?|material[ei]|spedi~|domande di',
+      'invi~|mand~|caric~|consegn~|arriv~|perven~|candidat~|iscri~|serv(?:e|ono|irebbe)|bisogno|ricev~|aspett~|tempo|self tapes?|material[ei]|spedi~|domande di|gira(?:mi|melo|celo|temi)|inoltr~|trasm(?:ett|ess)~|far(?:ci|mi|celo|melo) avere|fammel[oa] avere|(?:lo|li) (?:voglio|vogliono|vogliamo|vuole)|accett~|recapit~|upload|modulo|apert[oaie](?= fino)',
     until:
-      'entro|fino a~|prima d~|non oltre|per(?= (?:il|domani|lunedì|martedì|mercoledì|giovedì|venerdì|sabato|domenica))',
-    shoot: 'riprese|si gira|gir(?:eremo|iamo|erà)|shooting|set|pose',
+      'entro|fino a~|prima d~|non oltre|per(?= (?:il|domani|lunedì|martedì|mercoledì|giovedì|venerdì|sabato|domenica))|non più tardi d~',
+    shoot:
+      'riprese|si gira|gir(?:eremo|iamo|erà)|shooting|set|pose|girat[oa]|gireremo|lavorazione|giornat[ae] di (?:set|posa)|registriamo',
     otherEvent:
-      'risultat[oi]|esit[oi]|prove|prova costum[ei]|in presenza|second[ao] (?:fase|turno)|selezionat[ei]|debutto|in onda|pubblica~|uscita|lancio|pagamento|apertura|conferm~|disponib~|lezioni|colloqui~|ha scritto|(?:invio|spedizione) (?:del )?prodott[oi]|approvazione|pacco|kit|premiazione|vincitor~|audizioni dal vivo|(?:invier|mander|contatter)emo',
+      'risultat[oi]|esit[oi]|prove|prova costum[ei]|in presenza|second[ao] (?:fase|turno)|selezionat[ei]|debutto|in onda|pubblica~|uscita|lancio|pagamento|apertura|conferm~|disponib~|lezioni|colloqui~|ha scritto|(?:invio|spedizione) (?:del )?prodott[oi]|approvazione|pacco|kit|premiazione|vincitor~|audizioni dal vivo|(?:invier|mander|contatter)emo|call backs?|richiam~|convocat[ie]|convocazioni|graduatoria|ammess[ie]|annunc~|comunicher~|laboratorio|repliche|tournée|contratto|fattura|ferie|se (?:sei|siete) liber[aoie]|fammi sapere se|incontro|vision(?:iamo|eremo)|guard(?:iamo|eremo)|quota|lettura a tavolino|grazie (?:per|di) aver|misure|taglie',
     extension:
-      'prorog~|posticip~|spostat[ao]|anticipat[ao]|rinviat[ao]|slitta~|estes[ao]|nuov[ao] (?:scadenza|termine|data)',
-    superseded: 'invece d~|anziché|era|inizialmente|non più',
+      'prorog~|posticip~|spostat[ao]|anticipat[ao]|rinviat[ao]|slitta~|estes[ao]|nuov[ao] (?:scadenza|termine|data)|rettifica|errata corrige|correzione|più tempo|differit[ao]|prolungat[ao]|rimandat[ao]|cambio data|ora (?:è|scade|avete|hai)',
+    superseded:
+      'invece d~|anziché|era|inizialmente|non più|(?:era|non più|anziché|invece che) (?:entro|per)(?: il)?|precedentemente|(?:scadenza|data) precedente|originariamente|al posto d~|(?:prevista?|previsto|fissat[ao]) (?:per il|al)(?=.{0,40}(?:prorog|spostat|posticip|anticip))|non(?= il)|(?:spostat[ao]|prorogat[ao]|passa|slitta) dal',
     sameTime: 'stess[ao] ora~',
     sentHeader: 'data|inviato',
     contrast: 'ma|bensì',
@@ -25,18 +27,18 @@ export const it: Vocabulary = {
     tomorrow: 'domani|domattina',
     dayAfterTomorrow: 'dopo domani',
     inWeeks: '(?:entro|tra|fra) # settiman[ae]',
-    inDays: '(?:entro|tra|fra) # giorni',
-    inHours: '(?:entro|tra|fra) # ore',
+    inDays: '(?:entro|tra|fra) # giorni|(?:hai|avete) # giorni',
+    inHours: '(?:entro|tra|fra) # ore|(?:hai|avete|nelle prossime) # ore',
     nextWeek: 'prossima settimana|settimana prossima',
     nextWeekday: 'prossim[oa]',
     ordinalSuffix: 'o|°',
-    dayOfMonth: 'entro il #',
+    dayOfMonth: "(?:entro|per|fino a|prima de)(?: il|l| l'|ll') #",
     rangeConnector: "al?|ai|all'",
     hourPrefix: 'ore|alle|le|h',
     hourSuffix: 'h',
-    am: 'del mattino|di mattina',
-    pm: 'del pomeriggio',
-    night: 'di sera',
+    am: 'del mattino|di mattina|mattina|domattina',
+    pm: 'del pomeriggio|(?:di )?pomeriggio',
+    night: 'di sera|sera|stasera|di notte',
     noon: 'mezzo giorno',
     midnight: 'mezza notte',
     minute: 'minut[oi]|min',
@@ -44,7 +46,7 @@ export const it: Vocabulary = {
     half: 'e mezz[oa]',
     megabyte: 'mega',
     gigabyte: 'giga',
-    max: 'max|massim[oa]|non…(?:oltre|più|super~|ecced~)|fino a|meno di|sotto|entro|limite|inferiore|[<≤]',
+    max: 'max|massim[oa]|non…(?:oltre|più|super~|ecced~)|fino a|meno di|sotto|entro|limite|inferiore|[<≤]|al più(?! tardi)|tetto|bast(?:a|ano)|o meno',
     min: 'minim[oa]|almeno|non meno di',
     between: 'tra|fra',
     total: 'total[ei]|complessiv~|in tutto',
@@ -61,30 +63,33 @@ export const it: Vocabulary = {
     clauseBreak: 'ma|poi|perché|quindi|infine|a seguire',
     negation: 'non|no|mai|senza|niente|nessun~|né|evit~|invece di|anziché',
     negationAfter:
-      'non (?:sono |è |saranno |verranno |vengono )?(?:accett~|necessari~|serv~|richiest~|obbligatori~|ammess~|pres[ie]|vision~)|facoltativ~|opzional~|scartat~|no$|(?:li )?(?:mettiamo|aggiungiamo) noi',
+      'non (?:sono |è |saranno |verranno |vengono )?(?:accett~|necessari~|serv~|richiest~|obbligatori~|ammess~|pres[ie]|vision~)|facoltativ~|opzional~|scartat~|no(?=[.!]?$)|(?:li )?(?:mettiamo|aggiungiamo) noi|non occorr~|vietat~|da evitare|a (?:tua |vostra )?discrezione|ci pensiamo noi|superflu~|esclus[ie]',
     affirmation: 'non (?:ti )?(?:dimentic|scord)~|non solo',
-    landscape: 'orizzontal~',
-    portrait: 'vertical~',
+    landscape: 'orizzontal~|telefono (?:sdraiato|coricato|girato)|panoramico',
+    portrait: 'vertical~|telefono (?:in piedi|dritto)',
     subtitles: 'sottotitol~',
     closeUp: 'prim(?:issim)?o piano',
-    mediumCloseUp: 'mezzo (?:busto|primo piano)|dal petto|testa e spalle|dalle spalle in su',
-    medium: 'piano medio|mezza figura|dalla (?:vita|cintola)|fino alla vita',
+    mediumCloseUp:
+      'mezzo (?:busto|primo piano)|dal petto|testa e spalle|dalle spalle in su|spalle in su|fino al (?:petto|busto)',
+    medium: 'piano medio|mezza figura|dalla (?:vita|cintola)|fino alla vita|vita in su',
     threeQuarter: 'piano americano|ginocchia|tre quarti',
-    fullBody: 'figura intera|corpo intero|dalla testa ai piedi|campo (?:lungo|totale)|tutto il corpo|per intero',
+    fullBody:
+      'figura intera|corpo intero|dalla testa ai piedi|campo (?:lungo|totale)|tutto il corpo|per intero|da capo a piedi',
     slate:
-      "presentazione(?! dell[ae] (?:domand|candidatur)~)|presentati|presentatevi|presentar(?:si|ti|vi)|presentando~|(?:ti|vi) present~|(?:di'?|dite|dicendo|dire|dicci) (?:il )?(?:tuo |vostro |proprio )?nome|chi (?:sei|siete)|si presenta|come ti chiami",
+      "presentazione(?! dell[ae] (?:domand|candidatur)~)|presentati|presentatevi|presentar(?:si|ti|vi)|presentando~|(?:ti|vi) present~|(?:di'?|dite|dicendo|dire|dicci) (?:il )?(?:tuo |vostro |proprio )?nome|chi (?:sei|siete)|si presenta|come ti chiami|presentazioni|(?:dire|dite|dicendo|dichiar~|indic~)…nome e cognome…camera",
     profiles: 'profili|di profilo|profilo (?:destro|sinistro)',
     hands: 'mani',
     headshot:
       '(?:foto|fotografi[ae])…(?:viso|volto|primo piano|ritratto|recent[ei])|ritratto|fototessera|foto(?= e (?:cv|curr))|(?<=(?:cv|curriculum) e )foto',
-    resume: 'cv|curriculum',
+    resume: 'cv|curriculum|percorso artistico',
     fileName:
       '(?:ri)?nomin(?:a|are|ate|ato|ati|alo|ali|ando)|nome (?:del |dei )?file|file…(?:chiamar~|denominat~)|salva~…come|chiama~ il file',
     plainBackground:
-      '(?:sfondo|fondo|parete|muro|fondale)…(?:neutr[oa]|bianc[oa]|uniforme|tinta unita|chiar[oa]|grigi[oa]|lisci[oa]|pulit[oa])',
-    singleFile: '(?:unico|solo|(?:nello|uno) stesso) (?:file|video|filmato)|(?:file|video) unico',
+      '(?:sfondo|fondo|parete|muro|fondale)…(?:neutr[oa]|bianc[oa]|uniforme|tinta unita|chiar[oa]|grigi[oa]|lisci[oa]|pulit[oa])|(?:sfondo|parete|muro) (?:senza|spogli[oa]|vuot[oa])',
+    singleFile:
+      '(?:unico|solo|(?:nello|uno) stesso) (?:file|video|filmato)|(?:file|video) unico|(?:unisci|unite|unire|monta~)…(?:scene|video|clip)|tutto (?:insieme|in un (?:file|video))',
     separateFiles:
-      '(?:file|video|clip) (?:separat~|distint~|divers~|a parte|per (?:ogni|ciascun~|scena))|separatamente|scena per (?:file|video)|(?:due|tre|[23]) (?:file|video)|un (?:video|file)…e un altro',
+      '(?:file|video|clip) (?:separat~|distint~|divers~|a parte|per (?:ogni|ciascun~|scena))|separatamente|scena per (?:file|video)|(?:due|tre|[23]) (?:file|video)|un (?:video|file)…e un altro|ogni (?:scena|monologo|brano) in un',
     titleLabel: 'progetto|titolo|produzione|campagna|film|serie',
     roleLabel: 'ruolo(?: di)?|personaggio(?: di)?',
     piece: 'scen[ae]|monolog(?:o|hi)|bran[oi]',
@@ -98,6 +103,25 @@ export const it: Vocabulary = {
     danglingWords: 'il|di|della|entro|per',
     synopsis: 'sinossi|trama|storia',
     opening: "all'inizio|prima della scena|per prima cosa|(?:inizia|comincia)~ con",
+    arrival: 'arriv~|ricev~',
+    story:
+      'racconta(?! di te)|ambientat[ao]|si svolge|protagonista deve|su[oa] (?:padre|madre|fratello|sorella|marito|moglie)|debito|riscatto|sfratt~|omicidio|rapi(?:t[ao]|mento)|o perderà',
+    allTimes: 'tutti gli orari',
+    weekLater: '(?:a )?otto(?<=oggi (?:a )?otto)',
+    dayBefore: '(?:il giorno|la sera) (?:prima|precedente)|la vigilia',
+    daysBefore: '# giorn[oi] prima',
+    hoursBefore: '# ore prima',
+    plusQuarter: 'e un quarto',
+    minusQuarter: 'meno un quarto',
+    plusMinutes: 'e',
+    minusMinutes: 'meno',
+    denial: 'non (?:serv~|occorr~)',
+    ownRequest: '(?:manda|invia|gira)mel[oa]|mi serve',
+    firstOfMonth: 'prim[oa]',
+    lastOfMonth: 'ultim[oa]',
+    paperwork: 'contratto|misure|taglie|disponibilità|quota',
+    purpose: 'per(?: (?:il|la|le|i))?',
+    unchanged: 'resta|rimane|invariat[ao]',
   },
   months: [
     'gen(?:naio)?',
@@ -125,6 +149,7 @@ export const it: Vocabulary = {
   spelledDays:
     'primo,due,tre,quattro,cinque,sei,sette,otto,nove,dieci,undici,dodici,tredici,quattordici,quindici,sedici,diciassette,diciotto,diciannove,venti,ventuno,ventidue,ventitre,ventiquattro,venticinque,ventisei,ventisette,ventotto,ventinove,trenta,trentuno',
   numbers: {
+    0.5: 'mezzo',
     1: 'un|uno|una',
     2: 'due',
     3: 'tre',

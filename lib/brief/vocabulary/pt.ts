@@ -3,17 +3,21 @@ import type { Vocabulary } from './types';
 export const pt: Vocabulary = {
   terms: {
     commonWords:
-      'o|os|as|de|do|da|e|em|com|para|um|uma|no|na|que|ate|nao|seu|sua|voce|ola|oi|envie|prazo|arquivo|fundo|pra|dia|ao|ou|gravacao',
+      'o|os|as|de|do|da|e|em|com|para|um|uma|no|na|que|ate|nao|seu|sua|voce|ola|oi|envie|prazo|arquivo|fundo|pra|dia|ao|ou|gravacao|dos|das|pelo|pela|sao|minutos|segundos|enviar|teste|ficheiro|inscricoes|gente|tem|mas',
     deadline:
-      'prazo|data (?:limite|final|máxima|de entrega)|encerr~|último dia|o mais tardar|impreterivelmente|dead line|entrega(?=:)|entrega d[oae]|(?:inscrições|candidaturas)…(?:terminam|fecham)|devolutiva|retorno do teste',
+      'prazo|data (?:limite|final|máxima|de entrega)|encerr~|último dia|o mais tardar|impreterivelmente|dead line|entrega(?=:)|entrega d[oae]|(?:inscrições|candidaturas)…(?:terminam|fecham)|devolutiva|retorno do teste|data de (?:envio|submissão|corte)|hora(?:rio)? limite|período de (?:inscriç~|envio|candidatura~|submissão)|fecho|término das inscrições|fim das (?:inscrições|candidaturas)|paramos de (?:receber|aceitar)|vence|última data',
     submit:
-      'envi~|mand~|entreg~|sub(?:a|ir|met~)|receb~|precis~|inscri~|inscrev~|candidat~|cheg~|aceit~|material|self tapes?|tem até|devolv~',
-    until: 'até|antes d[eoa]s?|p(?:a)?ra(?= (?:o dia|amanhã|hoje|segunda|terça|quarta|quinta|sexta))',
-    shoot: 'gravaç(?:ão|ões)|filmage(?:m|ns)|rodagem|diárias?|gravamos|shooting',
+      'envi~|mand~|entreg~|sub(?:a|ir|met~)|receb~|precis~|inscri~|inscrev~|candidat~|cheg~|aceit~|material|self tapes?|tem até|devolv~|submiss~|sobe|anex~|carreg~|encaminh~|faz(?:er)? chegar|(?:tens|têm|temos) até|(?:quero|querem|queremos) (?:o|os|ele|isso)|aguard~|esper(?:o|amos)|na minha (?:mão|caixa)|compartilh~|partilh~|upload|formulário|abert[oa]s?(?= até)',
+    until:
+      'até|antes d[eoa]s?|p(?:a)?ra(?= (?:o dia|amanhã|hoje|segunda|terça|quarta|quinta|sexta))|não depois de|no máximo(?= (?:dia|na|no|amanhã))',
+    shoot:
+      'gravaç(?:ão|ões)|filmage(?:m|ns)|rodagem|diárias?|gravamos|shooting|filmamos|vamos (?:gravar|filmar|rodar)|grava(?= (?:dia|em|no dia))|rodamos|captação',
     otherEvent:
-      'resultados?|selecionad~|ensaios?|figurino|presencia~|segunda (?:fase|etapa)|estreia|publica~|veiculação|postagem|lançamento|pagamento|abertura|confirm~|disponib~|aulas|entrevistas?|escreveu|divulga~|(?:envio|entrega|recebimento) d[oe]s? produtos?|aprovação|kit|recursos|vencedor~|prova|(?:enviar|entrar|avisar)emos',
-    extension: 'prorrog~|estendid~|adiad~|alargad~|antecipad~|nov[oa] (?:prazo|data)|mudou|passou para|agora (?:é|vai)',
-    superseded: 'em vez d[eoa]|ao invés d[eoa]|era|inicialmente|não (?:é )?mais',
+      'resultados?|selecionad~|ensaios?|figurino|presencia~|segunda (?:fase|etapa)|estreia|publica~|veiculação|postagem|lançamento|pagamento|abertura|confirm~|disponib~|aulas|entrevistas?|escreveu|divulga~|(?:envio|entrega|recebimento) d[oe]s? produtos?|aprovação|kit|recursos|vencedor~|prova|(?:enviar|entrar|avisar)emos|call backs?|leitura de mesa|convocad~|aprovad~|finalistas|anunci(?:amos|aremos)|banca|matrícula|oficina|temporada|turnê|digressão|contrato|nota fiscal|caixa|férias|se (?:você )?(?:está|estás|tá) livre|me (?:avisa|diz|fala) se|reunião|assist(?:imos|iremos)|taxa|no ar|obrigad[oa] por (?:ter )?(?:envia|manda)~|medidas',
+    extension:
+      'prorrog~|estendid~|adiad~|alargad~|antecipad~|nov[oa] (?:prazo|data)|mudou|passou para|agora (?:é|vai)|errata|correção|retifica~|mais (?:tempo|dias)|ampliad~|alterad~|remarcad~|esticad~|esticou|estend~|passa (?:para|a ser)|ficou (?:para|pra)',
+    superseded:
+      'em vez d[eoa]|ao invés d[eoa]|era|inicialmente|não (?:é )?mais|(?:era|não é mais|antes) (?:até|para|pra)(?: o)?|anteriormente|(?:prazo|data) anterior|originalmente|no lugar d[eoa]|e não(?: até)?|(?:passou|mudou|prorrogad[oa]|adiad[oa]) d[eo]',
     sameTime: 'mesm[oa] hor~',
     sentHeader: 'data|enviad[oa](?: em)?',
     contrast: 'mas|e sim',
@@ -23,8 +27,8 @@ export const pt: Vocabulary = {
     tomorrow: 'amanhã',
     dayAfterTomorrow: 'depois de amanhã',
     inWeeks: '(?:em(?: até)?|dentro de|daqui a) # semanas?',
-    inDays: '(?:em(?: até)?|dentro de|daqui a) # dias',
-    inHours: '(?:em(?: até)?|dentro de) # (?:horas|h)',
+    inDays: '(?:em(?: até)?|dentro de|daqui a) # dias|(?:tem|tens|prazo de) # dias',
+    inHours: '(?:em(?: até)?|dentro de) # (?:horas|h)|(?:tem|tens|prazo de|nas próximas) # (?:horas|h)',
     nextWeek: 'próxima semana|semana que vem',
     nextWeekday: 'próxim[oa]|que vem',
     dateConnector: 'de',
@@ -33,9 +37,9 @@ export const pt: Vocabulary = {
     rangeConnector: 'a|ao|até',
     hourPrefix: 'às',
     hourSuffix: 'horas|hrs?|hs|h',
-    am: 'da manhã',
-    pm: 'da tarde',
-    night: 'da noite',
+    am: 'da manhã|(?:de|pela) manhã|da madrugada',
+    pm: 'da tarde|(?:à|de) tarde',
+    night: 'da noite|(?:à|de) noite',
     noon: 'meio dia',
     midnight: 'meia noite',
     minute: 'minutos?|minutinhos?|mins?',
@@ -43,7 +47,7 @@ export const pt: Vocabulary = {
     half: 'e mei[oa]',
     megabyte: 'megas?',
     gigabyte: 'gigas?',
-    max: 'máx|máxim[oa]|não…(?:mais|ultrapass~|exced~|pass~|maior)|sem (?:passar|ultrapassar|exceder)|até|menos de|limite|inferior|[<≤]',
+    max: 'máx|máxim[oa]|não…(?:mais|ultrapass~|exced~|pass~|maior)|sem (?:passar|ultrapassar|exceder)|até|menos de|limite|inferior|[<≤]|estourando|quando muito|abaixo de|teto|ou menos|basta~|acima de',
     min: 'mínim[oa]|pelo menos|ao menos',
     between: 'entre',
     total: 'total|ao todo',
@@ -60,30 +64,33 @@ export const pt: Vocabulary = {
     clauseBreak: 'mas|depois|porque|em seguida|pois',
     negation: 'não|nunca|sem|nem|nada de|evit~|jamais|em vez de|dispens~',
     negationAfter:
-      'não (?:são |é |serão |será )?(?:aceit~|necessári~|precisa~|obrigatóri~|serve~|avaliad~|considerad~)|não$|opciona~|descartad~|desclassificad~|dispens~|a gente (?:coloca|faz)|nossa conta',
+      'não (?:são |é |serão |será )?(?:aceit~|necessári~|precisa~|obrigatóri~|serve~|avaliad~|considerad~)|não(?=[.!]?$)|opciona~|descartad~|desclassificad~|dispens~|a gente (?:coloca|faz)|nossa conta|não (?:queremos|rola|pode~|vale~)|proibid~|desnecessári~|a (?:seu )?critério|facultativ~|fica com a gente',
     affirmation: 'não (?:se |te )?esque~|sem falta',
-    landscape: 'horizonta~|deitad[oa]|paisagem',
-    portrait: 'vertica~|(?:celular|telemóvel|câmera) (?:em|de) pé|(?:modo|formato) retrato',
+    landscape: 'horizonta~|deitad[oa]|paisagem|celular de lado|ao baixo',
+    portrait: 'vertica~|(?:celular|telemóvel|câmera) (?:em|de) pé|(?:modo|formato) retrato|ao alto',
     subtitles: 'legend~(?! d[oa] post)',
     closeUp: 'primeir(?:íssim)?o plano|close|grande plano|plano fechado|só o rosto',
     mediumCloseUp:
-      'plano médio (?:curto|fechado)|(?:do|até o) (?:peito|busto)|(?:cabeça|rosto) e ombros|dos ombros|plano (?:próximo|aproximado)|pelo peito|pelos ombros',
+      'plano médio (?:curto|fechado)|(?:do|até o) (?:peito|busto)|(?:cabeça|rosto) e ombros|dos ombros|plano (?:próximo|aproximado)|pelo peito|pelos ombros|meio primeiro plano|ombros p(?:a)?ra cima|plano (?:de )?(?:peito|busto)',
     medium: 'plano médio|(?:da|até a|pela) cintura|meio corpo',
     threeQuarter: 'plano americano|joelhos?|três quartos',
-    fullBody: 'corpo (?:inteiro|todo)|plano (?:inteiro|geral|aberto)|da cabeça aos pés|dos pés à cabeça|todo o corpo',
+    fullBody:
+      'corpo (?:inteiro|todo)|plano (?:inteiro|geral|aberto)|da cabeça aos pés|dos pés à cabeça|todo o corpo|corpo completo|plano conjunto',
     slate:
       'apresentação|apresent[ea]m? (?:se|te)|(?:se|te) apresent~|apresentar se|(?:diga|diz|dizer|dizendo|fale|fala|falando|falar) (?:o )?(?:seu |teu )?nome|claquete|quem (?:você é|és)',
-    profiles: 'perfis|de perfil|perfil (?:direito|esquerdo)',
+    profiles: 'perfis|de perfil|perfil (?:direito|esquerdo)|dois lados do rosto',
     hands: 'mãos',
     headshot:
       '(?:foto|fotografia)s?…(?:rosto|retrato|close|recentes?|atua(?:l|is))|retratos?(?<!(?:modo|formato) retrato)|foto(?= e (?:cv|curr))|(?<=(?:cv|currículo) e )foto',
-    resume: 'cv|curr[ií]cul~',
+    resume: 'cv|curr[ií]cul~|mini bio|trajetória artística',
     fileName:
       '(?:re)?nome(?:ie|ar|ad[oa]s?|ia|iem)|nome d[oe]s? (?:arquivo|ficheiro|vídeo)s?|salv~…como|(?:arquivo|ficheiro)…chamar|(?:com|ter) o nome|identifi~ (?:o|os|seu) (?:arquivo|vídeo|ficheiro)s?',
-    plainBackground: '(?:fundo|parede)…(?:lis[oa]|neutr[oa]|branc[oa]|cinza|clar[oa]|uniforme|limp[oa])',
-    singleFile: '(?:único|só|mesmo) (?:arquivo|vídeo|ficheiro)|(?:arquivo|vídeo|ficheiro) (?:único|só)|tudo junto',
+    plainBackground:
+      '(?:fundo|parede)…(?:lis[oa]|neutr[oa]|branc[oa]|cinza|clar[oa]|uniforme|limp[oa])|(?:fundo|parede) (?:sem|vazi[oa])',
+    singleFile:
+      '(?:único|só|mesmo) (?:arquivo|vídeo|ficheiro)|(?:arquivo|vídeo|ficheiro) (?:único|só)|tudo junto|(?:junte|juntar|una|unir|edite)…(?:cenas|vídeos)|tudo (?:em um|num) (?:arquivo|vídeo|ficheiro)',
     separateFiles:
-      '(?:arquivo|vídeo|ficheiro)s? (?:separad~|distint~|diferentes|individua~|para cada|por (?:cena|música))|separadamente|cena por (?:arquivo|ficheiro|vídeo)|em separado|(?:dois|três|[23]) (?:arquivos|vídeos|ficheiros)|(?:um|num) (?:vídeo|arquivo)…(?:em |n)?outro',
+      '(?:arquivo|vídeo|ficheiro)s? (?:separad~|distint~|diferentes|individua~|para cada|por (?:cena|música))|separadamente|cena por (?:arquivo|ficheiro|vídeo)|em separado|(?:dois|três|[23]) (?:arquivos|vídeos|ficheiros)|(?:um|num) (?:vídeo|arquivo)…(?:em |n)?outro|cada (?:cena|monólogo|música) (?:em um|num)',
     titleLabel: 'projeto|título|produção|campanha|filme|série|job',
     roleLabel: 'personagem|papel(?: de)?',
     piece: 'cenas?|monólogos?|músicas?',
@@ -97,6 +104,27 @@ export const pt: Vocabulary = {
     danglingWords: 'os|da|em|com|uma|até',
     synopsis: 'sinopse|história|enredo|trama',
     opening: 'primeiro|no (?:início|começo)|antes da cena|(?:comece|começar|inicie) (?:com|por)',
+    arrival: 'cheg~|receb~',
+    story:
+      'conta a história|se passa|passa se|ambientad[ao]|protagonista (?:precisa|tem)|(?:d?o pai|d?a mãe) del[ea]|dívida|resgate|despej~|sequestr~|assassin~|ou (?:perde|perderá)',
+    allTimes: 'todos os horários',
+    weekLater: 'a oito(?: dias)?',
+    dayBefore: 'véspera|(?:dia|noite) anterior',
+    daysBefore: '# dias? antes',
+    hoursBefore: '# (?:horas|h) antes',
+    plusQuarter: 'e (?:um )?quarto',
+    minusQuarter: 'menos (?:um )?quarto',
+    quarterTo: 'um quarto para as?',
+    plusMinutes: 'e',
+    minusMinutes: 'menos',
+    minutesTo: 'p(?:a)?ras?(?: as?)?',
+    denial: 'não precisa',
+    ownRequest: 'me (?:manda|envia)|preciso (?:dele|do vídeo|do teste)',
+    firstOfMonth: 'primeir[oa]',
+    lastOfMonth: 'últim[oa]',
+    paperwork: 'contrato|medidas|disponibilidade|taxa',
+    purpose: 'p(?:a)?ra(?: (?:o|a|os|as))?',
+    unchanged: 'continua|permanece|mantém se|segue',
   },
   months: [
     'jan(?:eiro)?',
@@ -113,17 +141,18 @@ export const pt: Vocabulary = {
     'dez(?:embro)?',
   ],
   weekdays: [
-    'segunda(?! (?:fase|etapa|cena|parte))(?: feira)?',
-    'terça(?: feira)?',
-    'quarta(?: feira)?',
-    'quinta(?: feira)?',
-    'sexta(?: feira)?',
+    'segunda(?! (?:fase|etapa|cena|parte))(?: feira)?|2[.]?a feira|seg(?=[.,]* [(]?\\d\\d?/)',
+    'terça(?: feira)?|3[.]?a feira|ter(?=[.,]* [(]?\\d\\d?/)',
+    'quarta(?: feira)?|4[.]?a feira|qua(?=[.,]* [(]?\\d\\d?/)',
+    'quinta(?: feira)?|5[.]?a feira|qui(?=[.,]* [(]?\\d\\d?/)',
+    'sexta(?: feira)?|6[.]?a feira|sex(?=[.,]* [(]?\\d\\d?/)',
     'sábado',
     'domingo',
   ],
   spelledDays:
     'primeiro,dois,três,quatro,cinco,seis,sete,oito,nove,dez,onze,doze,treze,(?:ca|qua)torze,quinze,dez[ea]sseis,dez[ea]ssete,dezoito,dez[ea]nove,vinte,vinte e um,vinte e dois,vinte e três,vinte e quatro,vinte e cinco,vinte e seis,vinte e sete,vinte e oito,vinte e nove,trinta,trinta e um',
   numbers: {
+    0.5: 'meio',
     1: 'um|uma',
     2: 'dois|duas',
     3: 'três',

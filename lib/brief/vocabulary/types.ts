@@ -10,8 +10,14 @@ type DeadlineConcept =
   | 'replyHeader' // Introduces a quoted, older message: "wrote:".
   | 'shoot' // Filming, which can also be the performer's own.
   | 'otherEvent' // Any other dated event: callbacks, results, payment.
+  | 'ownRequest' // An agent's own, earlier deadline: "get it to me".
+  | 'arrival' // A `submit` term that also fits a parcel: "arrive".
+  | 'story' // Marks a plot line that has no label: "her father", "ransom".
   | 'synopsis' // Labels the story, whose dates are fiction.
+  | 'paperwork' // An `otherEvent` term that can be sent with the video: "contract".
+  | 'purpose' // Precedes the event that the video is for: "for the".
   | 'extension'
+  | 'unchanged' // "Still due": outranks another event's move.
   | 'superseded' // Precedes a date that no longer applies: "instead of".
   | 'supersededAfter'
   | 'contrast' // Introduces what replaces a negated date: "not Friday but Monday".
@@ -28,6 +34,12 @@ type CalendarConcept =
   | 'inHours'
   | 'inWeeks'
   | 'nextWeek'
+  | 'firstOfMonth' // Before a weekday and a month: "the first Monday in April".
+  | 'lastOfMonth'
+  | 'weekLater' // Beside a day, adds seven to it: "a week on Friday".
+  | 'dayBefore' // The day before another date: "the evening before".
+  | 'daysBefore'
+  | 'hoursBefore'
   | 'nextWeekday' // "Next" beside a weekday, which can mean this week or the following one.
   | 'endOfMonth' // Beside a month without a day.
   | 'thisMonth'
@@ -47,10 +59,18 @@ type ClockConcept =
   | 'night'
   | 'noon'
   | 'midnight'
-  | 'halfPast' // The fractions precede their hour.
+  | 'halfPast' // These fractions precede their hour.
   | 'halfTo' // German "halb sechs" is 5:30.
   | 'quarterPast'
-  | 'quarterTo';
+  | 'quarterTo'
+  | 'quarterIntoHour' // Russian "четверть шестого" is 5:15.
+  | 'plusQuarter' // These follow it: "cinco y cuarto".
+  | 'plusThreeQuarters'
+  | 'minusQuarter'
+  | 'plusMinutes' // Between an hour and its minutes: "cinco y veinte".
+  | 'minusMinutes'
+  | 'minutesPast' // Between minutes and their hour: "ten past five".
+  | 'minutesTo';
 
 type QuantityConcept =
   | 'minute'
@@ -79,6 +99,7 @@ type GrammarConcept =
   | 'clauseBreak'
   | 'negation'
   | 'negationAfter'
+  | 'denial' // Answers a question: "nein".
   | 'affirmation'; // Contains a negation but negates nothing: "don't forget".
 
 type RequestConcept =
@@ -119,6 +140,10 @@ export interface Vocabulary {
   spelledDays?: string;
   /** Literal spellings, separated by `|`, of each value. Compounds such as "forty-five" are computed. */
   numbers: Record<number, string>;
+  /** Literal spellings, like `numbers`, that only name an hour: Korean "열 시", Russian "половина восьмого". */
+  hours?: Record<number, string>;
+  /** Patterns of relative dates that have no separate number, by days: "within a fortnight". */
+  fixedDayCounts?: Record<number, string>;
   /** Patterns of durations that have no separate number, by seconds. */
   fixedDurations?: Record<number, string>;
   zones: Partial<Record<ZoneId, string>>;
