@@ -498,7 +498,6 @@ export const catalog: Translation<AppCatalog> = {
       textSize: 'حجم النص',
       speed: 'سرعة التمرير',
       pauses: 'وقفات القارئ لجملك',
-      percent: '{{percent}}٪',
     },
     review: {
       saving: 'جارٍ حفظ لقطتك',
@@ -668,6 +667,7 @@ export const catalog: Translation<AppCatalog> = {
       each: 'لكل ملف',
       fits: 'ضمن {{limit}}',
       mayExceed: 'قد يتجاوز {{limit}}',
+      limitTooSmall: 'حد الحجم هذا أصغر من أن يتسع لأي فيديو.',
       lengthOfLimit: '{{length}} من أصل {{limit}}',
     },
     fit: {
@@ -1056,7 +1056,7 @@ export const catalog: Translation<AppCatalog> = {
         other: '{{count}} فيديو',
       },
       add: 'إضافة فيديوهات',
-      addHint: 'MP4، حتى {{size}} و{{duration}} لكل فيديو',
+      addHint: 'ملف MP4 حتى {{size}} و{{duration}} لكل فيديو',
       remove: 'إزالة {{label}}',
       removeMessage: 'يُزال الفيديو وملاحظاته من الغرفة، ما يحرر {{size}}. لا يتأثر ملفك المصدّر.',
     },
@@ -1188,6 +1188,7 @@ export const catalog: Translation<AppCatalog> = {
     performerDetails: 'بياناتك',
     autosave: 'يتم الحفظ أثناء الكتابة، وتُستبعد الحقول الفارغة. اسمك ومقاساتك وبيانات تواصلك مشتركة بين كل عروضك.',
     preview: 'معاينة',
+    example: 'مثال',
     savePdf: 'حفظ PDF',
     saved: 'تم حفظ PDF',
     deleteTitle: 'حذف هذا العرض؟',
@@ -1331,6 +1332,7 @@ export const catalog: Translation<AppCatalog> = {
       readyMessage: 'يُفضّل حفظها خارج هذا الهاتف، على قرص أو جهاز آخر مثلًا.',
       save: 'حفظ في مجلد',
       saved: 'تم حفظ النسخة الاحتياطية',
+      discardTitle: 'المغادرة دون حفظ النسخة الاحتياطية؟',
     },
     import: {
       introTitle: 'استعادة مشروع',
@@ -1350,7 +1352,7 @@ export const catalog: Translation<AppCatalog> = {
     },
   },
   settings: {
-    section: { you: 'أنت', appearance: 'المظهر', phone: 'على هذا الهاتف', about: 'حول' },
+    section: { appearance: 'المظهر', phone: 'على هذا الهاتف', about: 'حول' },
     name: { title: 'اسمك', hint: 'يُستخدم في أسماء الملفات والأغلفة وملفات PDF.', unset: 'غير محدد' },
     details: { title: 'بياناتك', subtitle: 'التواصل والوكالة والمقاسات لملفات PDF' },
     theme: { title: 'السمة', system: 'تلقائي', light: 'فاتح', dark: 'داكن' },

@@ -463,7 +463,6 @@ export const catalog: Translation<AppCatalog> = {
       textSize: 'Velikost textu',
       speed: 'Rychlost posunu',
       pauses: 'Pauzy partnera na vaše repliky',
-      percent: '{{percent}} %',
     },
     review: {
       saving: 'Ukládáme záběr',
@@ -636,6 +635,7 @@ export const catalog: Translation<AppCatalog> = {
       each: 'na soubor',
       fits: 'Vejde se do {{limit}}',
       mayExceed: 'Může překročit {{limit}}',
+      limitTooSmall: 'Tento limit velikosti je pro video příliš nízký.',
       lengthOfLimit: '{{length}} z povolených {{limit}}',
     },
     fit: {
@@ -854,7 +854,7 @@ export const catalog: Translation<AppCatalog> = {
       state: { none: 'Zdarma', active: 'Aktivní', grace: 'Problém s platbou', expired: 'Vypršelo' },
       summary: {
         none: 'Posílejte selftapy soukromě a mějte profil online.',
-        active: 'Současné období trvá do {{date}}.',
+        active: 'Současné období trvá do {{date}}',
         grace: 'Obchodu se nepodařilo strhnout platbu. Aktualizujte ji do {{date}}, ať místnosti zůstanou otevřené.',
         expired: 'Místnosti jsou zavřené a profil skrytý. Nic se nesmazalo a obnovením je znovu otevřete.',
       },
@@ -1116,6 +1116,7 @@ export const catalog: Translation<AppCatalog> = {
     autosave:
       'Ukládá se při psaní. Prázdná pole se vynechají. Jméno, míry a kontakt jsou společné pro všechny prezentace.',
     preview: 'Náhled',
+    example: 'Příklad',
     savePdf: 'Uložit PDF',
     saved: 'PDF uloženo',
     deleteTitle: 'Smazat prezentaci?',
@@ -1259,6 +1260,7 @@ export const catalog: Translation<AppCatalog> = {
       readyMessage: 'Uložte ji mimo tento telefon, třeba na disk nebo do jiného zařízení.',
       save: 'Uložit do složky',
       saved: 'Záloha uložena',
+      discardTitle: 'Odejít bez uložení zálohy?',
     },
     import: {
       introTitle: 'Obnovte projekt',
@@ -1278,7 +1280,7 @@ export const catalog: Translation<AppCatalog> = {
     },
   },
   settings: {
-    section: { you: 'Vy', appearance: 'Vzhled', phone: 'V tomto telefonu', about: 'O aplikaci' },
+    section: { appearance: 'Vzhled', phone: 'V tomto telefonu', about: 'O aplikaci' },
     name: { title: 'Vaše jméno', hint: 'Pro názvy souborů, úvodky a PDF.', unset: 'Nenastaveno' },
     details: { title: 'Vaše údaje', subtitle: 'Kontakt, agentura a míry pro PDF' },
     theme: { title: 'Motiv', system: 'Auto', light: 'Světlý', dark: 'Tmavý' },

@@ -463,7 +463,6 @@ export const catalog: Translation<AppCatalog> = {
       textSize: 'Tekststørrelse',
       speed: 'Rullehastighed',
       pauses: 'Pauser til dine replikker',
-      percent: '{{percent}} %',
     },
     review: {
       saving: 'Gemmer dit take',
@@ -624,6 +623,7 @@ export const catalog: Translation<AppCatalog> = {
       each: 'pr. fil',
       fits: 'Inden for {{limit}}',
       mayExceed: 'Måske over {{limit}}',
+      limitTooSmall: 'Størrelsesgrænsen er for lav til en video.',
       lengthOfLimit: '{{length}} af højst {{limit}}',
     },
     fit: {
@@ -827,7 +827,7 @@ export const catalog: Translation<AppCatalog> = {
       state: { none: 'Gratis', active: 'Aktivt', grace: 'Betalingsproblem', expired: 'Udløbet' },
       summary: {
         none: 'Send dine selftapes privat, og læg din profil online.',
-        active: 'Din nuværende periode løber til {{date}}.',
+        active: 'Din nuværende periode løber til {{date}}',
         grace: 'Butikken kunne ikke trække betalingen. Opdater den senest {{date}}, så dine rum forbliver åbne.',
         expired: 'Dine rum er lukket, og din profil er skjult. Intet er slettet, og alt åbner igen, når du fornyer.',
       },
@@ -1084,6 +1084,7 @@ export const catalog: Translation<AppCatalog> = {
     autosave:
       'Gemmes, mens du skriver. Tomme felter udelades. Navn, mål og kontakt gælder for alle dine præsentationer.',
     preview: 'Vis eksempel',
+    example: 'Eksempel',
     savePdf: 'Gem PDF',
     saved: 'PDF gemt',
     deleteTitle: 'Slet præsentationen?',
@@ -1227,6 +1228,7 @@ export const catalog: Translation<AppCatalog> = {
       readyMessage: 'Gem den et andet sted end på telefonen, fx på et drev eller en anden enhed.',
       save: 'Gem i en mappe',
       saved: 'Backup gemt',
+      discardTitle: 'Afslut uden at gemme sikkerhedskopien?',
     },
     import: {
       introTitle: 'Hent et projekt tilbage',
@@ -1246,7 +1248,7 @@ export const catalog: Translation<AppCatalog> = {
     },
   },
   settings: {
-    section: { you: 'Dig', appearance: 'Udseende', phone: 'På telefonen', about: 'Om' },
+    section: { appearance: 'Udseende', phone: 'På telefonen', about: 'Om' },
     name: { title: 'Dit navn', hint: 'Bruges i filnavne, på covers og i dine PDF’er.', unset: 'Ikke angivet' },
     details: { title: 'Dine oplysninger', subtitle: 'Kontakt, bureau og mål til PDF’er' },
     theme: { title: 'Tema', system: 'Automatisk', light: 'Lyst', dark: 'Mørkt' },

@@ -465,7 +465,6 @@ export const catalog: Translation<AppCatalog> = {
       textSize: 'Textgröße',
       speed: 'Scrolltempo',
       pauses: 'Anspielpausen für deinen Text',
-      percent: '{{percent}} %',
     },
     review: {
       saving: 'Take wird gespeichert',
@@ -631,6 +630,7 @@ export const catalog: Translation<AppCatalog> = {
       each: 'pro Datei',
       fits: 'Passt in {{limit}}',
       mayExceed: 'Evtl. über {{limit}}',
+      limitTooSmall: 'Dieses Größenlimit ist für ein Video zu klein.',
       lengthOfLimit: '{{length}} von max. {{limit}}',
     },
     fit: {
@@ -845,7 +845,7 @@ export const catalog: Translation<AppCatalog> = {
       state: { none: 'Kostenlos', active: 'Aktiv', grace: 'Zahlungsproblem', expired: 'Abgelaufen' },
       summary: {
         none: 'Sende deine Tapes privat und stelle dein Profil online.',
-        active: 'Dein aktueller Zeitraum läuft bis {{date}}.',
+        active: 'Dein aktueller Zeitraum läuft bis {{date}}',
         grace:
           'Der Store konnte die Zahlung nicht einziehen. Aktualisiere sie bis {{date}}, damit deine Räume offen bleiben.',
         expired:
@@ -1125,6 +1125,7 @@ export const catalog: Translation<AppCatalog> = {
     autosave:
       'Wird beim Tippen gespeichert. Leere Felder entfallen. Name, Maße und Kontakt gelten für alle deine Präsentationen.',
     preview: 'Vorschau',
+    example: 'Beispiel',
     savePdf: 'PDF speichern',
     saved: 'PDF gespeichert',
     deleteTitle: 'Diese Präsentation löschen?',
@@ -1275,6 +1276,7 @@ export const catalog: Translation<AppCatalog> = {
       readyMessage: 'Bewahre es außerhalb dieses Handys auf, etwa auf einem Laufwerk oder einem anderen Gerät.',
       save: 'In Ordner speichern',
       saved: 'Backup gespeichert',
+      discardTitle: 'Verlassen, ohne das Backup zu speichern?',
     },
     import: {
       introTitle: 'Hol ein Projekt zurück',
@@ -1295,7 +1297,7 @@ export const catalog: Translation<AppCatalog> = {
     },
   },
   settings: {
-    section: { you: 'Du', appearance: 'Darstellung', phone: 'Auf diesem Handy', about: 'Info' },
+    section: { appearance: 'Darstellung', phone: 'Auf diesem Handy', about: 'Info' },
     name: { title: 'Dein Name', hint: 'Für Dateinamen, Cover und deine PDFs.', unset: 'Nicht festgelegt' },
     details: { title: 'Deine Angaben', subtitle: 'Kontakt, Agentur und Maße für PDFs' },
     theme: { title: 'Design', system: 'Automatisch', light: 'Hell', dark: 'Dunkel' },

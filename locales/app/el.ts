@@ -467,7 +467,6 @@ export const catalog: Translation<AppCatalog> = {
       textSize: 'Μέγεθος κειμένου',
       speed: 'Ταχύτητα κύλισης',
       pauses: 'Παύσεις παρτενέρ για τις ατάκες σας',
-      percent: '{{percent}}%',
     },
     review: {
       saving: 'Η λήψη αποθηκεύεται',
@@ -639,6 +638,7 @@ export const catalog: Translation<AppCatalog> = {
       each: 'το καθένα',
       fits: 'Χωρά σε {{limit}}',
       mayExceed: 'Ίσως ξεπεράσει τα {{limit}}',
+      limitTooSmall: 'Αυτό το όριο μεγέθους είναι πολύ μικρό για βίντεο.',
       lengthOfLimit: '{{length}} με όριο {{limit}}',
     },
     fit: {
@@ -1138,6 +1138,7 @@ export const catalog: Translation<AppCatalog> = {
     autosave:
       'Αποθηκεύονται όσο γράφετε. Τα κενά πεδία παραλείπονται. Όνομα, διαστάσεις και επικοινωνία είναι κοινά σε όλες τις παρουσιάσεις σας.',
     preview: 'Προβολή',
+    example: 'Παράδειγμα',
     savePdf: 'Αποθήκευση PDF',
     saved: 'Το PDF αποθηκεύτηκε',
     deleteTitle: 'Διαγραφή της παρουσίασης;',
@@ -1288,6 +1289,7 @@ export const catalog: Translation<AppCatalog> = {
       readyMessage: 'Φυλάξτε το εκτός του κινητού, π.χ. σε δίσκο ή άλλη συσκευή.',
       save: 'Αποθήκευση σε φάκελο',
       saved: 'Το αντίγραφο αποθηκεύτηκε',
+      discardTitle: 'Έξοδος χωρίς αποθήκευση του αντιγράφου ασφαλείας;',
     },
     import: {
       introTitle: 'Επαναφέρετε ένα έργο',
@@ -1308,7 +1310,7 @@ export const catalog: Translation<AppCatalog> = {
     },
   },
   settings: {
-    section: { you: 'Εσείς', appearance: 'Εμφάνιση', phone: 'Σε αυτό το κινητό', about: 'Πληροφορίες' },
+    section: { appearance: 'Εμφάνιση', phone: 'Σε αυτό το κινητό', about: 'Πληροφορίες' },
     name: {
       title: 'Το όνομά σας',
       hint: 'Μπαίνει στα ονόματα αρχείων, στα εξώφυλλα και στα PDF σας.',

@@ -463,7 +463,6 @@ export const catalog: Translation<AppCatalog> = {
       textSize: 'Tamaño del texto',
       speed: 'Velocidad del texto',
       pauses: 'Pausas de la réplica para tus frases',
-      percent: '{{percent}} %',
     },
     review: {
       saving: 'Guardando tu toma',
@@ -631,6 +630,7 @@ export const catalog: Translation<AppCatalog> = {
       each: 'cada uno',
       fits: 'Cabe en {{limit}}',
       mayExceed: 'Puede superar {{limit}}',
+      limitTooSmall: 'Este límite de tamaño es demasiado pequeño para un vídeo.',
       lengthOfLimit: '{{length}} de un máximo de {{limit}}',
     },
     fit: {
@@ -1115,6 +1115,7 @@ export const catalog: Translation<AppCatalog> = {
     autosave:
       'Se guarda mientras escribes. Los campos vacíos se omiten. Tu nombre, medidas y contacto son comunes a todos tus dosieres.',
     preview: 'Vista previa',
+    example: 'Ejemplo',
     savePdf: 'Guardar PDF',
     saved: 'PDF guardado',
     deleteTitle: '¿Eliminar este dosier?',
@@ -1259,6 +1260,7 @@ export const catalog: Translation<AppCatalog> = {
       readyMessage: 'Guárdala fuera de este teléfono, por ejemplo en un disco u otro dispositivo.',
       save: 'Guardar en una carpeta',
       saved: 'Copia guardada',
+      discardTitle: '¿Salir sin guardar la copia de seguridad?',
     },
     import: {
       introTitle: 'Recupera un proyecto',
@@ -1278,7 +1280,7 @@ export const catalog: Translation<AppCatalog> = {
     },
   },
   settings: {
-    section: { you: 'Tú', appearance: 'Apariencia', phone: 'En este teléfono', about: 'Acerca de' },
+    section: { appearance: 'Apariencia', phone: 'En este teléfono', about: 'Acerca de' },
     name: { title: 'Tu nombre', hint: 'Se usa en nombres de archivo, portadas y PDF.', unset: 'Sin definir' },
     details: { title: 'Tus datos', subtitle: 'Contacto, agencia y medidas para los PDF' },
     theme: { title: 'Tema', system: 'Automático', light: 'Claro', dark: 'Oscuro' },

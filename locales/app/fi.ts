@@ -459,7 +459,6 @@ export const catalog: Translation<AppCatalog> = {
       textSize: 'Tekstin koko',
       speed: 'Vieritysnopeus',
       pauses: 'Tauot repliikeillesi',
-      percent: '{{percent}} %',
     },
     review: {
       saving: 'Tallennetaan ottoa',
@@ -617,6 +616,7 @@ export const catalog: Translation<AppCatalog> = {
       each: 'kukin',
       fits: 'Alle rajan {{limit}}',
       mayExceed: 'Voi ylittää rajan {{limit}}',
+      limitTooSmall: 'Tämä kokoraja on liian pieni videolle.',
       lengthOfLimit: '{{length}}, sallittu {{limit}}',
     },
     fit: {
@@ -829,7 +829,7 @@ export const catalog: Translation<AppCatalog> = {
       state: { none: 'Ilmainen', active: 'Voimassa', grace: 'Maksuongelma', expired: 'Päättynyt' },
       summary: {
         none: 'Lähetä videosi yksityisesti ja julkaise profiilisi.',
-        active: 'Nykyinen kautesi päättyy {{date}}.',
+        active: 'Nykyinen kautesi päättyy {{date}}',
         grace:
           'Kauppa ei saanut veloitettua maksua. Päivitä maksutapa viimeistään {{date}}, jotta huoneesi pysyvät auki.',
         expired:
@@ -1098,6 +1098,7 @@ export const catalog: Translation<AppCatalog> = {
     autosave:
       'Tallentuu kirjoittaessasi. Tyhjät kentät jätetään pois. Nimi, mitat ja yhteystiedot ovat samat kaikissa esitteissäsi.',
     preview: 'Esikatselu',
+    example: 'Esimerkki',
     savePdf: 'Tallenna PDF',
     saved: 'PDF tallennettu',
     deleteTitle: 'Poistetaanko esite?',
@@ -1249,6 +1250,7 @@ export const catalog: Translation<AppCatalog> = {
       readyMessage: 'Säilytä se muualla kuin tässä puhelimessa, esimerkiksi levyllä tai toisessa laitteessa.',
       save: 'Tallenna kansioon',
       saved: 'Varmuuskopio tallennettu',
+      discardTitle: 'Poistutaanko tallentamatta varmuuskopiota?',
     },
     import: {
       introTitle: 'Tuo projekti takaisin',
@@ -1268,7 +1270,7 @@ export const catalog: Translation<AppCatalog> = {
     },
   },
   settings: {
-    section: { you: 'Sinä', appearance: 'Ulkoasu', phone: 'Tässä puhelimessa', about: 'Tietoja' },
+    section: { appearance: 'Ulkoasu', phone: 'Tässä puhelimessa', about: 'Tietoja' },
     name: { title: 'Nimesi', hint: 'Käytetään tiedostonimissä, kansikuvissa ja PDF:issä.', unset: 'Ei asetettu' },
     details: { title: 'Tietosi', subtitle: 'Yhteystiedot, toimisto ja mitat PDF:iin' },
     theme: { title: 'Teema', system: 'Automaattinen', light: 'Vaalea', dark: 'Tumma' },

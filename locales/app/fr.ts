@@ -468,7 +468,6 @@ export const catalog: Translation<AppCatalog> = {
       textSize: 'Taille du texte',
       speed: 'Vitesse de défilement',
       pauses: 'Pauses laissées pour vos répliques',
-      percent: '{{percent}} %',
     },
     review: {
       saving: 'Enregistrement de la prise',
@@ -633,6 +632,7 @@ export const catalog: Translation<AppCatalog> = {
       each: 'chacune',
       fits: 'Tient dans {{limit}}',
       mayExceed: 'Peut dépasser {{limit}}',
+      limitTooSmall: 'Cette limite de taille est trop basse pour une vidéo.',
       lengthOfLimit: '{{length}} sur {{limit}} maximum',
     },
     fit: {
@@ -845,7 +845,7 @@ export const catalog: Translation<AppCatalog> = {
       state: { none: 'Gratuit', active: 'Actif', grace: 'Problème de paiement', expired: 'Expiré' },
       summary: {
         none: 'Envoyez vos self-tapes en privé et mettez votre profil en ligne.',
-        active: 'Votre période en cours se termine le {{date}}.',
+        active: 'Votre période en cours se termine le {{date}}',
         grace:
           'La boutique n’a pas pu prélever votre paiement. Mettez-le à jour avant le {{date}} pour garder vos salons ouverts.',
         expired:
@@ -1123,6 +1123,7 @@ export const catalog: Translation<AppCatalog> = {
     autosave:
       'Enregistré au fil de la saisie. Les champs vides sont omis. Vos nom, mensurations et coordonnées sont communs à tous vos books.',
     preview: 'Aperçu',
+    example: 'Exemple',
     savePdf: 'Enregistrer le PDF',
     saved: 'PDF enregistré',
     deleteTitle: 'Supprimer ce book ?',
@@ -1267,6 +1268,7 @@ export const catalog: Translation<AppCatalog> = {
       readyMessage: 'Gardez-la ailleurs que sur ce téléphone, par exemple sur un disque ou un autre appareil.',
       save: 'Enregistrer dans un dossier',
       saved: 'Sauvegarde enregistrée',
+      discardTitle: 'Quitter sans enregistrer la sauvegarde ?',
     },
     import: {
       introTitle: 'Récupérez un projet',
@@ -1287,7 +1289,7 @@ export const catalog: Translation<AppCatalog> = {
     },
   },
   settings: {
-    section: { you: 'Vous', appearance: 'Apparence', phone: 'Sur ce téléphone', about: 'À propos' },
+    section: { appearance: 'Apparence', phone: 'Sur ce téléphone', about: 'À propos' },
     name: {
       title: 'Votre nom',
       hint: 'Utilisé dans les noms de fichiers, les couvertures et vos PDF.',

@@ -451,7 +451,6 @@ export const catalog: Translation<AppCatalog> = {
       textSize: 'גודל הטקסט',
       speed: 'מהירות גלילה',
       pauses: 'הפסקות לרפליקות שלך',
-      percent: '{{percent}}%',
     },
     review: {
       saving: 'שומרים את הטייק',
@@ -607,6 +606,7 @@ export const catalog: Translation<AppCatalog> = {
       each: 'לכל קובץ',
       fits: 'במגבלת {{limit}}',
       mayExceed: 'עלול לעבור {{limit}}',
+      limitTooSmall: 'מגבלת הגודל הזו קטנה מדי לסרטון.',
       lengthOfLimit: '{{length}} מתוך {{limit}} אפשריים',
     },
     fit: {
@@ -1050,6 +1050,7 @@ export const catalog: Translation<AppCatalog> = {
     performerDetails: 'הפרטים שלך',
     autosave: 'נשמר תוך כדי הקלדה. שדות ריקים מושמטים. השם, המידות ופרטי הקשר משותפים לכל תיקי העבודות שלך.',
     preview: 'תצוגה מקדימה',
+    example: 'דוגמה',
     savePdf: 'שמירת PDF',
     saved: 'ה־PDF נשמר',
     deleteTitle: 'למחוק את תיק העבודות?',
@@ -1193,6 +1194,7 @@ export const catalog: Translation<AppCatalog> = {
       readyMessage: 'כדאי לשמור אותו מחוץ לטלפון, למשל בכונן או במכשיר אחר.',
       save: 'שמירה בתיקייה',
       saved: 'הגיבוי נשמר',
+      discardTitle: 'לצאת בלי לשמור את הגיבוי?',
     },
     import: {
       introTitle: 'החזרת פרויקט',
@@ -1212,7 +1214,7 @@ export const catalog: Translation<AppCatalog> = {
     },
   },
   settings: {
-    section: { you: 'אישי', appearance: 'מראה', phone: 'בטלפון הזה', about: 'אודות' },
+    section: { appearance: 'מראה', phone: 'בטלפון הזה', about: 'אודות' },
     name: { title: 'השם שלך', hint: 'מופיע בשמות קבצים, בתמונות שער ובקובצי PDF.', unset: 'לא הוגדר' },
     details: { title: 'הפרטים שלך', subtitle: 'פרטי קשר, סוכנות ומידות לקובצי PDF' },
     theme: { title: 'ערכת נושא', system: 'אוטומטית', light: 'בהירה', dark: 'כהה' },

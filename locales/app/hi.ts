@@ -441,7 +441,6 @@ export const catalog: Translation<AppCatalog> = {
       textSize: 'टेक्स्ट का साइज़',
       speed: 'स्क्रोल की रफ़्तार',
       pauses: 'आपकी लाइनों के लिए रीडर का ठहराव',
-      percent: '{{percent}}%',
     },
     review: {
       saving: 'टेक सेव हो रहा है',
@@ -592,6 +591,7 @@ export const catalog: Translation<AppCatalog> = {
       each: 'हर एक',
       fits: '{{limit}} के अंदर',
       mayExceed: '{{limit}} से ज़्यादा हो सकता है',
+      limitTooSmall: 'यह साइज़ सीमा किसी भी वीडियो के लिए बहुत कम है।',
       lengthOfLimit: '{{length}}, सीमा {{limit}}',
     },
     fit: {
@@ -1039,6 +1039,7 @@ export const catalog: Translation<AppCatalog> = {
     performerDetails: 'आपकी जानकारी',
     autosave: 'टाइप करते ही सेव होता है। खाली फ़ील्ड नहीं दिखते। आपका नाम, माप और संपर्क सभी प्रेज़ेंटेशन में एक ही रहते हैं।',
     preview: 'झलक',
+    example: 'उदाहरण',
     savePdf: 'PDF सेव करें',
     saved: 'PDF सेव हुई',
     deleteTitle: 'यह प्रेज़ेंटेशन मिटाएँ?',
@@ -1182,6 +1183,7 @@ export const catalog: Translation<AppCatalog> = {
       readyMessage: 'इसे इस फ़ोन के बाहर रखें, जैसे किसी ड्राइव या दूसरे डिवाइस में।',
       save: 'फ़ोल्डर में सेव करें',
       saved: 'बैकअप सेव हुआ',
+      discardTitle: 'बैकअप सेव किए बिना बाहर निकलें?',
     },
     import: {
       introTitle: 'प्रोजेक्ट वापस लाएँ',
@@ -1201,7 +1203,7 @@ export const catalog: Translation<AppCatalog> = {
     },
   },
   settings: {
-    section: { you: 'आप', appearance: 'दिखावट', phone: 'इस फ़ोन पर', about: 'ऐप के बारे में' },
+    section: { appearance: 'दिखावट', phone: 'इस फ़ोन पर', about: 'ऐप के बारे में' },
     name: { title: 'आपका नाम', hint: 'फ़ाइलों के नाम, कवर और आपकी PDF में इस्तेमाल होता है।', unset: 'सेट नहीं है' },
     details: { title: 'आपकी जानकारी', subtitle: 'PDF के लिए संपर्क, एजेंसी और माप' },
     theme: { title: 'थीम', system: 'अपने-आप', light: 'लाइट', dark: 'डार्क' },

@@ -461,7 +461,6 @@ export const catalog: Translation<AppCatalog> = {
       textSize: 'Szövegméret',
       speed: 'Görgetési sebesség',
       pauses: 'A partner szünetei a soraidhoz',
-      percent: '{{percent}}%',
     },
     review: {
       saving: 'Felvétel mentése',
@@ -624,6 +623,7 @@ export const catalog: Translation<AppCatalog> = {
       each: 'fájlonként',
       fits: 'Belefér: {{limit}}',
       mayExceed: 'Több lehet, mint {{limit}}',
+      limitTooSmall: 'Ez a méretkorlát túl kicsi egy videóhoz.',
       lengthOfLimit: '{{length}}, megengedett: {{limit}}',
     },
     fit: {
@@ -1100,6 +1100,7 @@ export const catalog: Translation<AppCatalog> = {
     autosave:
       'Gépelés közben mentjük. Az üres mezők kimaradnak. A neved, a méreteid és az elérhetőséged minden anyagodban közös.',
     preview: 'Előnézet',
+    example: 'Példa',
     savePdf: 'PDF mentése',
     saved: 'PDF mentve',
     deleteTitle: 'Törlöd ezt az anyagot?',
@@ -1243,6 +1244,7 @@ export const catalog: Translation<AppCatalog> = {
       readyMessage: 'Ne ezen a telefonon tartsd, hanem például egy meghajtón vagy másik eszközön.',
       save: 'Mentés mappába',
       saved: 'Biztonsági mentés eltárolva',
+      discardTitle: 'Kilépsz a biztonsági másolat mentése nélkül?',
     },
     import: {
       introTitle: 'Hozz vissza egy projektet',
@@ -1262,7 +1264,7 @@ export const catalog: Translation<AppCatalog> = {
     },
   },
   settings: {
-    section: { you: 'Te', appearance: 'Megjelenés', phone: 'Ezen a telefonon', about: 'Névjegy' },
+    section: { appearance: 'Megjelenés', phone: 'Ezen a telefonon', about: 'Névjegy' },
     name: { title: 'A neved', hint: 'Fájlnevekben, borítókon és PDF-ekben szerepel.', unset: 'Nincs megadva' },
     details: { title: 'Az adataid', subtitle: 'Elérhetőség, ügynökség és méretek a PDF-ekhez' },
     theme: { title: 'Téma', system: 'Automatikus', light: 'Világos', dark: 'Sötét' },

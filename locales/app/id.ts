@@ -454,7 +454,6 @@ export const catalog: Translation<AppCatalog> = {
       textSize: 'Ukuran teks',
       speed: 'Kecepatan gulir',
       pauses: 'Jeda lawan main untuk dialog Anda',
-      percent: '{{percent}}%',
     },
     review: {
       saving: 'Menyimpan take',
@@ -617,6 +616,7 @@ export const catalog: Translation<AppCatalog> = {
       each: 'per video',
       fits: 'Muat dalam {{limit}}',
       mayExceed: 'Bisa melebihi {{limit}}',
+      limitTooSmall: 'Batas ukuran ini terlalu kecil untuk video.',
       lengthOfLimit: '{{length}} dari batas {{limit}}',
     },
     fit: {
@@ -1087,6 +1087,7 @@ export const catalog: Translation<AppCatalog> = {
     autosave:
       'Tersimpan saat Anda mengetik. Kolom kosong tidak ditampilkan. Nama, ukuran badan, dan kontak dipakai di semua portofolio Anda.',
     preview: 'Pratinjau',
+    example: 'Contoh',
     savePdf: 'Simpan PDF',
     saved: 'PDF tersimpan',
     deleteTitle: 'Hapus portofolio ini?',
@@ -1230,6 +1231,7 @@ export const catalog: Translation<AppCatalog> = {
       readyMessage: 'Simpan di luar ponsel ini, misalnya di drive atau perangkat lain.',
       save: 'Simpan ke folder',
       saved: 'Cadangan tersimpan',
+      discardTitle: 'Keluar tanpa menyimpan cadangan?',
     },
     import: {
       introTitle: 'Kembalikan proyek',
@@ -1249,7 +1251,7 @@ export const catalog: Translation<AppCatalog> = {
     },
   },
   settings: {
-    section: { you: 'Anda', appearance: 'Tampilan', phone: 'Di ponsel ini', about: 'Tentang' },
+    section: { appearance: 'Tampilan', phone: 'Di ponsel ini', about: 'Tentang' },
     name: { title: 'Nama Anda', hint: 'Dipakai di nama file, sampul, dan PDF Anda.', unset: 'Belum diatur' },
     details: { title: 'Data Anda', subtitle: 'Kontak, agensi, dan ukuran badan untuk PDF' },
     theme: { title: 'Tema', system: 'Otomatis', light: 'Terang', dark: 'Gelap' },

@@ -467,7 +467,6 @@ export const catalog: Translation<AppCatalog> = {
       textSize: 'Dimensione testo',
       speed: 'Velocità di scorrimento',
       pauses: 'Pause della spalla per le tue battute',
-      percent: '{{percent}}%',
     },
     review: {
       saving: 'Salvataggio del ciak',
@@ -632,6 +631,7 @@ export const catalog: Translation<AppCatalog> = {
       each: 'ciascuno',
       fits: 'Sta in {{limit}}',
       mayExceed: 'Può superare {{limit}}',
+      limitTooSmall: 'Questo limite di dimensione è troppo basso per un video.',
       lengthOfLimit: '{{length}} su un massimo di {{limit}}',
     },
     fit: {
@@ -1113,6 +1113,7 @@ export const catalog: Translation<AppCatalog> = {
     autosave:
       'Si salva mentre scrivi. I campi vuoti vengono omessi. Nome, misure e contatti sono comuni a tutti i tuoi book.',
     preview: 'Anteprima',
+    example: 'Esempio',
     savePdf: 'Salva PDF',
     saved: 'PDF salvato',
     deleteTitle: 'Eliminare questo book?',
@@ -1256,6 +1257,7 @@ export const catalog: Translation<AppCatalog> = {
       readyMessage: 'Conservalo fuori da questo telefono, ad esempio su un disco o un altro dispositivo.',
       save: 'Salva in una cartella',
       saved: 'Backup salvato',
+      discardTitle: 'Uscire senza salvare il backup?',
     },
     import: {
       introTitle: 'Recupera un progetto',
@@ -1276,7 +1278,7 @@ export const catalog: Translation<AppCatalog> = {
     },
   },
   settings: {
-    section: { you: 'Tu', appearance: 'Aspetto', phone: 'Su questo telefono', about: 'Informazioni' },
+    section: { appearance: 'Aspetto', phone: 'Su questo telefono', about: 'Informazioni' },
     name: { title: 'Il tuo nome', hint: 'Usato nei nomi dei file, nelle copertine e nei PDF.', unset: 'Non impostato' },
     details: { title: 'I tuoi dati', subtitle: 'Contatti, agenzia e misure per i PDF' },
     theme: { title: 'Tema', system: 'Automatico', light: 'Chiaro', dark: 'Scuro' },

@@ -451,7 +451,6 @@ export const catalog: Translation<AppCatalog> = {
       textSize: '文字サイズ',
       speed: 'スクロール速度',
       pauses: '自分のセリフ用の間',
-      percent: '{{percent}}%',
     },
     review: {
       saving: 'テイクを保存中',
@@ -612,6 +611,7 @@ export const catalog: Translation<AppCatalog> = {
       each: '1本あたり',
       fits: '{{limit}}以内',
       mayExceed: '{{limit}}を超えるかも',
+      limitTooSmall: 'このサイズ上限では動画を作成できません。',
       lengthOfLimit: '{{length}} / 上限{{limit}}',
     },
     fit: {
@@ -1053,6 +1053,7 @@ export const catalog: Translation<AppCatalog> = {
     performerDetails: 'あなたの情報',
     autosave: '入力内容は自動保存され、空欄は省かれます。名前、サイズ、連絡先はすべての資料で共通です。',
     preview: 'プレビュー',
+    example: 'サンプル',
     savePdf: 'PDFを保存',
     saved: 'PDFを保存しました',
     deleteTitle: 'この資料を削除しますか？',
@@ -1203,6 +1204,7 @@ export const catalog: Translation<AppCatalog> = {
       readyMessage: 'ドライブや別の端末など、この端末以外に保管してください。',
       save: 'フォルダに保存',
       saved: 'バックアップを保存しました',
+      discardTitle: 'バックアップを保存せずに戻りますか？',
     },
     import: {
       introTitle: 'プロジェクトを復元',
@@ -1222,7 +1224,7 @@ export const catalog: Translation<AppCatalog> = {
     },
   },
   settings: {
-    section: { you: 'あなた', appearance: '外観', phone: 'この端末', about: 'このアプリについて' },
+    section: { appearance: '外観', phone: 'この端末', about: 'このアプリについて' },
     name: { title: '名前', hint: 'ファイル名、カバー、PDFに使われます。', unset: '未設定' },
     details: { title: 'あなたの情報', subtitle: 'PDFに載せる連絡先、事務所、サイズ' },
     theme: { title: 'テーマ', system: '自動', light: 'ライト', dark: 'ダーク' },

@@ -445,7 +445,6 @@ export const catalog: Translation<AppCatalog> = {
       textSize: '글자 크기',
       speed: '스크롤 속도',
       pauses: '내 대사를 기다리는 시간',
-      percent: '{{percent}}%',
     },
     review: {
       saving: '테이크 저장 중',
@@ -599,6 +598,7 @@ export const catalog: Translation<AppCatalog> = {
       each: '개당',
       fits: '{{limit}} 이내',
       mayExceed: '{{limit}} 초과 가능',
+      limitTooSmall: '이 용량 제한은 영상을 만들기에 너무 작아요.',
       lengthOfLimit: '{{length}} / 최대 {{limit}}',
     },
     fit: {
@@ -1037,6 +1037,7 @@ export const catalog: Translation<AppCatalog> = {
     performerDetails: '내 정보',
     autosave: '입력하는 대로 저장되고 빈칸은 빠져요. 이름, 치수, 연락처는 모든 포트폴리오에 함께 쓰여요.',
     preview: '미리 보기',
+    example: '예시',
     savePdf: 'PDF 저장',
     saved: 'PDF를 저장했어요',
     deleteTitle: '이 포트폴리오를 삭제할까요?',
@@ -1180,6 +1181,7 @@ export const catalog: Translation<AppCatalog> = {
       readyMessage: '드라이브나 다른 기기 등 이 휴대폰이 아닌 곳에 보관하세요.',
       save: '폴더에 저장',
       saved: '백업을 저장했어요',
+      discardTitle: '백업을 저장하지 않고 나갈까요?',
     },
     import: {
       introTitle: '프로젝트 되살리기',
@@ -1199,7 +1201,7 @@ export const catalog: Translation<AppCatalog> = {
     },
   },
   settings: {
-    section: { you: '나', appearance: '화면', phone: '이 휴대폰', about: '정보' },
+    section: { appearance: '화면', phone: '이 휴대폰', about: '정보' },
     name: { title: '내 이름', hint: '파일명, 커버, PDF에 사용돼요.', unset: '설정 안 됨' },
     details: { title: '내 정보', subtitle: 'PDF에 넣을 연락처, 소속사, 신체 치수' },
     theme: { title: '테마', system: '자동', light: '라이트', dark: '다크' },

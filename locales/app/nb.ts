@@ -463,7 +463,6 @@ export const catalog: Translation<AppCatalog> = {
       textSize: 'Tekststørrelse',
       speed: 'Rullehastighet',
       pauses: 'Pauser for replikkene dine',
-      percent: '{{percent}} %',
     },
     review: {
       saving: 'Lagrer tagningen',
@@ -624,6 +623,7 @@ export const catalog: Translation<AppCatalog> = {
       each: 'per fil',
       fits: 'Innenfor {{limit}}',
       mayExceed: 'Kan bli over {{limit}}',
+      limitTooSmall: 'Størrelsesgrensen er for lav for en video.',
       lengthOfLimit: '{{length}} av maks {{limit}}',
     },
     fit: {
@@ -824,7 +824,7 @@ export const catalog: Translation<AppCatalog> = {
       state: { none: 'Gratis', active: 'Aktivt', grace: 'Betalingsproblem', expired: 'Utløpt' },
       summary: {
         none: 'Send selftapene dine privat, og publiser profilen din.',
-        active: 'Nåværende periode varer til {{date}}.',
+        active: 'Nåværende periode varer til {{date}}',
         grace: 'Butikken fikk ikke trukket betalingen. Oppdater den innen {{date}} for å holde rommene åpne.',
         expired: 'Rommene er stengt, og profilen er skjult. Ingenting er slettet, og alt åpnes igjen når du fornyer.',
       },
@@ -1088,6 +1088,7 @@ export const catalog: Translation<AppCatalog> = {
     autosave:
       'Lagres mens du skriver. Tomme felt utelates. Navn, mål og kontakt gjelder for alle presentasjonene dine.',
     preview: 'Forhåndsvis',
+    example: 'Eksempel',
     savePdf: 'Lagre PDF',
     saved: 'PDF lagret',
     deleteTitle: 'Slette presentasjonen?',
@@ -1231,6 +1232,7 @@ export const catalog: Translation<AppCatalog> = {
       readyMessage: 'Oppbevar den et annet sted enn på telefonen, for eksempel på en disk eller en annen enhet.',
       save: 'Lagre i en mappe',
       saved: 'Sikkerhetskopien er lagret',
+      discardTitle: 'Avslutte uten å lagre sikkerhetskopien?',
     },
     import: {
       introTitle: 'Hent tilbake et prosjekt',
@@ -1250,7 +1252,7 @@ export const catalog: Translation<AppCatalog> = {
     },
   },
   settings: {
-    section: { you: 'Deg', appearance: 'Utseende', phone: 'På telefonen', about: 'Om' },
+    section: { appearance: 'Utseende', phone: 'På telefonen', about: 'Om' },
     name: { title: 'Navnet ditt', hint: 'Brukes i filnavn, på omslag og i PDF-ene dine.', unset: 'Ikke angitt' },
     details: { title: 'Dine opplysninger', subtitle: 'Kontakt, byrå og mål til PDF-er' },
     theme: { title: 'Tema', system: 'Automatisk', light: 'Lyst', dark: 'Mørkt' },

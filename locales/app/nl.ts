@@ -463,7 +463,6 @@ export const catalog: Translation<AppCatalog> = {
       textSize: 'Tekstgrootte',
       speed: 'Scrolsnelheid',
       pauses: 'Pauzes voor jouw tekst',
-      percent: '{{percent}}%',
     },
     review: {
       saving: 'Je take wordt opgeslagen',
@@ -627,6 +626,7 @@ export const catalog: Translation<AppCatalog> = {
       each: 'per stuk',
       fits: 'Past in {{limit}}',
       mayExceed: 'Mogelijk boven {{limit}}',
+      limitTooSmall: 'Deze groottelimiet is te klein voor een video.',
       lengthOfLimit: '{{length}} van max. {{limit}}',
     },
     fit: {
@@ -1112,6 +1112,7 @@ export const catalog: Translation<AppCatalog> = {
     autosave:
       'Wordt opgeslagen terwijl je typt. Lege velden vallen weg. Je naam, maten en contactgegevens gelden voor al je presentaties.',
     preview: 'Voorbeeld',
+    example: 'Voorbeeld',
     savePdf: 'PDF opslaan',
     saved: 'PDF opgeslagen',
     deleteTitle: 'Deze presentatie verwijderen?',
@@ -1255,6 +1256,7 @@ export const catalog: Translation<AppCatalog> = {
       readyMessage: 'Bewaar hem buiten deze telefoon, bijvoorbeeld op een schijf of een ander apparaat.',
       save: 'Opslaan in map',
       saved: 'Back-up opgeslagen',
+      discardTitle: 'Stoppen zonder de back-up op te slaan?',
     },
     import: {
       introTitle: 'Haal een project terug',
@@ -1274,7 +1276,7 @@ export const catalog: Translation<AppCatalog> = {
     },
   },
   settings: {
-    section: { you: 'Jij', appearance: 'Weergave', phone: 'Op deze telefoon', about: 'Over' },
+    section: { appearance: 'Weergave', phone: 'Op deze telefoon', about: 'Over' },
     name: { title: 'Je naam', hint: 'Voor bestandsnamen, covers en je PDF’s.', unset: 'Niet ingesteld' },
     details: { title: 'Je gegevens', subtitle: 'Contact, bureau en maten voor PDF’s' },
     theme: { title: 'Thema', system: 'Automatisch', light: 'Licht', dark: 'Donker' },

@@ -489,7 +489,6 @@ export const catalog: Translation<AppCatalog> = {
       textSize: 'Rozmiar tekstu',
       speed: 'Tempo przewijania',
       pauses: 'Pauzy partnera na Twoje kwestie',
-      percent: '{{percent}}%',
     },
     review: {
       saving: 'Zapisywanie dubla',
@@ -666,6 +665,7 @@ export const catalog: Translation<AppCatalog> = {
       each: 'na plik',
       fits: 'Mieści się w {{limit}}',
       mayExceed: 'Może przekroczyć {{limit}}',
+      limitTooSmall: 'Ten limit rozmiaru jest za mały dla wideo.',
       lengthOfLimit: '{{length}} przy limicie {{limit}}',
     },
     fit: {
@@ -1150,6 +1150,7 @@ export const catalog: Translation<AppCatalog> = {
     autosave:
       'Zapisuje się podczas pisania. Puste pola są pomijane. Nazwisko, wymiary i kontakt są wspólne dla wszystkich prezentacji.',
     preview: 'Podgląd',
+    example: 'Przykład',
     savePdf: 'Zapisz PDF',
     saved: 'Zapisano PDF',
     deleteTitle: 'Usunąć tę prezentację?',
@@ -1293,6 +1294,7 @@ export const catalog: Translation<AppCatalog> = {
       readyMessage: 'Trzymaj ją poza tym telefonem, np. na dysku lub innym urządzeniu.',
       save: 'Zapisz w folderze',
       saved: 'Zapisano kopię',
+      discardTitle: 'Wyjść bez zapisania kopii zapasowej?',
     },
     import: {
       introTitle: 'Przywróć projekt',
@@ -1312,7 +1314,7 @@ export const catalog: Translation<AppCatalog> = {
     },
   },
   settings: {
-    section: { you: 'Ty', appearance: 'Wygląd', phone: 'W tym telefonie', about: 'Informacje' },
+    section: { appearance: 'Wygląd', phone: 'W tym telefonie', about: 'Informacje' },
     name: { title: 'Imię i nazwisko', hint: 'Do nazw plików, okładek i PDF-ów.', unset: 'Nie podano' },
     details: { title: 'Twoje dane', subtitle: 'Kontakt, agencja i wymiary do PDF-ów' },
     theme: { title: 'Motyw', system: 'Auto', light: 'Jasny', dark: 'Ciemny' },

@@ -467,7 +467,6 @@ export const catalog: Translation<AppCatalog> = {
       textSize: 'Tamanho do texto',
       speed: 'Velocidade de rolagem',
       pauses: 'Pausas da réplica para suas falas',
-      percent: '{{percent}}%',
     },
     review: {
       saving: 'Salvando seu take',
@@ -634,6 +633,7 @@ export const catalog: Translation<AppCatalog> = {
       each: 'cada',
       fits: 'Cabe em {{limit}}',
       mayExceed: 'Pode passar de {{limit}}',
+      limitTooSmall: 'Este limite de tamanho é pequeno demais para um vídeo.',
       lengthOfLimit: '{{length}} de no máximo {{limit}}',
     },
     fit: {
@@ -835,7 +835,7 @@ export const catalog: Translation<AppCatalog> = {
       state: { none: 'Grátis', active: 'Ativa', grace: 'Falha no pagamento', expired: 'Expirada' },
       summary: {
         none: 'Envie suas self-tapes com privacidade e tenha um perfil online.',
-        active: 'Seu período atual vai até {{date}}.',
+        active: 'Seu período atual vai até {{date}}',
         grace:
           'A loja não conseguiu fazer a cobrança. Atualize o pagamento até {{date}} para manter suas salas abertas.',
         expired: 'Suas salas estão fechadas e seu perfil está oculto. Nada foi excluído, e tudo reabre ao renovar.',
@@ -1100,6 +1100,7 @@ export const catalog: Translation<AppCatalog> = {
     autosave:
       'Salvo enquanto você digita. Campos vazios ficam de fora. Nome, medidas e contato valem para todos os seus portfólios.',
     preview: 'Prévia',
+    example: 'Exemplo',
     savePdf: 'Salvar PDF',
     saved: 'PDF salvo',
     deleteTitle: 'Excluir este portfólio?',
@@ -1243,6 +1244,7 @@ export const catalog: Translation<AppCatalog> = {
       readyMessage: 'Guarde fora deste celular, como em um drive ou outro aparelho.',
       save: 'Salvar em uma pasta',
       saved: 'Backup salvo',
+      discardTitle: 'Sair sem salvar o backup?',
     },
     import: {
       introTitle: 'Recupere um projeto',
@@ -1262,7 +1264,7 @@ export const catalog: Translation<AppCatalog> = {
     },
   },
   settings: {
-    section: { you: 'Você', appearance: 'Aparência', phone: 'Neste celular', about: 'Sobre' },
+    section: { appearance: 'Aparência', phone: 'Neste celular', about: 'Sobre' },
     name: { title: 'Seu nome', hint: 'Usado em nomes de arquivo, capas e PDFs.', unset: 'Não definido' },
     details: { title: 'Seus dados', subtitle: 'Contato, agência e medidas para os PDFs' },
     theme: { title: 'Tema', system: 'Automático', light: 'Claro', dark: 'Escuro' },

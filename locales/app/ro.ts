@@ -466,7 +466,6 @@ export const catalog: Translation<AppCatalog> = {
       textSize: 'Mărimea textului',
       speed: 'Viteza de derulare',
       pauses: 'Pauzele lăsate pentru replicile tale',
-      percent: '{{percent}}%',
     },
     review: {
       saving: 'Se salvează dubla',
@@ -639,6 +638,7 @@ export const catalog: Translation<AppCatalog> = {
       each: 'fiecare',
       fits: 'Încape în {{limit}}',
       mayExceed: 'Poate depăși {{limit}}',
+      limitTooSmall: 'Această limită de mărime este prea mică pentru un video.',
       lengthOfLimit: '{{length}} din maximum {{limit}}',
     },
     fit: {
@@ -847,7 +847,7 @@ export const catalog: Translation<AppCatalog> = {
       state: { none: 'Gratuit', active: 'Activ', grace: 'Problemă la plată', expired: 'Expirat' },
       summary: {
         none: 'Trimite self-tape-uri în privat și publică-ți profilul.',
-        active: 'Perioada curentă ține până pe {{date}}.',
+        active: 'Perioada curentă ține până pe {{date}}',
         grace: 'Magazinul nu a putut încasa plata. Actualizeaz-o până pe {{date}} ca sălile să rămână deschise.',
         expired: 'Sălile sunt închise, iar profilul este ascuns. Nu s-a șters nimic, iar reînnoirea le redeschide.',
       },
@@ -1113,6 +1113,7 @@ export const catalog: Translation<AppCatalog> = {
     autosave:
       'Se salvează pe măsură ce scrii. Câmpurile goale sunt omise. Numele, măsurile și contactul sunt comune tuturor portofoliilor.',
     preview: 'Previzualizare',
+    example: 'Exemplu',
     savePdf: 'Salvează PDF',
     saved: 'PDF salvat',
     deleteTitle: 'Ștergi acest portofoliu?',
@@ -1256,6 +1257,7 @@ export const catalog: Translation<AppCatalog> = {
       readyMessage: 'Păstrează-l în afara acestui telefon, de exemplu pe un disc sau pe alt dispozitiv.',
       save: 'Salvează într-un dosar',
       saved: 'Backup salvat',
+      discardTitle: 'Ieși fără să salvezi copia de rezervă?',
     },
     import: {
       introTitle: 'Recuperează un proiect',
@@ -1275,7 +1277,7 @@ export const catalog: Translation<AppCatalog> = {
     },
   },
   settings: {
-    section: { you: 'Tu', appearance: 'Aspect', phone: 'Pe acest telefon', about: 'Despre' },
+    section: { appearance: 'Aspect', phone: 'Pe acest telefon', about: 'Despre' },
     name: { title: 'Numele tău', hint: 'Apare în numele fișierelor, pe coperte și în PDF-uri.', unset: 'Nesetat' },
     details: { title: 'Datele tale', subtitle: 'Contact, agenție și măsuri pentru PDF-uri' },
     theme: { title: 'Temă', system: 'Automată', light: 'Luminoasă', dark: 'Întunecată' },

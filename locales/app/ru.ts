@@ -491,7 +491,6 @@ export const catalog: Translation<AppCatalog> = {
       textSize: 'Размер текста',
       speed: 'Скорость прокрутки',
       pauses: 'Паузы партнёра для ваших реплик',
-      percent: '{{percent}} %',
     },
     review: {
       saving: 'Сохраняем дубль',
@@ -664,6 +663,7 @@ export const catalog: Translation<AppCatalog> = {
       each: 'на файл',
       fits: 'В пределах {{limit}}',
       mayExceed: 'Может превысить {{limit}}',
+      limitTooSmall: 'Этот лимит размера слишком мал для видео.',
       lengthOfLimit: '{{length}} при лимите {{limit}}',
     },
     fit: {
@@ -885,7 +885,7 @@ export const catalog: Translation<AppCatalog> = {
       state: { none: 'Бесплатно', active: 'Активна', grace: 'Проблема с оплатой', expired: 'Истекла' },
       summary: {
         none: 'Отправляйте самопробы приватно и разместите свой профиль.',
-        active: 'Текущий период действует до {{date}}.',
+        active: 'Текущий период действует до {{date}}',
         grace: 'Магазин не смог списать оплату. Обновите платёжные данные до {{date}}, чтобы комнаты не закрылись.',
         expired: 'Комнаты закрыты, профиль скрыт. Ничего не удалено: после продления всё откроется.',
       },
@@ -1160,6 +1160,7 @@ export const catalog: Translation<AppCatalog> = {
     autosave:
       'Сохраняется при вводе. Пустые поля не показываются. Имя, параметры и контакты общие для всех презентаций.',
     preview: 'Просмотр',
+    example: 'Пример',
     savePdf: 'Сохранить PDF',
     saved: 'PDF сохранён',
     deleteTitle: 'Удалить презентацию?',
@@ -1303,6 +1304,7 @@ export const catalog: Translation<AppCatalog> = {
       readyMessage: 'Храните её не на этом телефоне, а, например, на диске или другом устройстве.',
       save: 'Сохранить в папку',
       saved: 'Копия сохранена',
+      discardTitle: 'Выйти, не сохранив резервную копию?',
     },
     import: {
       introTitle: 'Верните проект',
@@ -1322,7 +1324,7 @@ export const catalog: Translation<AppCatalog> = {
     },
   },
   settings: {
-    section: { you: 'Вы', appearance: 'Оформление', phone: 'На этом телефоне', about: 'О приложении' },
+    section: { appearance: 'Оформление', phone: 'На этом телефоне', about: 'О приложении' },
     name: { title: 'Ваше имя', hint: 'Для имён файлов, обложек и PDF.', unset: 'Не указано' },
     details: { title: 'Ваши данные', subtitle: 'Контакты, агентство и параметры для PDF' },
     theme: { title: 'Тема', system: 'Авто', light: 'Светлая', dark: 'Тёмная' },

@@ -462,7 +462,6 @@ export const catalog: Translation<AppCatalog> = {
       textSize: 'Textstorlek',
       speed: 'Rullhastighet',
       pauses: 'Pauser för dina repliker',
-      percent: '{{percent}} %',
     },
     review: {
       saving: 'Sparar tagningen',
@@ -624,6 +623,7 @@ export const catalog: Translation<AppCatalog> = {
       each: 'per fil',
       fits: 'Ryms i {{limit}}',
       mayExceed: 'Kan överstiga {{limit}}',
+      limitTooSmall: 'Storleksgränsen är för låg för en video.',
       lengthOfLimit: '{{length}} av högst {{limit}}',
     },
     fit: {
@@ -824,7 +824,7 @@ export const catalog: Translation<AppCatalog> = {
       state: { none: 'Gratis', active: 'Aktivt', grace: 'Betalningsproblem', expired: 'Utgånget' },
       summary: {
         none: 'Skicka dina selftapes privat och publicera din profil.',
-        active: 'Din nuvarande period gäller till {{date}}.',
+        active: 'Din nuvarande period gäller till {{date}}',
         grace: 'Butiken kunde inte dra betalningen. Uppdatera den senast {{date}} så förblir dina rum öppna.',
         expired: 'Dina rum är stängda och din profil är dold. Inget har raderats, och allt öppnas igen när du förnyar.',
       },
@@ -1086,6 +1086,7 @@ export const catalog: Translation<AppCatalog> = {
     autosave:
       'Sparas medan du skriver. Tomma fält utelämnas. Namn, mått och kontaktuppgifter gäller alla dina presentationer.',
     preview: 'Förhandsvisa',
+    example: 'Exempel',
     savePdf: 'Spara PDF',
     saved: 'PDF sparad',
     deleteTitle: 'Radera presentationen?',
@@ -1229,6 +1230,7 @@ export const catalog: Translation<AppCatalog> = {
       readyMessage: 'Förvara den någon annanstans än i telefonen, till exempel på en disk eller en annan enhet.',
       save: 'Spara i en mapp',
       saved: 'Säkerhetskopian har sparats',
+      discardTitle: 'Lämna utan att spara säkerhetskopian?',
     },
     import: {
       introTitle: 'Hämta tillbaka ett projekt',
@@ -1248,7 +1250,7 @@ export const catalog: Translation<AppCatalog> = {
     },
   },
   settings: {
-    section: { you: 'Du', appearance: 'Utseende', phone: 'I telefonen', about: 'Om' },
+    section: { appearance: 'Utseende', phone: 'I telefonen', about: 'Om' },
     name: { title: 'Ditt namn', hint: 'Används i filnamn, på omslag och i dina PDF-filer.', unset: 'Inte angivet' },
     details: { title: 'Dina uppgifter', subtitle: 'Kontakt, agentur och mått för PDF-filer' },
     theme: { title: 'Tema', system: 'Automatiskt', light: 'Ljust', dark: 'Mörkt' },

@@ -437,7 +437,6 @@ export const catalog: Translation<AppCatalog> = {
       textSize: 'ขนาดข้อความ',
       speed: 'ความเร็วการเลื่อน',
       pauses: 'ช่วงที่คู่ต่อบทเว้นให้คุณพูด',
-      percent: '{{percent}}%',
     },
     review: {
       saving: 'กำลังบันทึกเทค',
@@ -587,6 +586,7 @@ export const catalog: Translation<AppCatalog> = {
       each: 'ต่อไฟล์',
       fits: 'อยู่ใน {{limit}}',
       mayExceed: 'อาจเกิน {{limit}}',
+      limitTooSmall: 'ขนาดที่จำกัดไว้เล็กเกินไปสำหรับวิดีโอ',
       lengthOfLimit: '{{length}} จากที่กำหนด {{limit}}',
     },
     fit: {
@@ -1011,6 +1011,7 @@ export const catalog: Translation<AppCatalog> = {
     performerDetails: 'ข้อมูลของคุณ',
     autosave: 'บันทึกขณะพิมพ์ ช่องที่ว่างจะไม่แสดง ชื่อ สัดส่วน และข้อมูลติดต่อใช้ร่วมกันทุกพอร์ต',
     preview: 'ดูตัวอย่าง',
+    example: 'ตัวอย่าง',
     savePdf: 'บันทึก PDF',
     saved: 'บันทึก PDF แล้ว',
     deleteTitle: 'ลบพอร์ตนี้ไหม',
@@ -1154,6 +1155,7 @@ export const catalog: Translation<AppCatalog> = {
       readyMessage: 'เก็บไว้นอกเครื่องนี้ เช่น ในไดรฟ์หรืออุปกรณ์อื่น',
       save: 'บันทึกลงโฟลเดอร์',
       saved: 'บันทึกข้อมูลสำรองแล้ว',
+      discardTitle: 'ออกโดยไม่บันทึกข้อมูลสำรองไหม',
     },
     import: {
       introTitle: 'นำโปรเจกต์กลับมา',
@@ -1173,7 +1175,7 @@ export const catalog: Translation<AppCatalog> = {
     },
   },
   settings: {
-    section: { you: 'คุณ', appearance: 'การแสดงผล', phone: 'ในเครื่องนี้', about: 'เกี่ยวกับ' },
+    section: { appearance: 'การแสดงผล', phone: 'ในเครื่องนี้', about: 'เกี่ยวกับ' },
     name: { title: 'ชื่อของคุณ', hint: 'ใช้ในชื่อไฟล์ ปก และ PDF', unset: 'ยังไม่ได้ตั้ง' },
     details: { title: 'ข้อมูลของคุณ', subtitle: 'ข้อมูลติดต่อ สังกัด และสัดส่วนสำหรับ PDF' },
     theme: { title: 'ธีม', system: 'อัตโนมัติ', light: 'สว่าง', dark: 'มืด' },

@@ -460,7 +460,6 @@ export const catalog: Translation<AppCatalog> = {
       textSize: 'Metin boyutu',
       speed: 'Kaydırma hızı',
       pauses: 'Partnerin replikleriniz için beklemesi',
-      percent: '%{{percent}}',
     },
     review: {
       saving: 'Çekiminiz kaydediliyor',
@@ -626,6 +625,7 @@ export const catalog: Translation<AppCatalog> = {
       each: 'her biri',
       fits: '{{limit}} sınırına uygun',
       mayExceed: '{{limit}} sınırını aşabilir',
+      limitTooSmall: 'Bu boyut sınırı bir video için çok küçük.',
       lengthOfLimit: '{{length}}, sınır {{limit}}',
     },
     fit: {
@@ -1108,6 +1108,7 @@ export const catalog: Translation<AppCatalog> = {
     autosave:
       'Yazdıkça kaydedilir. Boş alanlar gösterilmez. Adınız, ölçüleriniz ve iletişim bilgileriniz tüm sunumlarınızda ortaktır.',
     preview: 'Önizle',
+    example: 'Örnek',
     savePdf: 'PDF’i kaydet',
     saved: 'PDF kaydedildi',
     deleteTitle: 'Bu sunum silinsin mi?',
@@ -1251,6 +1252,7 @@ export const catalog: Translation<AppCatalog> = {
       readyMessage: 'Bu telefonun dışında, örneğin bir sürücüde veya başka bir cihazda saklayın.',
       save: 'Klasöre kaydet',
       saved: 'Yedek kaydedildi',
+      discardTitle: 'Yedek kaydedilmeden çıkılsın mı?',
     },
     import: {
       introTitle: 'Bir projeyi geri getirin',
@@ -1270,7 +1272,7 @@ export const catalog: Translation<AppCatalog> = {
     },
   },
   settings: {
-    section: { you: 'Siz', appearance: 'Görünüm', phone: 'Bu telefonda', about: 'Hakkında' },
+    section: { appearance: 'Görünüm', phone: 'Bu telefonda', about: 'Hakkında' },
     name: { title: 'Adınız', hint: 'Dosya adlarında, kapaklarda ve PDF’lerinizde kullanılır.', unset: 'Belirtilmedi' },
     details: { title: 'Bilgileriniz', subtitle: 'PDF’ler için iletişim, ajans ve ölçüler' },
     theme: { title: 'Tema', system: 'Otomatik', light: 'Açık', dark: 'Koyu' },

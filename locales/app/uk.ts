@@ -483,7 +483,6 @@ export const catalog: Translation<AppCatalog> = {
       textSize: 'Розмір тексту',
       speed: 'Швидкість прокручування',
       pauses: 'Паузи партнера для ваших реплік',
-      percent: '{{percent}}%',
     },
     review: {
       saving: 'Зберігаємо дубль',
@@ -651,6 +650,7 @@ export const catalog: Translation<AppCatalog> = {
       each: 'на файл',
       fits: 'У межах {{limit}}',
       mayExceed: 'Може перевищити {{limit}}',
+      limitTooSmall: 'Цей ліміт розміру замалий для відео.',
       lengthOfLimit: '{{length}} за ліміту {{limit}}',
     },
     fit: {
@@ -881,7 +881,7 @@ export const catalog: Translation<AppCatalog> = {
       state: { none: 'Безплатно', active: 'Активна', grace: 'Проблема з оплатою', expired: 'Закінчилася' },
       summary: {
         none: 'Надсилайте самопроби приватно й розмістіть свій профіль.',
-        active: 'Поточний період діє до {{date}}.',
+        active: 'Поточний період діє до {{date}}',
         grace: 'Магазин не зміг списати оплату. Оновіть платіжні дані до {{date}}, щоб кімнати не закрилися.',
         expired: 'Кімнати закрито, профіль приховано. Нічого не видалено: після поновлення все відкриється.',
       },
@@ -1164,6 +1164,7 @@ export const catalog: Translation<AppCatalog> = {
     autosave:
       'Зберігається під час введення. Порожні поля не показуються. Ім’я, параметри й контакти спільні для всіх презентацій.',
     preview: 'Перегляд',
+    example: 'Приклад',
     savePdf: 'Зберегти PDF',
     saved: 'PDF збережено',
     deleteTitle: 'Видалити презентацію?',
@@ -1307,6 +1308,7 @@ export const catalog: Translation<AppCatalog> = {
       readyMessage: 'Зберігайте її не на цьому телефоні, а, наприклад, на диску чи іншому пристрої.',
       save: 'Зберегти в папку',
       saved: 'Копію збережено',
+      discardTitle: 'Вийти, не зберігши резервну копію?',
     },
     import: {
       introTitle: 'Поверніть проєкт',
@@ -1326,7 +1328,7 @@ export const catalog: Translation<AppCatalog> = {
     },
   },
   settings: {
-    section: { you: 'Ви', appearance: 'Вигляд', phone: 'На цьому телефоні', about: 'Про застосунок' },
+    section: { appearance: 'Вигляд', phone: 'На цьому телефоні', about: 'Про застосунок' },
     name: { title: 'Ваше ім’я', hint: 'Для назв файлів, обкладинок і PDF.', unset: 'Не вказано' },
     details: { title: 'Ваші дані', subtitle: 'Контакти, агенція й параметри для PDF' },
     theme: { title: 'Тема', system: 'Авто', light: 'Світла', dark: 'Темна' },

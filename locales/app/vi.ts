@@ -449,7 +449,6 @@ export const catalog: Translation<AppCatalog> = {
       textSize: 'Cỡ chữ',
       speed: 'Tốc độ cuộn',
       pauses: 'Khoảng bạn diễn chờ thoại của bạn',
-      percent: '{{percent}}%',
     },
     review: {
       saving: 'Đang lưu bản quay',
@@ -605,6 +604,7 @@ export const catalog: Translation<AppCatalog> = {
       each: 'mỗi tệp',
       fits: 'Vừa {{limit}}',
       mayExceed: 'Có thể vượt {{limit}}',
+      limitTooSmall: 'Giới hạn dung lượng này quá nhỏ cho một video.',
       lengthOfLimit: '{{length}}, cho phép {{limit}}',
     },
     fit: {
@@ -1055,6 +1055,7 @@ export const catalog: Translation<AppCatalog> = {
     performerDetails: 'Thông tin của bạn',
     autosave: 'Tự lưu khi nhập. Ô trống sẽ không hiện. Tên, số đo và liên hệ dùng chung cho mọi portfolio.',
     preview: 'Xem trước',
+    example: 'Ví dụ',
     savePdf: 'Lưu PDF',
     saved: 'Đã lưu PDF',
     deleteTitle: 'Xóa portfolio này?',
@@ -1205,6 +1206,7 @@ export const catalog: Translation<AppCatalog> = {
       readyMessage: 'Hãy cất ở nơi khác ngoài máy này, như ổ đĩa hoặc thiết bị khác.',
       save: 'Lưu vào thư mục',
       saved: 'Đã lưu bản sao lưu',
+      discardTitle: 'Thoát mà không lưu bản sao lưu?',
     },
     import: {
       introTitle: 'Lấy lại một dự án',
@@ -1224,7 +1226,7 @@ export const catalog: Translation<AppCatalog> = {
     },
   },
   settings: {
-    section: { you: 'Bạn', appearance: 'Giao diện', phone: 'Trên máy này', about: 'Giới thiệu' },
+    section: { appearance: 'Giao diện', phone: 'Trên máy này', about: 'Giới thiệu' },
     name: { title: 'Tên của bạn', hint: 'Dùng trong tên tệp, ảnh bìa và PDF.', unset: 'Chưa đặt' },
     details: { title: 'Thông tin của bạn', subtitle: 'Liên hệ, công ty quản lý và số đo cho PDF' },
     theme: { title: 'Chủ đề', system: 'Tự động', light: 'Sáng', dark: 'Tối' },

@@ -431,7 +431,6 @@ export const catalog: Translation<AppCatalog> = {
       textSize: '文字大小',
       speed: '滚动速度',
       pauses: '为你的台词留出的停顿',
-      percent: '{{percent}}%',
     },
     review: {
       saving: '正在保存素材',
@@ -581,6 +580,7 @@ export const catalog: Translation<AppCatalog> = {
       each: '每个',
       fits: '不超过 {{limit}}',
       mayExceed: '可能超过 {{limit}}',
+      limitTooSmall: '此大小上限太小，无法生成视频。',
       lengthOfLimit: '{{length}} / 上限 {{limit}}',
     },
     fit: {
@@ -1010,6 +1010,7 @@ export const catalog: Translation<AppCatalog> = {
     performerDetails: '个人信息',
     autosave: '输入即保存，空白项不会显示。姓名、身材数据和联系方式在所有资料中通用。',
     preview: '预览',
+    example: '示例',
     savePdf: '保存 PDF',
     saved: 'PDF 已保存',
     deleteTitle: '删除这份资料？',
@@ -1153,6 +1154,7 @@ export const catalog: Translation<AppCatalog> = {
       readyMessage: '请存放在这部手机以外的地方，例如网盘或其他设备。',
       save: '保存到文件夹',
       saved: '备份已保存',
+      discardTitle: '不保存备份就离开？',
     },
     import: {
       introTitle: '找回项目',
@@ -1172,7 +1174,7 @@ export const catalog: Translation<AppCatalog> = {
     },
   },
   settings: {
-    section: { you: '个人', appearance: '外观', phone: '本机', about: '关于' },
+    section: { appearance: '外观', phone: '本机', about: '关于' },
     name: { title: '你的姓名', hint: '用于文件名、封面和 PDF。', unset: '未设置' },
     details: { title: '个人信息', subtitle: '用于 PDF 的联系方式、经纪公司和身材数据' },
     theme: { title: '主题', system: '自动', light: '浅色', dark: '深色' },
