@@ -27,7 +27,7 @@ export function Badge({ label, tone = 'neutral', icon, className }: BadgeProps) 
         variant="secondary"
         weight="semibold"
         color={color}
-        isTabular
+        isTabular={/\d/.test(label)}
         maxFontSizeMultiplier={1.4}
         className="shrink"
       >

@@ -21,7 +21,7 @@ interface EmptyStateProps {
 function Medallion({ icon }: { icon: IconName }) {
   return (
     <View className="rounded-full bg-accent/10 p-4">
-      <View className="rounded-full bg-accent/15 p-5">
+      <View className="h-20 w-20 items-center justify-center rounded-full bg-accent/15">
         <Icon name={icon} size={36} color="accentText" />
       </View>
     </View>
