@@ -11,20 +11,21 @@ import { createQueryClient } from '@/app/query-client';
 import { createPreviewControls } from './preview-controls';
 import { createBrowserServices } from './stand-ins';
 
-/** A browser scrolls clipped containers to a field that gets focus, which would displace a sheet that is sliding in. */
-function disableScrollOnFocus(): void {
-  const { focus } = HTMLElement.prototype;
-  HTMLElement.prototype.focus = function (options) {
-    focus.call(this, { ...options, preventScroll: true });
-  };
+/** A browser scrolls clipped containers to a field that is focused or typed in, which displaces a sheet that is sliding in. */
+function keepSheetsInPosition(): void {
+  function resetScroll({ target }: Event) {
+    if (!(target instanceof HTMLElement) || !target.querySelector('[role=dialog]')) return;
+    if (getComputedStyle(target).overflowY === 'hidden') target.scrollTop = 0;
+  }
+  document.addEventListener('scroll', resetScroll, { capture: true });
 }
 
-/** A phone keeps a covered screen laid out. Under `display: none`, FlashList measures rows as empty and mounts them all. */
-function keepCoveredScreensLaidOut(): void {
-  const textContent =
-    '[aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; content-visibility: hidden; }';
-  document.head.append(Object.assign(document.createElement('style'), { textContent }));
-}
+const PHONE_BEHAVIOR_CSS = `
+  /* A phone keeps a covered screen laid out. Under display: none, FlashList measures rows as empty and mounts them all. */
+  [aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; content-visibility: hidden; }
+  /* A browser takes an empty field for left-to-right, whatever the language of its placeholder. */
+  :placeholder-shown { direction: inherit; }
+`;
 
 async function startPreview(): Promise<void> {
   const props = {
@@ -36,6 +37,6 @@ async function startPreview(): Promise<void> {
   registerRootComponent(() => createElement(App, props));
 }
 
-disableScrollOnFocus();
-keepCoveredScreensLaidOut();
+keepSheetsInPosition();
+document.head.append(Object.assign(document.createElement('style'), { textContent: PHONE_BEHAVIOR_CSS }));
 void startPreview();
