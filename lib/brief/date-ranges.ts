@@ -10,6 +10,7 @@ const RANGE_DASH = /[-~](?= ?(?:\d[^ ]* ?(?:[ap]m )?)?$)/;
 
 /** "5 to 30 April" is a range whose first date has no month. */
 function followsBareDay(sentence: Sentence, date: TextRange): boolean {
+  if (!/\d/.test(sentence.text.slice(Math.max(0, date.start - MAX_CONNECTOR_GAP), date.start))) return false;
   const connectors = sentence.matchSource(
     'bareDay',
     () => `\\d\\d?\\.? ?(?:-|${sentence.lexicon.getSource('rangeConnector')})`,

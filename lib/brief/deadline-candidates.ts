@@ -78,8 +78,8 @@ export function listCandidates(
   let messageTime: string | undefined;
   let isQuoted = false;
   return sentences.flatMap((sentence, sentenceIndex) => {
-    const dates = mergeDateRanges(sentence, mentions[sentenceIndex] ?? []);
     isQuoted ||= sentence.has('replyHeader');
+    const dates = mergeDateRanges(sentence, mentions[sentenceIndex] ?? []);
     if (dates[0] && isMessageHeader(sentence)) {
       const sentDate = resolveDate(dates[0], order, referenceDate)?.date ?? referenceDate;
       const ageDays = countDaysBetween(sentDate, referenceDate);
@@ -95,11 +95,14 @@ export function listCandidates(
       if (!resolvedDate) return [];
       const window = { start: dates[index - 1]?.end ?? 0, end: dates[index + 1]?.start ?? sentence.text.length };
       const nextSentence = mentions[sentenceIndex + 1]?.length === 0 ? sentences[sentenceIndex + 1] : undefined;
-      const candidate = {
-        ...resolvedDate,
-        ...(mention.parts.kind === 'hoursAhead' &&
-          messageTime &&
-          addHours(messageDate, messageTime, mention.parts.hourCount)),
+      const moment =
+        mention.parts.kind === 'hoursAhead' && messageTime
+          ? addHours(messageDate, messageTime, mention.parts.hourCount)
+          : undefined;
+      const candidate: Candidate = {
+        date: moment?.date ?? resolvedDate.date,
+        time: moment?.time,
+        alternativeDate: resolvedDate.alternativeDate,
         sentence,
         nextSentence,
         mention,
@@ -108,7 +111,8 @@ export function listCandidates(
         score: scoreDeadline(sentence, dates, index),
       };
       const previousSentence = mentions[sentenceIndex - 1]?.length === 0 ? sentences[sentenceIndex - 1] : undefined;
-      return { ...candidate, score: candidate.score + scoreContext(candidate, previousSentence, referenceDate) };
+      candidate.score += scoreContext(candidate, previousSentence, referenceDate);
+      return candidate;
     });
   });
 }

@@ -8,25 +8,35 @@ export interface FoldedText {
 const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xbe6, 0xe50];
 const LAST_CYRILLIC_CODE_POINT = 0x4ff;
 
-const REPLACEMENTS: [RegExp, string][] = [
-  // Accents, Arabic vowel marks, the nukta, and invisible formatting.
-  [/[\u0300-\u036f]|[\u064b-\u0652]|\u093c|\ufe0f|[\u0640\u00ad\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g, ''],
-  [/\s/g, ' '],
-  [/[‘’`ʼ]/g, "'"],
-  [/[“”„«»]/g, '"'],
-  [/[\u2010-\u2015\u2212]/g, '-'],
-  [/〜/g, '~'],
-  [/[、،]/g, ','],
-  [/؛/g, ';'],
-  [/؟/g, '?'],
-  [/٫/g, '.'],
-  [/×/g, 'x'],
-  [/ß/g, 'ss'],
-  [/[أإآ]/g, 'ا'],
-  [/ى/g, 'ي'],
-  [/ة/g, 'ه'],
-  [/\u0901/g, '\u0902'],
-];
+/** Accents, Arabic vowel marks, the nukta, and invisible formatting. */
+const IGNORED_CHARACTER =
+  /[\u0300-\u036f]|[\u064b-\u0652]|\u093c|\ufe0f|[\u0640\u00ad\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
+
+/** The characters that fold to each spelling. */
+const VARIANTS_BY_SPELLING = {
+  "'": '‘’`ʼ',
+  '"': '“”„«»',
+  '-': '\u2010\u2011\u2012\u2013\u2014\u2015\u2212',
+  '~': '〜',
+  ',': '、،',
+  ';': '؛',
+  '?': '؟',
+  '.': '٫',
+  x: '×',
+  ss: 'ß',
+  ا: 'أإآ',
+  ي: 'ى',
+  ه: 'ة',
+  '\u0902': '\u0901',
+};
+
+const SPELLINGS = new Map(
+  Object.entries(VARIANTS_BY_SPELLING).flatMap(([spelling, variants]) =>
+    Array.from(variants, (variant) => [variant, spelling] as const),
+  ),
+);
+
+const getSpelling = (character: string) => (/\s/.test(character) ? ' ' : (SPELLINGS.get(character) ?? character));
 
 const foldedCharacters = new Map<string, string>();
 
@@ -39,7 +49,7 @@ function computeFoldedCharacter(character: string): string {
   if (/[①-⑳]/.test(character)) return '•';
   if (character === '½') return '.5';
   const normalized = character.normalize(codePoint <= LAST_CYRILLIC_CODE_POINT ? 'NFKD' : 'NFKC').toLowerCase();
-  return REPLACEMENTS.reduce((text, [pattern, replacement]) => text.replace(pattern, replacement), normalized);
+  return Array.from(normalized.replace(IGNORED_CHARACTER, ''), getSpelling).join('');
 }
 
 function foldCharacter(character: string): string {

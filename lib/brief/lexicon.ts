@@ -79,7 +79,7 @@ export class Lexicon {
   readonly hourValues: Map<string, number>;
   /** The source of a number in digits or words. */
   private readonly numberSource: string;
-  /** Like `numberSource`, with at most three words. It compiles several times faster. */
+  /** Like `numberSource`, without the grammar of long compounds. It compiles several times faster. */
   readonly smallNumberSource: string;
   readonly months: PatternList;
   readonly weekdays: PatternList;
@@ -110,7 +110,7 @@ export class Lexicon {
     this.numberValues = readSpellings(this.vocabulary.numbers, foldedText);
     this.hourValues = readSpellings(this.vocabulary.hours ?? {}, foldedText);
     const word = this.getNumberWordSource();
-    const shortCompound = `${word}(?:${SEPARATOR}(?:${this.getSource('and')} ?)?${word}){0,2}`;
+    const shortCompound = `${word}(?:${SEPARATOR}(?:${this.getSource('and')} ?)?${word}){0,4}`;
     this.numberSource = `(?:${DIGITS}|${this.getSpelledNumberSource()})${RESTATED_NUMBER}`;
     this.smallNumberSource = `(?:${DIGITS}|${shortCompound})${RESTATED_NUMBER}`;
     this.months = listPatterns(
@@ -208,7 +208,7 @@ export class Lexicon {
     ];
     const multipliers = `(?:${this.getNumberWordSource(10, 10)}|${hundreds})`;
     const and = ` ?${this.getSource('and')} ?`;
-    return `${tens}${and}${units}|${units}${and}${tens}|(?:${units} )?${hundreds}${and}${tens}|(?:${units}${SEPARATOR})?${multipliers}(?:${SEPARATOR}${word}){0,3}|${tens}(?:${SEPARATOR}${word})?|${word}`;
+    return `${tens}${and}${units}|${units}${and}${tens}|(?:${units} )?${hundreds}${and}${tens}|(?:${units}${SEPARATOR})?${multipliers}(?:${SEPARATOR}${word}){0,4}|${tens}(?:${SEPARATOR}${word})?|${word}`;
   }
 
   private expandEach(patternsByValue: Record<number, string> = {}): [number, PrunedPattern][] {

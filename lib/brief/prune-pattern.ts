@@ -6,11 +6,18 @@ export interface PrunedPattern {
   keywords: string[];
 }
 
-/** A phrase whose last letter has no quantifier, a group's opening, a class, an escape, a count, or one character. */
-const TOKEN = /[a-z \u0400-\u1fff\u3040-\ud7af]+(?![?*{])|\(\?<?[:=!]|\[[^\]]*\]|\\.|\{[\d,]*\}|[^]/g;
-const LETTER_FIRST = /^[a-z \u0400-\u1fff\u3040-\ud7af]/;
+const TOKEN = new RegExp(
+  [
+    // A phrase whose last letter has no quantifier.
+    String.raw`[a-z\d/' \u0400-\u1fff\u3040-\ud7af]+(?![?*{])`,
+    String.raw`\||\(\?<?[:=!]`,
+    // A class, an escape or one character, with its quantifier.
+    String.raw`(?:\[[^\]]*\]|\\.|[^])(?:[?*+]|\{[\d,]*\})?`,
+  ].join('|'),
+  'g',
+);
+const PHRASE = /^[a-z\d/' \u0400-\u1fff\u3040-\ud7af]+$/;
 const CJK_CLASS = /^\[[\u3040-\ud7af]+\]$/;
-const OPTIONAL_QUANTIFIER = /^(?:[?*]|\{0)/;
 /** Any text contains the empty phrase. */
 const ANY_TEXT = [''];
 
@@ -20,8 +27,8 @@ const getMinLength = (phrases: string[]) => Math.min(...phrases.map(({ length })
 
 /** Returns the phrases of `unspacedText` that can match `token`. */
 function findPhrases(token: string, unspacedText: string): string[] {
-  if (LETTER_FIRST.test(token)) {
-    const phrase = token.includes(' ') ? removeSeparators(token) : token;
+  if (PHRASE.test(token)) {
+    const phrase = token.replaceAll(' ', '');
     return unspacedText.includes(phrase) ? [phrase] : [];
   }
   return CJK_CLASS.test(token) ? [...token.slice(1, -1)].filter((word) => unspacedText.includes(word)) : ANY_TEXT;
@@ -37,29 +44,37 @@ export function prunePattern(pattern: string, unspacedText: string): PrunedPatte
 
   function skipSequence(): void {
     for (let depth = 0; index < tokens.length; index++) {
-      const token = tokens[index];
-      if (depth === 0 && (token === '|' || token === ')')) return;
-      if (token === ')') depth--;
-      else if (token?.[0] === '(') depth++;
+      const initial = tokens[index]?.[0];
+      if (depth === 0 && (initial === '|' || initial === ')')) return;
+      if (initial === ')') depth--;
+      else if (initial === '(') depth++;
     }
+  }
+
+  /** Reads the group that `opening` starts. A negative or quantified group needs no phrase. */
+  function readGroup(opening: string): PrunedPattern {
+    const { source, keywords } = readAlternatives();
+    const closing = tokens[index - 1];
+    const isRequired = closing === ')' && !opening.endsWith('!');
+    return { source: `${opening}${source}${closing}`, keywords: isRequired ? keywords : ANY_TEXT };
   }
 
   /** Reads one alternative, and returns null if it cannot match. */
   function readSequence(): PrunedPattern | null {
     let source = '';
     let keywords = ANY_TEXT;
-    for (let token = tokens[index]; token !== undefined && token !== '|' && token !== ')'; token = tokens[index]) {
+    for (let token = tokens[index]; token !== undefined && token !== '|' && token[0] !== ')'; token = tokens[index]) {
       index++;
-      const group = token[0] === '(' ? readAlternatives() : null;
-      source += group ? `${token}${group.source})` : token;
-      if ((group && token.endsWith('!')) || OPTIONAL_QUANTIFIER.test(tokens[index] ?? '')) continue;
+      const group = token[0] === '(' ? readGroup(token) : null;
       const phrases = group ? group.keywords : findPhrases(token, unspacedText);
       if (phrases.length === 0) {
         skipSequence();
         return null;
       }
+      source += group ? group.source : token;
       // Longer phrases are rarer.
-      if (phrases !== ANY_TEXT && getMinLength(phrases) > getMinLength(keywords)) keywords = phrases;
+      if (keywords === ANY_TEXT || (phrases !== ANY_TEXT && getMinLength(phrases) > getMinLength(keywords)))
+        keywords = phrases;
     }
     return { source, keywords };
   }

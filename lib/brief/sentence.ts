@@ -81,7 +81,7 @@ export class Sentence {
 
   /** False if the sentence has none of a pattern's `keywords`, which is much faster to test than the pattern. */
   mayMatch({ keywords }: { keywords: string[] }): boolean {
-    return keywords.some(this.includesPhrase);
+    return keywords.length > 0 && keywords.some(this.includesPhrase);
   }
 
   matchRegExp(regExp: RegExp): Match[] {

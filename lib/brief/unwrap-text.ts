@@ -17,7 +17,7 @@ const MAX_WRAP_WIDTH = 110;
 /** Proportional type wraps raggedly, so a wrapped line can be this much shorter than the longest. */
 const RAGGED_FRACTION = 0.85;
 
-const WIDE_CHARACTERS = /[\u3000-\u9fff\uac00-\ud7af\uff01-\uff60]/g;
+const WIDE_CHARACTERS = /[\u3000-\u9fff\uac00-\ud7af\uff01-\uff60]+/g;
 const UNSPACED_CHARACTER = /[\u3000-\u9fff]/;
 const MAX_ORPHAN_WIDTH = 14;
 const DANGLING_WORDS = new Set(
@@ -35,10 +35,12 @@ const PAGE_NUMBER =
 function createLine(source: string, sourceOffset: number): Line {
   const prefixLength = QUOTE_PREFIX.exec(source)?.[0].length ?? 0;
   const content = source.slice(prefixLength).trimEnd();
-  const wideCount = content.match(WIDE_CHARACTERS)?.length ?? 0;
+  const wideCount = content.length - content.replace(WIDE_CHARACTERS, '').length;
   const isTableRow = /\t|\s{3}|\.{4}|\s\|\s|^\|.*\|$/.test(content);
+  const { text, offsets } = foldText(content, sourceOffset + prefixLength);
   return {
-    ...foldText(content, sourceOffset + prefixLength),
+    text,
+    offsets,
     width: content.length + wideCount,
     isQuoted: source.slice(0, prefixLength).includes('>'),
     isTableRow,

@@ -46,7 +46,7 @@ const SQUARE_BRACKET_CUE = /^\[([A-Z][A-Z\d .'#-]{1,24}?)( ?\([^()]{0,40}\))?\]:
 const HANGUL_SPACED_CUE = /^([\uac00-\ud7af]{1,4}\d?)(\([^()]{0,40}\))? (\S.*)$/;
 
 function isName(name: string): boolean {
-  if (!NAME.test(name) || startsLowerCase(name) || isHeaderLabel(name)) return false;
+  if (startsLowerCase(name) || isHeaderLabel(name) || !NAME.test(name)) return false;
   if (name.includes('.') && name.replace(ABBREVIATION, '').includes('.')) return false;
   if (CJK_CHARACTER.test(name) && name.length > MAX_CJK_NAME_LENGTH) return false;
   return name.split(' ').length <= MAX_NAME_WORD_COUNT;

@@ -24,9 +24,9 @@ const MAX_CJK_TITLE_LENGTH = 14;
 
 const SLUG_LINE =
   /^(?:(?:\d+[A-Z]?[.)]?|[-–]) +)*(?:INT|EXT|EST|I\/E|INNEN|AUSSEN|INTERIOR|EXTERIOR|INTERNO|ESTERNO|ИНТ|НАТ|ЭКСТ)[./ ]|^(?:[Ii]nt|[Ee]xt)\. \D/;
+/** Matches lower-case text. */
 const NUMBERED_SCENE = new RegExp(
   `^[[(【]?(?:(?:${SCENE_WORDS.join('|')})\\.? ?[#№]?(?:[\\d०-९٠-٩０-９]|(?:[ivx]+|one|two|three)\\b)|s ?# ?\\d|#\\d+\\.|第.{1,4}[场場幕]|[○〇◯])`,
-  'i',
 );
 const TRANSITION =
   /^(?:FADE (?:IN|OUT|TO)|(?:\w+ )?CUT TO|DISSOLVE TO|BLACKOUT|INTERCUT|BACK TO|CLOSE ON|ANGLE ON|OMITTED)\b|^[△▲Δ▷]/;
@@ -42,7 +42,7 @@ const SIDES_TITLE_SET = new Set(SIDES_TITLES);
 const CJK_SIDES_TITLES = SIDES_TITLES.filter((title) => CJK_CHARACTER.test(title));
 
 export const isSceneHeading = (text: string) =>
-  text.length <= MAX_HEADING_LENGTH && (SLUG_LINE.test(text) || NUMBERED_SCENE.test(text));
+  text.length <= MAX_HEADING_LENGTH && (SLUG_LINE.test(text) || NUMBERED_SCENE.test(text.toLowerCase()));
 
 function getMarkerKind(text: string): LineKind | undefined {
   if (text.length > 40) return undefined;

@@ -5,14 +5,15 @@ import type { SourceLine } from './source-lines';
 import { endsSentence, isUpperCase } from './text-features';
 
 const MAX_MARGIN_LENGTH = 140;
+/** Matches lower-case text, like `WATERMARK`: the i flag would double the time to compile. */
 const PAGE_NUMBER =
-  /^[-–— ]*\d{1,3}[A-Z]?\.?[-–— ]*$|^\d{1,3} ?\/ ?\d{1,3}$|(?:^|[\s(])(?:page|página|pág\.|pagina|seite|стр\.|страница|पृष्ठ|صفحة|p\.) ?\d{1,3}(?: ?(?:of|de|sur|von|di|из|من|\/) ?\d{1,3})?\)?$|^第? ?\d{1,3} ?(?:页|頁|ページ|쪽)|\S {4,}\d{1,3}[A-Z]?\.$/i;
+  /^[-–— ]*\d{1,3}[a-z]?\.?[-–— ]*$|^\d{1,3} ?\/ ?\d{1,3}$|(?:^|[\s(])(?:page|página|pág\.|pagina|seite|стр\.|страница|पृष्ठ|صفحة|p\.) ?\d{1,3}(?: ?(?:of|de|sur|von|di|из|من|\/) ?\d{1,3})?\)?$|^第? ?\d{1,3} ?(?:页|頁|ページ|쪽)|\S {4,}\d{1,3}[a-z]?\.$/;
 const CONTINUATION =
   /^\((?:more|continued|cont['’]d|más|sigue|continúa|suite|à suivre|weiter|mehr|segue|continua|mais)\)$|^(?:\d+[A-Z]? +)?CONTINUED:?(?: \(\d+\))?(?: +\d+[A-Z]?\.?)?$/i;
 const REVISION_HEADER = /\b(?:rev\.|revised|revisions?|draft)\W.{0,20}\d{1,2}[/.]\d{1,2}[/.]\d{2}/i;
 const NUMBERED_TITLE = /^("?\p{Lu}{2}.{4,80}) (\d{1,3})\.$/u;
 const WATERMARK =
-  /^(?:©|copyright\b|scanned (?:with|by)\b|property of\b|sides by\b)|\b(?:do not (?:copy|distribute|duplicate)|(?:audition|casting) (?:use|purposes) only|not for distribution)\b|^confiden[tc]i[ae]l\b|^vertraulich$/i;
+  /^(?:©|copyright\b|scanned (?:with|by)\b|property of\b|sides by\b)|\b(?:do not (?:copy|distribute|duplicate)|(?:audition|casting) (?:use|purposes) only|not for distribution)\b|^confiden[tc]i[ae]l\b|^vertraulich$/;
 
 /** A running head whose spacing the PDF extraction has collapsed: "SALT HOUSE 101 13." */
 const isTitleWithPageNumber = (text: string) =>
@@ -21,10 +22,11 @@ const isTitleWithPageNumber = (text: string) =>
 const isPageMark = ({ text }: SourceLine) =>
   text.length <= MAX_MARGIN_LENGTH &&
   (CONTINUATION.test(text) ||
-    (/\d/.test(text) && (PAGE_NUMBER.test(text) || REVISION_HEADER.test(text) || isTitleWithPageNumber(text))));
+    (/\d/.test(text) &&
+      (PAGE_NUMBER.test(text.toLowerCase()) || REVISION_HEADER.test(text) || isTitleWithPageNumber(text))));
 
 const isWatermark = ({ text }: SourceLine) =>
-  text.length <= MAX_MARGIN_LENGTH && WATERMARK.test(text) && (!endsSentence(text) || isUpperCase(text));
+  text.length <= MAX_MARGIN_LENGTH && WATERMARK.test(text.toLowerCase()) && (!endsSentence(text) || isUpperCase(text));
 
 /** Returns the indices of lines that repeat, digits aside, and only ever beside a page mark: running heads and names. */
 function findRunningHeads(lines: SourceLine[], isMargin: boolean[]): number[] {

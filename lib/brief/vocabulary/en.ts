@@ -102,7 +102,7 @@ export const en: Vocabulary = {
     headshot:
       'head shots?|(?:portrait|face|close up|profile|passport) (?:photo|pic|picture|image)~|(?:photo|pic|picture)~ of (?:your face|yourself|you)|(?:recent|current) (?:photo|pic|picture|selfie)~|h/s|pic(?= (?:and|&|/) res)|8x10|(?:one|photo|pic|picture|shot) of (?:your|their|his|her|the) face|(?:clear|smiling) (?:photo|pic|picture|selfie)~|head and shoulders (?:photo|pic|picture|image)~|(?:photo|pic|picture)(?= (?:and|&) (?:cv|resume))|(?:head|face) (?:photo|pic)~|mug shot|comp card',
     resume:
-      'r[e]sumes?(?<!(?:will|to) resume)|cvs?|c[.]v|curriculum vitae|credits list|list of credits|bio data|spotlight (?:cv|link and cv)|acting credits',
+      'resumes?(?<!(?:will|to) resume)|cvs?|c[.]v|curriculum vitae|credits list|list of credits|bio data|spotlight (?:cv|link and cv)|acting credits',
     fileName:
       'file (?:names?|naming|label~|titles?)|naming|(?:re)?nam(?:e|ed) (?:the |your |each |all |every )?(?:video )?(?:files?|videos?|clips?|tapes?|uploads?|it|them)|label~(?<!(?:product|the|record|our) label)(?! (?:facing|visible))|(?:save|saved|title|export)(?: (?:it|them|the|your|each|files?|videos?|clips?)){0,2} as(?! (?:an? |one |separate |individual )?(?:mp4|mov|single|file|one|separate|h[.]?264))|(?:files?|clips?|videos?|tapes?)(?: (?:should|must|to) be| is| are)? (?:named|titled|called)|(?:title|call) (?:the|your|each) (?:file|video|clip)s?|title (?:it|them)|rename|named(?= [a-z]+_)|(?:titled|named|saved) (?:with|using) your|(?:file|clip|video|tape)s? (?:shall|needs? to|has to|have to|will) be (?:named|titled|called|saved as)|file(?:s)? as(?= [a-z]+_)|(?:put|include|use) your (?:full )?name in the (?:file|title)',
     plainBackground:

@@ -128,7 +128,7 @@ export type Concept =
 /**
  * A pattern is a regular expression without capture groups that matches whole words of folded text, so case and
  * accents are ignored. A space also matches a hyphen or nothing, `~` is any word ending, and `…` is a short gap
- * within a clause.
+ * within a clause. Folding turns "rn" into "m" inside a class too, so write `[nr]`.
  */
 export interface Vocabulary {
   terms: Partial<Record<Concept, string>>;
