@@ -1,4 +1,4 @@
-import { desc, eq, ne } from 'drizzle-orm';
+import { and, desc, eq, inArray, ne } from 'drizzle-orm';
 
 import { ROOM_VIDEO_LIMITS } from '@/shared/cloud-limits';
 import type { Ratio } from '@/shared/ratio';
@@ -7,15 +7,19 @@ import { SECOND_MS } from '@/shared/units';
 import type { Database } from './database';
 import { exportedFiles, projects, requiredFiles } from './schema';
 
-/** Returns every exported video, newest first, with the label under which a room's recipients would see it. */
-export function listUploadableExports(database: Database) {
+export type UploadableFilter = { exportIds: string[] } | { maxCount: number };
+
+/** Returns exported videos, newest first, with the label under which a room's recipients would see each. */
+export function listUploadableExports(database: Database, filter: UploadableFilter) {
+  const hasIds = 'exportIds' in filter;
   return database
     .select({ file: exportedFiles, project: projects, requiredLabel: requiredFiles.label })
     .from(exportedFiles)
     .innerJoin(projects, eq(projects.id, exportedFiles.projectId))
     .leftJoin(requiredFiles, eq(requiredFiles.id, exportedFiles.requiredFileId))
-    .where(ne(exportedFiles.ratio, 'cover'))
+    .where(and(ne(exportedFiles.ratio, 'cover'), hasIds ? inArray(exportedFiles.id, filter.exportIds) : undefined))
     .orderBy(desc(exportedFiles.createdAt))
+    .limit(hasIds ? filter.exportIds.length : filter.maxCount)
     .all()
     .map(({ file, project, requiredLabel }) => ({
       ...file,

@@ -6,6 +6,7 @@ import { ApiQueryPlaceholder } from '@/components/api-query-state';
 import { Button, Card, EmptyState, Header, Screen, Section } from '@/components/ui';
 import { useApiQuery } from '@/hooks/use-api';
 import { useI18n } from '@/hooks/use-i18n';
+import { useRowLimit } from '@/hooks/use-row-limit';
 import { toggleItem } from '@/lib/collections';
 import { findUploadRefusal, sumSizes } from '@/lib/rooms/upload-check';
 import { ROOM_LIMITS } from '@/shared/cloud-limits';
@@ -20,13 +21,13 @@ import { useUploadableExports } from './use-uploadable-exports';
 
 /** With large text, the notice would otherwise cover the list in which the user has to change the selection. */
 const MAX_NOTICE_HEIGHT_FRACTION = 0.35;
+const INITIAL_VIDEO_COUNT = 20;
 
 /** Lists the phone's exports and checks the selection against the room's and the account's limits before sending. */
 export function ChooseVideosScreen({ navigation, route }: ScreenProps<'ChooseVideos'>) {
   const { t } = useI18n();
   const { roomId, exportIds: selectedIds = [] } = route.params;
   const window = useWindowDimensions();
-  const allSources = useUploadableExports();
   const roomQuery = useApiQuery('getRoom', { params: { roomId } });
   const quotaQuery = useApiQuery('getQuota', {});
   const sendingBytes = useSendingBytes();
@@ -34,11 +35,17 @@ export function ChooseVideosScreen({ navigation, route }: ScreenProps<'ChooseVid
   const startUpload = useUploadStarter();
   // The selection is a route parameter, so that the Export screen can return with a room-sized copy selected.
   const [initialIds] = useState(selectedIds);
+  const { limit, raiseLimit } = useRowLimit(INITIAL_VIDEO_COUNT);
+  const latestSources = useUploadableExports({ maxCount: limit });
+  const sources = [
+    ...useUploadableExports({ exportIds: initialIds }),
+    ...latestSources.filter((source) => !initialIds.includes(source.id)),
+  ];
   const room = roomQuery.data;
   const quota = quotaQuery.data;
   const header = <Header title={room?.title ?? t('rooms.room')} leading="close" />;
 
-  if (allSources.length === 0) {
+  if (sources.length === 0) {
     return (
       <Screen header={header}>
         <EmptyState
@@ -59,10 +66,6 @@ export function ChooseVideosScreen({ navigation, route }: ScreenProps<'ChooseVid
     );
   }
 
-  const sources = [
-    ...allSources.filter((source) => initialIds.includes(source.id)),
-    ...allSources.filter((source) => !initialIds.includes(source.id)),
-  ];
   const selection = sources.filter((source) => selectedIds.includes(source.id));
   const selectedBytes = sumSizes(selection);
   const videoCount = room.videos.length + sendingCount;
@@ -104,6 +107,7 @@ export function ChooseVideosScreen({ navigation, route }: ScreenProps<'ChooseVid
     >
       <RefreshableList
         data={sources}
+        onEndReached={latestSources.length === limit ? raiseLimit : undefined}
         keyExtractor={(source) => source.id}
         renderItem={({ item }) => (
           <ExportChoice

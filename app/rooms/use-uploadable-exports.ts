@@ -1,4 +1,5 @@
-import { listUploadableExports } from '@/db/uploadable-exports';
+import { listUploadableExports, type UploadableFilter } from '@/db/uploadable-exports';
 import { useLocalQuery } from '@/hooks/use-local-data';
 
-export const useUploadableExports = () => useLocalQuery(['uploadableExports'], listUploadableExports);
+export const useUploadableExports = (filter: UploadableFilter) =>
+  useLocalQuery(['uploadableExports', filter], (database) => listUploadableExports(database, filter));
