@@ -13,10 +13,12 @@ export const LOCAL_QUERY_KEY = 'local';
 /**
  * Reads the phone's database synchronously, and again after each local mutation.
  * `queryKey` must name the query and every value that `read` uses. `read` returns null, never undefined, for no row.
+ * While `isActive` is false, a refresh waits, so a costly query of a covered screen does not slow every write down.
  */
 export function useLocalQuery<Data extends NonNullable<unknown> | null>(
   queryKey: QueryKey,
   read: (database: Database) => Data,
+  { isActive = true } = {},
 ): Data {
   const { database } = useServices();
   const readData = () => read(database);
@@ -24,6 +26,7 @@ export function useLocalQuery<Data extends NonNullable<unknown> | null>(
     queryKey: [LOCAL_QUERY_KEY, ...queryKey],
     queryFn: readData,
     initialData: readData,
+    enabled: isActive,
     staleTime: Infinity,
     gcTime: 0,
     throwOnError: true,

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { CardSeparator, Chip, ChipRow, EmptyState, LIST_CONTENT_STYLE } from '@/components/ui';
@@ -19,7 +19,7 @@ interface ProjectListProps {
   onClearSearch(): void;
 }
 
-export function ProjectList({ projects, searchText, now, onClearSearch }: ProjectListProps) {
+export const ProjectList = memo(function ProjectList({ projects, searchText, now, onClearSearch }: ProjectListProps) {
   const { t } = useI18n();
   const [filter, setFilter] = useState<ProjectFilter>('all');
   const { featuredProject, listedProjects } = useMemo(
@@ -72,4 +72,4 @@ export function ProjectList({ projects, searchText, now, onClearSearch }: Projec
       keyboardDismissMode="on-drag"
     />
   );
-}
+});

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 
 import { useRootNavigation } from '@/app/navigation/stack';
@@ -37,11 +38,13 @@ function NoProjects({ onStartBlank }: { onStartBlank(): void }) {
 export function ProjectsTab() {
   const { t } = useI18n();
   const now = useNow();
-  const projects = useLocalQuery(['projectSummaries', now], (database) => listProjectSummaries(database, now));
+  const projects = useLocalQuery(['projectSummaries', now], (database) => listProjectSummaries(database, now), {
+    isActive: useIsFocused(),
+  });
   /** Null while the search field is closed. */
   const [searchText, setSearchText] = useState<string | null>(null);
   const [newProjectStep, setNewProjectStep] = useState<NewProjectStep | null>(null);
-  const closeSearch = () => setSearchText(null);
+  const closeSearch = useCallback(() => setSearchText(null), []);
 
   const titleBar = (
     <LargeHeader
