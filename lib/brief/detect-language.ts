@@ -28,11 +28,13 @@ export function detectLanguage(foldedText: string): BriefLanguage | null {
 
   // After a digit, "am" is no German word.
   const words = sample.replace(/\d ?am\b/g, '').match(/[a-z]+/g) ?? [];
+  const wordCounts = new Map<string, number>();
+  for (const word of words) wordCounts.set(word, (wordCounts.get(word) ?? 0) + 1);
   let bestLanguage: BriefLanguage | null = null;
   let bestCount = words.length * MIN_COMMON_WORD_FRACTION;
   for (const language of BRIEF_LANGUAGES) {
     const commonWords = new Set(foldPattern(VOCABULARIES[language].terms.commonWords ?? '').split('|'));
-    const count = words.filter((word) => commonWords.has(word)).length;
+    const count = [...commonWords].reduce((sum, word) => sum + (wordCounts.get(word) ?? 0), 0);
     if (count > bestCount) [bestLanguage, bestCount] = [language, count];
   }
   return bestLanguage;

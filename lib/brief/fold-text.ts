@@ -6,6 +6,8 @@ export interface FoldedText {
 
 /** The code point of zero in the Arabic-Indic, Persian, Devanagari, Bengali, Tamil and Thai digit systems. */
 const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xbe6, 0xe50];
+/** Without a match, folding changes only the case. */
+const NEEDS_FOLDING = /[^ -_a-~]| {2}|[rR][nN]/;
 const LAST_CYRILLIC_CODE_POINT = 0x4ff;
 
 /** Accents, Arabic vowel marks, the nukta, and invisible formatting. */
@@ -78,6 +80,10 @@ function repairOcrCharacters(text: string): string {
 export function foldText(source: string, sourceOffset = 0): FoldedText {
   const characters: string[] = [];
   const offsets: number[] = [];
+  if (!NEEDS_FOLDING.test(source)) {
+    for (let index = 0; index < source.length; index++) offsets[index] = sourceOffset + index;
+    return { text: repairOcrCharacters(source.toLowerCase()), offsets };
+  }
   for (let index = 0; index < source.length; index++) {
     const folded = foldCharacter(source.charAt(index));
     for (let foldedIndex = 0; foldedIndex < folded.length; foldedIndex++) {
