@@ -6,6 +6,7 @@ import { Button, ErrorState, Header, Notice, RowGroup, Screen, SwitchRow } from 
 import { WorkProgress } from '@/components/work-progress';
 import { useCancellableWork } from '@/hooks/use-cancellable-work';
 import { useI18n } from '@/hooks/use-i18n';
+import { useIsAfterFirstFrame } from '@/hooks/use-is-after-first-frame';
 import { useProject } from '@/hooks/use-project';
 import { useServices } from '@/hooks/use-services';
 import { isPasswordLongEnough, MIN_PASSWORD_LENGTH } from '@/lib/backup/encrypted-stream';
@@ -32,6 +33,7 @@ export function BackupForm({ projectId, outputPath, onWritten }: BackupFormProps
   const plan = useQuery({
     queryKey: ['backupPlan', projectId, includesExports],
     queryFn: () => planBackup(services, projectId, includesExports),
+    enabled: useIsAfterFirstFrame(),
     gcTime: 0,
   });
   const backup = useCancellableWork(async (_, backupPlan: BackupPlan, controls) => {

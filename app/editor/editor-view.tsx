@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { useRootNavigation } from '@/app/navigation/stack';
 import { TrimTimeline } from '@/components/trim-timeline';
-import { Button, Header, Notice, Screen } from '@/components/ui';
+import { Button, Deferred, Header, Notice, Screen } from '@/components/ui';
 import { WorkProgress } from '@/components/work-progress';
 import { useI18n } from '@/hooks/use-i18n';
 import { useLocalRefresh } from '@/hooks/use-local-data';
@@ -72,24 +72,26 @@ export function EditorView({ initialTool, ...input }: EditorInput & { initialToo
             action={{ label: t('common.action.retry'), onPress: editor.save }}
           />
         )}
-        <EditorPreview editor={editor} track={track} tool={tool} />
-        {!isShort && <RatioPicker value={editor.ratio} onChange={editor.setRatio} />}
-        <TransportBar
-          editor={editor}
-          accessory={isShort && <RatioButton value={editor.ratio} onChange={editor.setRatio} />}
-        />
-        <View className="gap-1.5">
-          {showsTimeline && (
-            <TrimTimeline uri={editor.source.uri} playheadMs={editor.playheadMs} {...editor.trimProps} />
-          )}
-          <View className="min-h-[100px] justify-between gap-2">
-            {jobs.runningJob ? (
-              <WorkProgress {...jobs.runningJob} />
-            ) : (
-              <ToolPanel editor={editor} track={track} jobs={jobs} models={models} />
+        <Deferred>
+          <EditorPreview editor={editor} track={track} tool={tool} />
+          {!isShort && <RatioPicker value={editor.ratio} onChange={editor.setRatio} />}
+          <TransportBar
+            editor={editor}
+            accessory={isShort && <RatioButton value={editor.ratio} onChange={editor.setRatio} />}
+          />
+          <View className="gap-1.5">
+            {showsTimeline && (
+              <TrimTimeline uri={editor.source.uri} playheadMs={editor.playheadMs} {...editor.trimProps} />
             )}
+            <View className="min-h-[100px] justify-between gap-2">
+              {jobs.runningJob ? (
+                <WorkProgress {...jobs.runningJob} />
+              ) : (
+                <ToolPanel editor={editor} track={track} jobs={jobs} models={models} />
+              )}
+            </View>
           </View>
-        </View>
+        </Deferred>
       </ScrollView>
       <ToolTabs value={tool} onChange={setTool} />
     </Screen>

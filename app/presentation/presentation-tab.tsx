@@ -3,7 +3,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 
 import { useRootNavigation } from '@/app/navigation/stack';
 import { ProjectHeader } from '@/components/project-header';
-import { IconButton, ListRow, RowGroup, Screen, Section } from '@/components/ui';
+import { Deferred, IconButton, ListRow, RowGroup, Screen, Section } from '@/components/ui';
 import type { PresentationWithPhotos } from '@/db/presentations';
 import { requestConfirmation } from '@/hooks/use-confirmation';
 import { useI18n } from '@/hooks/use-i18n';
@@ -70,9 +70,11 @@ export function PresentationTab({ projectId }: { projectId: string }) {
           onPress={() => navigation.navigate('CastingDna', { projectId })}
         />
       </RowGroup>
-      <Section title={t('presentation.gallery')}>
-        <TemplateGallery onSelect={selectTemplate} />
-      </Section>
+      <Deferred>
+        <Section title={t('presentation.gallery')}>
+          <TemplateGallery onSelect={selectTemplate} />
+        </Section>
+      </Deferred>
     </Screen>
   );
 }

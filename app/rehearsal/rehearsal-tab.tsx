@@ -1,6 +1,6 @@
 import { useRootNavigation } from '@/app/navigation/stack';
 import { ProjectHeader } from '@/components/project-header';
-import { Button, EmptyState, Screen } from '@/components/ui';
+import { Button, Deferred, EmptyState, Screen } from '@/components/ui';
 import { useI18n } from '@/hooks/use-i18n';
 
 import { RehearsalView } from './rehearsal-view';
@@ -44,7 +44,9 @@ export function RehearsalTab({ projectId }: { projectId: string }) {
           secondaryAction={areAllLinesSkipped ? editAction : importAction}
         />
       ) : (
-        <RehearsalView projectId={projectId} reader={reader} />
+        <Deferred>
+          <RehearsalView projectId={projectId} reader={reader} />
+        </Deferred>
       )}
     </Screen>
   );

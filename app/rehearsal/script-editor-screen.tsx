@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routes';
-import { Button, CardSeparator, EmptyState, Header, LIST_CONTENT_STYLE, Screen } from '@/components/ui';
+import { Button, CardSeparator, Deferred, EmptyState, Header, LIST_CONTENT_STYLE, Screen } from '@/components/ui';
 import { insertScriptLines, type NewScriptLine } from '@/db/script-lines';
 import { useI18n } from '@/hooks/use-i18n';
 import { useLocalMutation } from '@/hooks/use-local-data';
@@ -67,21 +67,23 @@ export function ScriptEditorScreen({ route, navigation }: ScreenProps<'ScriptEdi
           <View className="px-4 pb-2">
             <SpeakerChips projectId={projectId} speakers={speakers} />
           </View>
-          <FlashList
-            data={lines}
-            keyExtractor={(item) => item.id}
-            renderItem={({ item, index }) => (
-              <EditorRow
-                line={item}
-                index={index}
-                isMine={item.speaker === myRole}
-                onOpen={(task) => setSheet({ task, index })}
-              />
-            )}
-            ItemSeparatorComponent={CardSeparator}
-            contentContainerStyle={LIST_CONTENT_STYLE}
-            maintainVisibleContentPosition={{ disabled: true }}
-          />
+          <Deferred>
+            <FlashList
+              data={lines}
+              keyExtractor={(item) => item.id}
+              renderItem={({ item, index }) => (
+                <EditorRow
+                  line={item}
+                  index={index}
+                  isMine={item.speaker === myRole}
+                  onOpen={(task) => setSheet({ task, index })}
+                />
+              )}
+              ItemSeparatorComponent={CardSeparator}
+              contentContainerStyle={LIST_CONTENT_STYLE}
+              maintainVisibleContentPosition={{ disabled: true }}
+            />
+          </Deferred>
         </>
       )}
       {sheet?.task === 'add' && <LineSheet speakers={speakers} onSave={save.mutate} onClose={closeSheet} />}

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useHostingBlockers } from '@/app/account';
 import type { ScreenProps } from '@/app/navigation/routes';
-import { Button, Card, Header, Notice, Screen } from '@/components/ui';
+import { Button, Card, Deferred, Header, Notice, Screen } from '@/components/ui';
 import { useApiMutation } from '@/hooks/use-api';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useI18n } from '@/hooks/use-i18n';
@@ -20,7 +20,7 @@ import { useUploadableExports } from './use-uploadable-exports';
 /** Fills the form from the project of the first export, if the room is made for one. */
 function useInitialSettings(exportIds: string[] | undefined): RoomSettings {
   const performerName = useSettings((settings) => settings.performerName);
-  const source = useUploadableExports().find((file) => exportIds?.includes(file.id));
+  const [source] = useUploadableExports({ exportIds: exportIds ?? [] });
   const [initialSettings] = useState(() => ({
     title: source?.projectTitle ?? '',
     performerName: performerName.slice(0, ROOM_LIMITS.maxNameLength),
@@ -80,17 +80,19 @@ export function NewRoomScreen({ navigation, route }: ScreenProps<'NewRoom'>) {
         </>
       }
     >
-      <DetailsFields details={settings} showsErrors={showsErrors} onChange={changeSettings} />
-      <PinField
-        pin={settings.pin}
-        hint={t('rooms.pin.hint')}
-        showsErrors={showsErrors}
-        onChange={(pin) => changeSettings({ pin })}
-      />
-      <Card>
-        <ExpiryField expiryDays={settings.expiryDays} onChange={(expiryDays) => changeSettings({ expiryDays })} />
-      </Card>
-      <PermissionRows permissions={settings} onChange={changeSettings} />
+      <Deferred>
+        <DetailsFields details={settings} showsErrors={showsErrors} onChange={changeSettings} />
+        <PinField
+          pin={settings.pin}
+          hint={t('rooms.pin.hint')}
+          showsErrors={showsErrors}
+          onChange={(pin) => changeSettings({ pin })}
+        />
+        <Card>
+          <ExpiryField expiryDays={settings.expiryDays} onChange={(expiryDays) => changeSettings({ expiryDays })} />
+        </Card>
+        <PermissionRows permissions={settings} onChange={changeSettings} />
+      </Deferred>
     </Screen>
   );
 }

@@ -2,7 +2,17 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button, Header, LIST_CONTENT_STYLE, ListRow, mergeClassNames, Screen, Sheet, Text } from '@/components/ui';
+import {
+  Button,
+  Deferred,
+  Header,
+  LIST_CONTENT_STYLE,
+  ListRow,
+  mergeClassNames,
+  Screen,
+  Sheet,
+  Text,
+} from '@/components/ui';
 import { useErrorReporter } from '@/hooks/use-error-reporter';
 import { useI18n } from '@/hooks/use-i18n';
 import { useServices } from '@/hooks/use-services';
@@ -34,22 +44,24 @@ export function LicensesScreen() {
   const [openEntry, setOpenEntry] = useState<(typeof LICENSES)[number] | null>(null);
   return (
     <Screen isScrollable={false} header={<Header title={t('settings.licenses.title')} />}>
-      <FlashList
-        data={LICENSES}
-        keyExtractor={(entry) => entry.name}
-        renderItem={({ item, index }) => (
-          <View
-            className={mergeClassNames(
-              'overflow-hidden border-x border-b border-border bg-surface',
-              index === 0 && 'rounded-t-card border-t',
-              index === LICENSES.length - 1 && 'rounded-b-card',
-            )}
-          >
-            <ListRow title={item.name} subtitle={item.license} onPress={() => setOpenEntry(item)} />
-          </View>
-        )}
-        contentContainerStyle={LIST_CONTENT_STYLE}
-      />
+      <Deferred>
+        <FlashList
+          data={LICENSES}
+          keyExtractor={(entry) => entry.name}
+          renderItem={({ item, index }) => (
+            <View
+              className={mergeClassNames(
+                'overflow-hidden border-x border-b border-border bg-surface',
+                index === 0 && 'rounded-t-card border-t',
+                index === LICENSES.length - 1 && 'rounded-b-card',
+              )}
+            >
+              <ListRow title={item.name} subtitle={item.license} onPress={() => setOpenEntry(item)} />
+            </View>
+          )}
+          contentContainerStyle={LIST_CONTENT_STYLE}
+        />
+      </Deferred>
       {openEntry && (
         <Sheet title={openEntry.name} onClose={() => setOpenEntry(null)}>
           <Button

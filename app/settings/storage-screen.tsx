@@ -14,6 +14,7 @@ import {
 } from '@/components/ui';
 import { listProjectSummaries } from '@/db/project-summaries';
 import { useI18n } from '@/hooks/use-i18n';
+import { useIsAfterFirstFrame } from '@/hooks/use-is-after-first-frame';
 import { LOCAL_QUERY_KEY } from '@/hooks/use-local-data';
 import { useServices } from '@/hooks/use-services';
 import { PROJECTS_DIRECTORY } from '@/lib/project/paths';
@@ -31,6 +32,7 @@ function useStorageUsage() {
       ...summarizeStorage(await files.list(PROJECTS_DIRECTORY), listProjectSummaries(database, new Date())),
       freeBytes: await files.getFreeBytes(),
     }),
+    enabled: useIsAfterFirstFrame(),
   });
 }
 

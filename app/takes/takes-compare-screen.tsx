@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/routes';
 import { Thumbnail } from '@/components/thumbnail';
-import { EmptyState, Header, RadioRow, RowGroup, Screen, Sheet } from '@/components/ui';
+import { Deferred, EmptyState, Header, RadioRow, RowGroup, Screen, Sheet } from '@/components/ui';
 import type { Take } from '@/db/schema';
 import { useI18n } from '@/hooks/use-i18n';
 
@@ -34,7 +34,9 @@ export function TakesCompareScreen({ route }: ScreenProps<'TakesCompare'>) {
   return (
     <Screen isAlwaysDark header={<Header title={t('takes.compare.title')} />}>
       {firstTake && secondTake ? (
-        <Comparison key={takeIds.join()} takes={[firstTake, secondTake]} onChangeTake={setChangingIndex} />
+        <Deferred>
+          <Comparison key={takeIds.join()} takes={[firstTake, secondTake]} onChangeTake={setChangingIndex} />
+        </Deferred>
       ) : (
         <EmptyState
           illustration="copy-outline"

@@ -10,6 +10,7 @@ import {
   Button,
   Card,
   CardSeparator,
+  Deferred,
   EmptyState,
   IconButton,
   LIST_CONTENT_STYLE,
@@ -119,21 +120,23 @@ export function TakesTab({ projectId }: { projectId: string }) {
           message={t('takes.empty.message')}
         />
       ) : (
-        <FlashList
-          data={takes}
-          keyExtractor={(take) => take.id}
-          renderItem={({ item }) => (
-            <TakeCard
-              take={item}
-              draftCount={draftsByTakeId.get(item.id)?.length ?? 0}
-              onPress={() => setOpenTakeId(item.id)}
-            />
-          )}
-          ListHeaderComponent={videoImport.isPending ? PendingTakeCard : null}
-          ItemSeparatorComponent={CardSeparator}
-          contentContainerStyle={LIST_CONTENT_STYLE}
-          maintainVisibleContentPosition={{ disabled: true }}
-        />
+        <Deferred>
+          <FlashList
+            data={takes}
+            keyExtractor={(take) => take.id}
+            renderItem={({ item }) => (
+              <TakeCard
+                take={item}
+                draftCount={draftsByTakeId.get(item.id)?.length ?? 0}
+                onPress={() => setOpenTakeId(item.id)}
+              />
+            )}
+            ListHeaderComponent={videoImport.isPending ? PendingTakeCard : null}
+            ItemSeparatorComponent={CardSeparator}
+            contentContainerStyle={LIST_CONTENT_STYLE}
+            maintainVisibleContentPosition={{ disabled: true }}
+          />
+        </Deferred>
       )}
       {isChoosingSource && (
         <ActionSheet title={t('takes.addVideo')} actions={sourceActions} onClose={() => setIsChoosingSource(false)} />

@@ -6,6 +6,7 @@ export { Chip, ChipRow } from './chip';
 export { CheckboxRow, RadioRow, SwitchRow } from './choice-rows';
 export { mergeClassNames } from './class-names';
 export { ConfirmDialog } from './confirm-dialog';
+export { Deferred } from './deferred';
 export { EmptyState, ErrorState } from './empty-state';
 export { ErrorBoundary } from './error-boundary';
 export { Field } from './field';

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useCancellableWork } from '@/hooks/use-cancellable-work';
 import { useI18n } from '@/hooks/use-i18n';
+import { useIsAfterFirstFrame } from '@/hooks/use-is-after-first-frame';
 import { parseBriefAsync } from '@/lib/brief/parse-brief';
 import type { ParsedBrief } from '@/lib/brief/types';
 import { toIsoDate } from '@/lib/review/field-input';
@@ -24,7 +25,10 @@ export function useBriefParser(initialText: string) {
     setParsedText,
   );
 
-  useEffect(() => start(initialText), [start, initialText]);
+  const canStart = useIsAfterFirstFrame();
+  useEffect(() => {
+    if (canStart) start(initialText);
+  }, [canStart, start, initialText]);
   if (error) throw error;
 
   return { parsedText, progress, isParsing: isRunning, parseText: start };

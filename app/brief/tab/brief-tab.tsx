@@ -7,7 +7,7 @@ import { BriefIllustration } from '@/app/brief/import/brief-illustration';
 import { useRootNavigation } from '@/app/navigation/stack';
 import { NextStepButton, ProjectMenu } from '@/app/projects';
 import { ProjectHeader } from '@/components/project-header';
-import { EmptyState, ListRow, RowGroup, Screen, Section, Text } from '@/components/ui';
+import { Deferred, EmptyState, ListRow, RowGroup, Screen, Section, Text } from '@/components/ui';
 import { findBriefPreview, getReviewValues, updateReviewValues } from '@/db/briefs';
 import { useI18n } from '@/hooks/use-i18n';
 import { useLocalMutation, useLocalQuery } from '@/hooks/use-local-data';
@@ -79,31 +79,33 @@ export function BriefTab({ projectId }: { projectId: string }) {
               onAdd={() => setIsAddingField(true)}
             />
           </Section>
-          <ChecklistSection
-            projectId={projectId}
-            values={values}
-            onChange={(checklist) => update.mutate({ checklist })}
-          />
-          <Section title={t('brief.tab.delivery')}>
-            <FieldGrid fields={DELIVERY_FIELDS} values={values} onPress={setEditedField} />
-          </Section>
-          <Section title={t('brief.tab.originalText')}>
-            <RowGroup>
-              {preview !== null && (
-                <View className="p-3.5">
-                  <Text numberOfLines={5}>{preview.replace(/\n\s*\n/g, '\n')}</Text>
-                </View>
-              )}
-              {preview !== null && (
-                <ListRow
-                  icon="reader-outline"
-                  title={t('brief.tab.readAll')}
-                  onPress={() => navigation.navigate('BriefText', { projectId })}
-                />
-              )}
-              <ListRow icon="add" title={t('brief.tab.addText')} onPress={openImport} />
-            </RowGroup>
-          </Section>
+          <Deferred>
+            <ChecklistSection
+              projectId={projectId}
+              values={values}
+              onChange={(checklist) => update.mutate({ checklist })}
+            />
+            <Section title={t('brief.tab.delivery')}>
+              <FieldGrid fields={DELIVERY_FIELDS} values={values} onPress={setEditedField} />
+            </Section>
+            <Section title={t('brief.tab.originalText')}>
+              <RowGroup>
+                {preview !== null && (
+                  <View className="p-3.5">
+                    <Text numberOfLines={5}>{preview.replace(/\n\s*\n/g, '\n')}</Text>
+                  </View>
+                )}
+                {preview !== null && (
+                  <ListRow
+                    icon="reader-outline"
+                    title={t('brief.tab.readAll')}
+                    onPress={() => navigation.navigate('BriefText', { projectId })}
+                  />
+                )}
+                <ListRow icon="add" title={t('brief.tab.addText')} onPress={openImport} />
+              </RowGroup>
+            </Section>
+          </Deferred>
         </>
       )}
       {isAddingField && (

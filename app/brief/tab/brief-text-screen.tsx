@@ -8,6 +8,7 @@ import { Button, Header, Icon, LIST_CONTENT_STYLE, Screen, Text, ThemeScope } fr
 import { findBrief, getReviewValues } from '@/db/briefs';
 import type { Brief } from '@/db/schema';
 import { useI18n } from '@/hooks/use-i18n';
+import { useIsAfterFirstFrame } from '@/hooks/use-is-after-first-frame';
 import { useLocalQuery } from '@/hooks/use-local-data';
 import { parseBriefAsync } from '@/lib/brief/parse-brief';
 import type { TextRange } from '@/lib/brief/types';
@@ -32,6 +33,7 @@ function useSourceRanges(projectId: string, text: string) {
       const options = { locale, referenceDate: toIsoDate(new Date()) };
       return getSourceRanges(await parseBriefAsync(text, options, { signal, onProgress() {} }));
     },
+    enabled: useIsAfterFirstFrame(),
     staleTime: Infinity,
     gcTime: 0,
   });

@@ -1,6 +1,15 @@
 import { useState } from 'react';
 
-import { EmptyState, Header, Notice, RowGroup, Screen, SegmentedControl, SkeletonList } from '@/components/ui';
+import {
+  Deferred,
+  EmptyState,
+  Header,
+  Notice,
+  RowGroup,
+  Screen,
+  SegmentedControl,
+  SkeletonList,
+} from '@/components/ui';
 import { useI18n } from '@/hooks/use-i18n';
 import { MODEL_KINDS, PIVOT_LANGUAGE, type ModelId, type ModelKind } from '@/lib/language/models';
 import { LANGUAGES } from '@/locales/languages';
@@ -54,7 +63,9 @@ export function LanguageModelsScreen() {
         value={kind}
         onChange={setKind}
       />
-      <ModelList kind={kind} models={models} />
+      <Deferred>
+        <ModelList kind={kind} models={models} />
+      </Deferred>
     </Screen>
   );
 }

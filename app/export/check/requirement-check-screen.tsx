@@ -11,7 +11,7 @@ import { useExportActions } from '@/app/export/use-export-actions';
 import { toWrappableName } from '@/app/export/wrappable-name';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { ProjectAttachments } from '@/app/presentation';
-import { Button, Card, Header, IconButton, ListRow, RowGroup, Screen, Text } from '@/components/ui';
+import { Button, Card, Deferred, Header, IconButton, ListRow, RowGroup, Screen, Text } from '@/components/ui';
 import { getProjectCheck } from '@/db/project-check';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useI18n } from '@/hooks/use-i18n';
@@ -105,27 +105,29 @@ export function RequirementCheckScreen({ route, navigation }: ScreenProps<'Requi
   return (
     <Screen header={<Header title={t('exporting.check.title')} trailing={saveButton} />} footer={footer}>
       <CheckSummary lines={lines} />
-      <RowGroup>
-        {sortedLines.map((line) => (
-          <CheckRow key={getLineKey(line)} line={line} check={check} now={now} />
-        ))}
-      </RowGroup>
-      {hasExports && (
+      <Deferred>
         <RowGroup>
-          {exports.map((file) => (
-            <ListRow
-              key={file.id}
-              title={formatExportDetails(file, i18n)}
-              subtitle={toWrappableName(file.fileName)}
-              leading={<RatioThumbnail path={getPicturePath(file)} aspectRatio={file.width / file.height} />}
-              onPress={() => setOpenId(file.id)}
-            />
+          {sortedLines.map((line) => (
+            <CheckRow key={getLineKey(line)} line={line} check={check} now={now} />
           ))}
         </RowGroup>
-      )}
-      <ProjectAttachments projectId={projectId} />
-      {!!requirements.submitTo && <SubmitRow address={requirements.submitTo} />}
-      <EmailHint exportedFiles={exports} />
+        {hasExports && (
+          <RowGroup>
+            {exports.map((file) => (
+              <ListRow
+                key={file.id}
+                title={formatExportDetails(file, i18n)}
+                subtitle={toWrappableName(file.fileName)}
+                leading={<RatioThumbnail path={getPicturePath(file)} aspectRatio={file.width / file.height} />}
+                onPress={() => setOpenId(file.id)}
+              />
+            ))}
+          </RowGroup>
+        )}
+        <ProjectAttachments projectId={projectId} />
+        {!!requirements.submitTo && <SubmitRow address={requirements.submitTo} />}
+        <EmailHint exportedFiles={exports} />
+      </Deferred>
       {openFile && (
         <ExportSheet file={openFile} actions={actions} onShare={actions.share} onClose={() => setOpenId(null)} />
       )}

@@ -6,11 +6,21 @@ import { getTotalSizeBytes } from '@/app/export/email-hint';
 import { ExportSheet } from '@/app/export/export-sheet';
 import { useExportActions } from '@/app/export/use-export-actions';
 import { RatioFanIllustration } from '@/components/performer-illustration';
-import { Button, CardSeparator, EmptyState, LIST_CONTENT_STYLE, Screen, Text, type ButtonProps } from '@/components/ui';
+import {
+  Button,
+  CardSeparator,
+  Deferred,
+  EmptyState,
+  LIST_CONTENT_STYLE,
+  Screen,
+  Text,
+  type ButtonProps,
+} from '@/components/ui';
 import { getExportTotals, listExportHistory, type HistoryEntry } from '@/db/export-history';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useI18n } from '@/hooks/use-i18n';
 import { useLocalQuery } from '@/hooks/use-local-data';
+import { useRowLimit } from '@/hooks/use-row-limit';
 import { toggleItem } from '@/lib/collections';
 
 import { HistoryRow } from './history-row';
@@ -29,7 +39,7 @@ interface ExportHistoryProps {
 export function ExportHistory({ projectId, header, footer, emptyAction }: ExportHistoryProps) {
   const { t, formatSize } = useI18n();
   const actions = useExportActions();
-  const [maxProjectCount, setMaxProjectCount] = useState(INITIAL_PROJECT_COUNT);
+  const { limit: maxProjectCount, raiseLimit } = useRowLimit(INITIAL_PROJECT_COUNT);
   const entries = useLocalQuery(['exportHistory', projectId, maxProjectCount], (database) =>
     listExportHistory(database, { projectId, maxProjectCount }),
   );
@@ -60,11 +70,6 @@ export function ExportHistory({ projectId, header, footer, emptyAction }: Export
 
   const openEntry = entries.find(({ id }) => id === openId);
   const toggleSelection = (id: string) => setSelectedIds(toggleItem(selectedIds ?? [], id));
-
-  /** Each read starts from the top, so doubling keeps the total work of scrolling linear. */
-  function loadMoreProjects() {
-    if (entries.length < totals.fileCount) setMaxProjectCount(maxProjectCount * 2);
-  }
 
   const renderEntry = ({ item: entry, index }: { item: HistoryEntry; index: number }) => (
     <View className="gap-2">
@@ -99,17 +104,19 @@ export function ExportHistory({ projectId, header, footer, emptyAction }: Export
           onPress={() => setSelectedIds(selectedIds ? null : [])}
         />
       </View>
-      <FlashList
-        data={entries}
-        extraData={selectedIds}
-        keyExtractor={(entry) => entry.id}
-        renderItem={renderEntry}
-        onEndReached={loadMoreProjects}
-        onEndReachedThreshold={2}
-        ItemSeparatorComponent={CardSeparator}
-        contentContainerStyle={LIST_CONTENT_STYLE}
-        maintainVisibleContentPosition={{ disabled: true }}
-      />
+      <Deferred>
+        <FlashList
+          data={entries}
+          extraData={selectedIds}
+          keyExtractor={(entry) => entry.id}
+          renderItem={renderEntry}
+          onEndReached={entries.length < totals.fileCount ? raiseLimit : undefined}
+          onEndReachedThreshold={2}
+          ItemSeparatorComponent={CardSeparator}
+          contentContainerStyle={LIST_CONTENT_STYLE}
+          maintainVisibleContentPosition={{ disabled: true }}
+        />
+      </Deferred>
       {openEntry && (
         <ExportSheet
           file={openEntry}

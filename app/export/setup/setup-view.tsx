@@ -1,5 +1,5 @@
 import { useRootNavigation } from '@/app/navigation/stack';
-import { Button, Header, Notice, Screen, Section, Text } from '@/components/ui';
+import { Button, Deferred, Header, Notice, Screen, Section, Text } from '@/components/ui';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useI18n, type I18n } from '@/hooks/use-i18n';
 import { estimateJob } from '@/lib/export-job/estimate';
@@ -61,21 +61,23 @@ export function SetupView({ form, openSheet, onOpenSheetChange, onStart }: Setup
           action={{ label: t('exporting.openEditor'), onPress: () => navigation.navigate('Editor', { draftId: id }) }}
         />
       ))}
-      {previewClip && (
-        <>
-          <Section title={t('exporting.versions')} trailing={trackingStatus}>
-            <RatioPicker form={form} clip={previewClip} />
-          </Section>
-          {options.hasCover && (
-            <Section title={t('exporting.cover.frame')}>
-              <CoverFramePicker form={form} clip={previewClip} />
+      <Deferred>
+        {previewClip && (
+          <>
+            <Section title={t('exporting.versions')} trailing={trackingStatus}>
+              <RatioPicker form={form} clip={previewClip} />
             </Section>
-          )}
-          {estimate && <EstimateCard form={form} estimate={estimate} onOpenSheet={onOpenSheetChange} />}
-        </>
-      )}
-      <FileRows form={form} onOpenSheet={onOpenSheetChange} />
-      {previewClip && <OptionRows form={form} onOpenSheet={onOpenSheetChange} />}
+            {options.hasCover && (
+              <Section title={t('exporting.cover.frame')}>
+                <CoverFramePicker form={form} clip={previewClip} />
+              </Section>
+            )}
+            {estimate && <EstimateCard form={form} estimate={estimate} onOpenSheet={onOpenSheetChange} />}
+          </>
+        )}
+        <FileRows form={form} onOpenSheet={onOpenSheetChange} />
+        {previewClip && <OptionRows form={form} onOpenSheet={onOpenSheetChange} />}
+      </Deferred>
       {openSheet && <SetupSheet form={form} sheet={openSheet} onChange={onOpenSheetChange} onStart={onStart} />}
     </Screen>
   );

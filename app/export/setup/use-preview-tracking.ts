@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { skipToken, useQuery } from '@tanstack/react-query';
 
 import { trackClip } from '@/app/export/job/track-clip';
+import { useIsAfterFirstFrame } from '@/hooks/use-is-after-first-frame';
 import { useLocalRefresh } from '@/hooks/use-local-data';
 import { useServices } from '@/hooks/use-services';
 import type { Clip } from '@/lib/export-job/clips';
@@ -20,7 +21,9 @@ function needsTracking({ take, content }: Clip, ratio: Ratio): boolean {
 export function usePreviewTracking(clip: Clip | undefined, ratios: readonly Ratio[]): boolean {
   const services = useServices();
   const refreshQueries = useLocalRefresh();
-  const isNeeded = useIsFocused() && clip !== undefined && ratios.some((ratio) => needsTracking(clip, ratio));
+  const isFocused = useIsFocused();
+  const canRun = useIsAfterFirstFrame() && isFocused;
+  const isNeeded = canRun && clip !== undefined && ratios.some((ratio) => needsTracking(clip, ratio));
   const { isFetching } = useQuery({
     // A change of key aborts the run.
     queryKey: ['previewTracking', isNeeded, clip?.id],

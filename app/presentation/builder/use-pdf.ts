@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { printExample, printPresentation } from '@/app/presentation/presentation-storage';
 import type { PresentationWithPhotos } from '@/db/presentations';
 import { useI18n } from '@/hooks/use-i18n';
+import { useIsAfterFirstFrame } from '@/hooks/use-is-after-first-frame';
 import { useServices } from '@/hooks/use-services';
 import { createId } from '@/lib/id';
 import { TEMPORARY_DIRECTORY } from '@/lib/project/paths';
@@ -19,6 +20,7 @@ export function usePdf(presentation: PresentationWithPhotos) {
   const services = useServices();
   const { files } = services;
   const i18n = useI18n();
+  const isFocused = useIsFocused();
   const query = useQuery({
     queryKey: ['presentationPdf', presentation, i18n.locale],
     async queryFn({ signal }) {
@@ -29,7 +31,7 @@ export function usePdf(presentation: PresentationWithPhotos) {
       return { path, pageCount, isExample };
     },
     placeholderData: keepPreviousData,
-    enabled: useIsFocused(),
+    enabled: useIsAfterFirstFrame() && isFocused,
     networkMode: 'always',
     retry: false,
     staleTime: Infinity,

@@ -4,7 +4,7 @@ import type { ScreenProps } from '@/app/navigation/routes';
 import { useRootNavigation } from '@/app/navigation/stack';
 import { getPerformerDetails, savePerformerDetails, withPerformerName } from '@/app/presentation/performer-details';
 import { usePresentation, useRegionCode } from '@/app/presentation/use-presentations';
-import { Button, Header, Screen } from '@/components/ui';
+import { Button, Deferred, Header, Screen } from '@/components/ui';
 import { findLatestPresentation, updatePresentation } from '@/db/presentations';
 import { useI18n } from '@/hooks/use-i18n';
 import { useLocalQuery } from '@/hooks/use-local-data';
@@ -22,7 +22,7 @@ function FormScreen({ title, children }: { title: string; children: ReactNode })
       header={<Header title={title} />}
       footer={<Button label={t('common.action.done')} onPress={() => navigation.goBack()} />}
     >
-      {children}
+      <Deferred>{children}</Deferred>
     </Screen>
   );
 }
