@@ -13,12 +13,33 @@ const OPPOSITE_TOPICS: Partial<Record<ChecklistTopic, ChecklistTopic>> = {
 const SLATE_DETAIL = /^([^(:,]{0,14}[(:] ?)([^()]{3,90}?)(?:\)|[.。]?$)/;
 const UNDERSCORED_NAME = /(?<=^|[ :"'「])[^ _@#/:.]{2,20}(?:_[^ _@/:.]{1,20}){1,5}(?![^ ]*[@/:])/g;
 const MAX_REQUIRED_FILE_COUNT = 8;
+const MAX_SLATE_DETAIL_LENGTH = 90;
+/** Leaves room for an adverb: "slate first with". */
+const MAX_PREPOSITION_OFFSET = 12;
+
+/** Returns the range of the list in "slate: name, height" or "slate (name, height)". */
+function findLabelledDetail(sentence: Sentence, term: TextRange): TextRange | null {
+  const [, prefix, detail] = SLATE_DETAIL.exec(sentence.text.slice(term.end)) ?? [];
+  if (prefix === undefined || detail === undefined) return null;
+  return { start: term.end + prefix.length, end: term.end + prefix.length + detail.length };
+}
+
+/** Returns the range of the list in "slate with your name and height, then the scene". */
+function findInlineDetail(sentence: Sentence, term: TextRange): TextRange | null {
+  const [preposition] = sentence.find('with', { start: term.end, end: term.end + MAX_PREPOSITION_OFFSET });
+  if (!preposition) return null;
+  const rest = { start: preposition.end + 1, end: sentence.text.length };
+  const end = sentence.find('clauseBreak', rest)[0]?.start ?? rest.end;
+  const detail = sentence.getText({ start: rest.start, end }).replace(/[ ,.]{1,3}$/, '');
+  const range = { start: rest.start, end: rest.start + detail.length };
+  const hasOtherRequest = (['submit', 'scene', 'video'] as const).some((concept) => sentence.has(concept, range));
+  return hasOtherRequest || detail.length > MAX_SLATE_DETAIL_LENGTH ? null : range;
+}
 
 function findSlateDetail(source: string, sentence: Sentence, term: TextRange): string | null {
-  const [, prefix = '', detail = ''] = SLATE_DETAIL.exec(sentence.text.slice(term.end)) ?? [];
-  const range = { start: term.end + prefix.length, end: term.end + prefix.length + detail.length };
-  const isList = detail.includes(',') || sentence.has('and', range);
-  return detail && isList ? readSource(source, sentence, range).value : null;
+  const range = findLabelledDetail(sentence, term) ?? findInlineDetail(sentence, term);
+  const isList = range && (sentence.getText(range).includes(',') || sentence.has('and', range));
+  return isList ? readSource(source, sentence, range).value : null;
 }
 
 /** True when the brief puts the slate at `term` before the scene. In "scene first, then slate" the clause decides. */
@@ -85,6 +106,21 @@ export function findSubtitles(sentences: Sentence[]): Suggestion<true> | null {
   return sentence.suggest(true, terms[0]);
 }
 
+/** True for "each with a slate" and "slate included", but not for "slate with your name". */
+function isSlateIncluded(sentence: Sentence): boolean {
+  return sentence.find('slate').some((slate) => {
+    const term = sentence.findNear('including', slate, 6);
+    return term !== undefined && (term.start < slate.start || !sentence.has('with', term));
+  });
+}
+
+/** The sentence that asks for separate files decides, if it names the slate. */
+function hasSeparateSlate(sentences: Sentence[]): boolean {
+  const slateSentences = sentences.filter((sentence) => sentence.has('slate'));
+  const request = slateSentences.find((sentence) => sentence.has('separateFiles'));
+  return request ? !isSlateIncluded(request) : !slateSentences.some(isSlateIncluded);
+}
+
 /** Lists the files of a brief that asks for separate ones: the slate, then each named or counted piece. */
 export function findRequiredFiles(
   source: string,
@@ -123,10 +159,7 @@ export function findRequiredFiles(
           range: (counted ?? separateFiles).range,
         }));
   const slate = topics.find(({ value }) => value === 'slate');
-  const isSlateIncluded = sentences.some((sentence) =>
-    sentence.find('slate').some((term) => sentence.findNear('including', term, 6)),
-  );
-  return slate && !isSlateIncluded
+  return slate && hasSeparateSlate(sentences)
     ? [{ value: { kind: 'slate', label: null }, range: slate.range }, ...sceneFiles]
     : sceneFiles;
 }

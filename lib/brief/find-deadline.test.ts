@@ -85,3 +85,38 @@ test.each([
 ])('proposes no deadline from the plot line %j', (text) => {
   expect(parseDeadline(text)).toBeNull();
 });
+
+test.each([
+  'You would need to be free 17-19 March.',
+  'Necesitas estar libre hasta el 19 de marzo para este casting.',
+  "Il faut être libre jusqu'au 19 mars pour ce projet.",
+  'Du musst bis zum 19. März Zeit haben, und das ist wichtig.',
+  'Devi essere libero fino al 19 marzo per il progetto.',
+  'Você precisa estar livre até 19 de março para o projeto.',
+  'Нужно быть свободным до 19 марта для этого проекта.',
+  '需要在3月19日前一直有空。',
+  '3月19日まで予定を空けてください。',
+  '3월 19일까지 일정을 비워 주세요.',
+  'आपको 19 मार्च तक खाली रहना होगा।',
+  'يجب أن تكون متفرغًا حتى 19 مارس.',
+])('takes no deadline from the availability in %j', (text) => {
+  expect(parseDeadline(text)).toBeNull();
+});
+
+test.each(["If you're free, send a tape by 19 March.", '有空的话请在3月19日前把视频发给我。'])(
+  'keeps the deadline after the condition in %j',
+  (text) => {
+    expect(parseDeadline(text)?.date).toBe('2027-03-19');
+  },
+);
+
+test.each(['Previews from 2 April; closes 20 May.', 'Usage: 1 year, expires 1 March 2028.'])(
+  'takes no deadline from the end of the job in %j',
+  (text) => {
+    expect(parseDeadline(text)).toBeNull();
+  },
+);
+
+test('applies "by" across a time, a zone and a comma', () => {
+  expect(parseDeadline('Showreels and CVs by midday (GMT), Wednesday 17 March.')?.date).toBe('2027-03-17');
+});

@@ -5,6 +5,8 @@ import type { ParsedBrief, Suggestion, TextRange } from './types';
 
 const MAX_BOUND_GAP = 40;
 const MAX_DURATION_SEC = 3600;
+/** A longer duration with neither a bound nor the video as its subject is the production's. */
+const MAX_UNATTRIBUTED_DURATION_SEC = 600;
 const MIN_DURATION_SCORE = 1;
 const CORRECTION_SCORE = 2;
 /** A limit this small with no subject is a photo's or a document's. */
@@ -59,6 +61,7 @@ function scoreDuration(
   let score = (isBounded ? 2 : 0) + (isLength ? 1 : 0);
   if (subject?.concept === 'video' || subject?.concept === 'scene') score += subject.scope === 'clause' ? 1.5 : 1;
   else {
+    if (!isBounded && mention.seconds > MAX_UNATTRIBUTED_DURATION_SEC) return 0;
     const isIncluded =
       subject?.concept === 'slate' && (isTotal || sentence.findNear('including', subject, 12) !== undefined);
     if ((subject?.scope === 'clause' || subject?.scope === 'label') && !(isIncluded && isBounded)) return 0;

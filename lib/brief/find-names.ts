@@ -72,6 +72,7 @@ export function findTitle(source: string, sentences: Sentence[]): Suggestion<str
   const isTitleLine = (sentence: Sentence) =>
     !/[,.?!。।]$|^\[|@/.test(sentence.text) &&
     !sentence.has('deadline') &&
+    !findLabelledValue(sentence, 'roleLabel', /$/) &&
     !/\d:\d|:$/.test(sentence.text) &&
     opening.length > 1;
   return (

@@ -72,6 +72,16 @@ export function findRatios(sentences: Sentence[]): Suggestion<Ratio>[] {
   return requested.size === 0 && implied ? [implied] : [...requested.values()];
 }
 
+/** True for "head and shoulders for the slate and the scene", whose one framing describes both. */
+function isSharedWithScene(sentence: Sentence, slate: TextRange): boolean {
+  const [scene] = sentence.find('scene', { start: slate.end, end: sentence.getClause(slate).end });
+  return (
+    scene !== undefined &&
+    sentence.has('and', { start: slate.end, end: scene.start }) &&
+    sentence.findAny(FRAMINGS).length === 1
+  );
+}
+
 /** Returns whether the framing at `term` describes the slate, a photo or an added shot rather than the scene. */
 function isExtraShot(sentence: Sentence, term: Term<Framing>): boolean {
   const subject = findSubject(sentence, term, ['scene', 'video', 'slate', 'photo', 'headshot', 'profiles', 'hands']);
@@ -83,6 +93,7 @@ function isExtraShot(sentence: Sentence, term: Term<Framing>): boolean {
     (sentence.has('and', untilSubject) || sentence.getText(untilSubject).includes(':'))
   )
     return false;
+  if (subject?.concept === 'slate' && term.concept !== 'fullBody' && isSharedWithScene(sentence, subject)) return false;
   const isOtherSubject = subject !== null && subject.concept !== 'scene' && subject.concept !== 'video';
   if (term.concept !== 'fullBody')
     return (

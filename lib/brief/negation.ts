@@ -4,6 +4,8 @@ import type { TextRange } from './types';
 const MAX_GAP_BEFORE = 42;
 const MAX_GAP_AFTER = 28;
 const MAX_SHORT_ANSWER_LENGTH = 30;
+/** Two or more items. Those after the first are single words, since a longer one can be a new request. */
+const SHORT_LIST_ITEMS = /^(?: [^ ,]+){1,3}(?:, [^ ,]+)+,? $/;
 
 /** Narrows the clause of `range` at parentheses: "landscape (not portrait)" negates only the second term. */
 function getScope(sentence: Sentence, range: TextRange): TextRange {
@@ -50,9 +52,18 @@ function isAnsweredWithNo({ answer }: Sentence): boolean {
   );
 }
 
+/** True for the last item of "skip music, filters and subtitles". */
+function endsExcludedList(sentence: Sentence, range: TextRange): boolean {
+  const verb = sentence.find('exclusion', { start: 0, end: range.start }).at(-1);
+  if (!verb || isIdiom(sentence, verb)) return false;
+  const conjunction = sentence.find('and', { start: verb.end, end: range.start }).at(-1);
+  if (!conjunction || getGap(conjunction, range) > 1) return false;
+  return SHORT_LIST_ITEMS.test(sentence.getText({ start: verb.end, end: conjunction.start }));
+}
+
 /** Returns whether the term at `range` is forbidden or optional. A negation stops at a competing term in `rivals`. */
 export function isNegated(sentence: Sentence, range: TextRange, rivals: TextRange[] = []): boolean {
-  if (isListOfProhibitions(sentence) || isAnsweredWithNo(sentence)) return true;
+  if (isListOfProhibitions(sentence) || isAnsweredWithNo(sentence) || endsExcludedList(sentence, range)) return true;
   const scope = getScope(sentence, range);
   // "No music, titles or subtitles" is one negated list.
   const endsList = sentence.has('or', { start: Math.max(scope.start, range.start - 8), end: range.start });

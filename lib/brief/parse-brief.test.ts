@@ -152,6 +152,25 @@ describe('files', () => {
     ]);
   });
 
+  test.each([
+    ['Slate with your name. Upload each scene as a separate file.', ['slate', 'scene']],
+    ['Start with a slate. Upload the slate and the scene as separate files.', ['slate', 'scene']],
+    ['Send two scenes, each with a slate, as separate files.', ['scene', 'scene']],
+  ])('lists the required files of %j', (text, expectedKinds) => {
+    expect(parse(text).requiredFiles.map(({ value }) => value.kind)).toEqual(expectedKinds);
+  });
+
+  test('takes no title from a first line that names the role', () => {
+    expect(parse('Role: Mara\nPlease send your tape by Friday.').title).toBeNull();
+  });
+
+  test.each([
+    ['Slate first with your name and height, then the scene, all in one file.', 'your name and height'],
+    ['Slate with your name and send it by Friday.', null],
+  ])('reads the contents of the slate after "with" in %j', (text, expectedDetail) => {
+    expect(parse(text).checklistTopics[0]).toMatchObject({ value: 'slate', detail: expectedDetail });
+  });
+
   test('gives the contents of the slate', () => {
     expect(parse('Start with a slate (name, height, city).').checklistTopics[0]?.detail).toBe('name, height, city');
   });

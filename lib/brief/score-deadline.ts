@@ -58,10 +58,16 @@ function isSuperseded(sentence: Sentence, date: TextRange, window: TextRange): b
 
 function hasUntilTerm(sentence: Sentence, date: TextRange, window: TextRange): boolean {
   const clause = sentence.getClause(date);
+  // The comma of "by noon (GMT), Friday" ends no clause.
+  const isInClause = (term: TextRange) =>
+    contains(clause, term) ||
+    (term.end <= date.start && findTimeMentions(sentence, [date]).some((time) => getGap(term, time) <= 1));
   return [
     ...sentence.find('until', { start: window.start, end: date.end }),
     ...sentence.find('untilAfter', { start: date.start, end: window.end }),
-  ].some((term) => getGap(term, date) <= (contains(clause, term) ? MAX_UNTIL_GAP : MAX_UNTIL_GAP / 2));
+  ].some(
+    (term) => getGap(term, date) <= MAX_UNTIL_GAP / 2 || (getGap(term, date) <= MAX_UNTIL_GAP && isInClause(term)),
+  );
 }
 
 /** True for 9 May in "send it the day before 9 May" and in "we watch tapes on 9 May, so send it the day before". */

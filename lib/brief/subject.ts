@@ -27,7 +27,7 @@ export function findSubject<Name extends Concept>(
       if (term.start < range.start) return -gap - MAX_ATTRIBUTE_GAP;
       const between = { start: range.end, end: term.start };
       const isDetached =
-        sentence.has('and', between) || sentence.has('with', between) || /[()]/.test(sentence.getText(between));
+        sentence.has('and', between) || sentence.has('with', between) || /[():]/.test(sentence.getText(between));
       return isDetached ? -gap - 100 : gap <= MAX_ATTRIBUTE_GAP ? -gap : -gap * 2 - 12;
     },
   );

@@ -12,7 +12,7 @@ export const de: Vocabulary = {
       'bis|spätestens|vor dem|nicht später als|vor(?= (?:montag|dienstag|mittwoch|donnerstag|freitag|samstag|sonntag))',
     shoot: 'dreh~|gedreht|shooting|aufzeichnung|produktionszeit~|wir (?:drehen|filmen)|aufnahmetag~|studiotermin~',
     otherEvent:
-      'ergebnis~|rückmeldung~|zusagen?|proben~|anprobe|kostümprobe|(?:zweite|2[.]) runde|endrunde|live casting|vor ort|premiere|ausstrahlung|veröffentlich~|online ab|stand|zahlung|bestätig~|verfügbar~|sperrtermine?|semester~|beginn~|schrieb|entscheid~|melden uns|produktversand|freigabe|paket|sendestart|gewinner~|vorsprechen (?:ist|findet|am)|re calls?|call backs?|konstellations~|leseprobe|fitting|zugangsprüfung|aufnahmeprüfung|einladungen|eingeladen|bekanntgabe|benachrichtig~|bescheid|absagen?|sicht(?:en|ung)|workshop|vorstellungen|spielzeit|tournee|vertrag|rechnung|urlaub|ob (?:du|ihr|sie)|gebühr~|auswahl(?:tag|termin)~|box|go live|posting|danke für (?:dein|ihr|das)|maße|gültig',
+      'ergebnis~|rückmeldung~|zusagen?|proben~|anprobe|kostümprobe|(?:zweite|2[.]) runde|endrunde|live casting|vor ort|premiere|ausstrahlung|veröffentlich~|online ab|stand|zahlung|bestätig~|verfügbar~|sperrtermine?|semester~|beginn~|schrieb|entscheid~|melden uns|produktversand|freigabe|paket|sendestart|gewinner~|vorsprechen (?:ist|findet|am)|re calls?|call backs?|konstellations~|leseprobe|fitting|zugangsprüfung|aufnahmeprüfung|einladungen|eingeladen|bekanntgabe|benachrichtig~|bescheid|absagen?|sicht(?:en|ung)|workshop|vorstellungen|spielzeit|tournee|vertrag|rechnung|urlaub|ob (?:du|ihr|sie)|gebühr~|auswahl(?:tag|termin)~|box|go live|posting|danke für (?:dein|ihr|das)|maße|gültig|zeit haben|frei (?:sein|halten)',
     extension:
       'verläng~|verschoben|verschiebt|vorgezogen|neue[rs]? (?:frist|termin|dead line|abgabe~|einsendeschluss)|jetzt bis|nun bis|korrektur|berichtigung|mehr zeit|aufschub|verlegt|vorverlegt|geändert|vertippt|jetzt (?:der|am)|neu(?=:)',
     superseded:
@@ -60,6 +60,7 @@ export const de: Vocabulary = {
     negation: 'nicht|kein~|nie(?:mals)?|ohne|(?:an)?statt|vermeid~|verzicht~|weder',
     negationAfter:
       'nicht(?! (?:vergessen|länger|größer|mehr|im|in|hoch|quer|zu))|optional|freiwillig|unerwünscht|unnötig|weglassen|aussortiert|verzicht~|nein|keine(?=[.!]?$)|(?:machen|ergänzen|übernehmen|erstellen) wir|entfallen|brauchst du nicht|kein muss|tabu|verboten|egal|überflüssig',
+    exclusion: 'vermeide~|verzichte~',
     affirmation: '(?:vergiss|vergesst|vergessen sie)(?: bitte)? nicht|nicht vergessen|nicht nur',
     landscape: 'quer(?:format)?|waagerecht|horizontal~|breitbild|liegend|breitformat',
     portrait: 'hoch(?:format|kant)~|senkrecht|vertikal~|aufrecht(?<=handy aufrecht)|stehendes format',

@@ -13,7 +13,7 @@ export const es: Vocabulary = {
     shoot:
       'rodaje|rueda|rodar~|se grab~|grabaci(?:ón|ones)|grabamos|filmación|se filma|jornada|llamado|shooting|filmamos|filmar(?:emos|á)|grabar(?:emos|á)|rodamos|días? de trabajo',
     otherEvent:
-      'resultados?|seleccionad~|ensayos?|vestuario|presencial~|segunda (?:fase|ronda|etapa)|estreno|publica~|emisión|lanzamiento|pago|abre|apertura|confirm~|disponib~|funciones|clases|entrevistas?|escribió|avisaremos|comunicar~|nacid~|(?:envío|entrega) del? productos?|aprobación|kit|paquete|muestras?|al aire|ganador~|responder~|(?:enviar|mandar|llamar|contactar)emos|call backs?|pruebas? de (?:vestuario|cámara|maquillaje)|lectura (?:de guion|de mesa)|casting (?:en vivo|final)|finalistas|preseleccionad~|notific~|anunci(?:aremos|ará~|an)|fallo|matrícula|curso|taller|(?:la|de) gira|temporada|contrato|factura|caja|vacaciones|si (?:estás|están|estáis) libres?|avísame si|dime si|reunión|visionado|veremos|vemos (?:los|las)|gracias por (?:enviar|mandar|tu vídeo)~|tallas|medidas',
+      'resultados?|seleccionad~|ensayos?|vestuario|presencial~|segunda (?:fase|ronda|etapa)|estreno|publica~|emisión|lanzamiento|pago|abre|apertura|confirm~|disponib~|funciones|clases|entrevistas?|escribió|avisaremos|comunicar~|nacid~|(?:envío|entrega) del? productos?|aprobación|kit|paquete|muestras?|al aire|ganador~|responder~|(?:enviar|mandar|llamar|contactar)emos|call backs?|pruebas? de (?:vestuario|cámara|maquillaje)|lectura (?:de guion|de mesa)|casting (?:en vivo|final)|finalistas|preseleccionad~|notific~|anunci(?:aremos|ará~|an)|fallo|matrícula|curso|taller|(?:la|de) gira|temporada|contrato|factura|caja|vacaciones|si (?:estás|están|estáis) libres?|avísame si|dime si|reunión|visionado|veremos|vemos (?:los|las)|gracias por (?:enviar|mandar|tu vídeo)~|tallas|medidas|(?:estar|estés|estén|quedar|tener) libres?',
     extension:
       'ampl[ií]~|prórroga|prorrog~|ext(?:iende|endi~|ensión)|nuev[ao] (?:fecha|plazo)|aplaz~|pospon~|adelant~|se (?:pasa|mueve|movió|recorre)|cambi[aó]~|pasa al?|se (?:alarga|retrasa|corre|corrió|traslada|posterga)|posterg~|más (?:tiempo|días)|corrección|rectific~|fe de erratas|ahora (?:es|tienes|tienen|tenéis|vence|cierra)|me equivoqué',
     superseded:
@@ -67,6 +67,7 @@ export const es: Vocabulary = {
     negation: 'no|nunca|sin|ni|nada de|evit~|jamás|en (?:vez|lugar) de|opcional',
     negationAfter:
       'no (?:se |serán? |son |es |hacen? )?(?:acept~|admit~|necesari~|falta|sirve~|vale~|válid~|obligatori~)|no(?=[.!]?$)|opcional~|descart~|prohibid~|los ponemos|no (?:los |las )?(?:queremos|necesitamos|pongas|hacen falta)|sobran|a tu (?:gusto|elección)|nos encargamos|innecesari~',
+    exclusion: 'evit~',
     affirmation: 'no (?:te |se |os )?olvid~|sin falta|no solo',
     landscape:
       'apaisad[oa]|horizontal~|acostado|panorámico|echado|de lado(?<=(?:móvil|celular|teléfono) de lado)|tumbad[oa]',

@@ -13,7 +13,7 @@ export const fr: Vocabulary = {
     shoot:
       'tournage|tourn(?:é|ée|era|ons)|shooting|prises de vues?|on tourne|tourner(?:a|ons)|se tourne|enregistrement en studio|captation|jours? de travail|pat',
     otherEvent:
-      "rappels?|résultats?|réponses?|répétitions?|essayages?|(?:second|deuxième|2e|2nd) tour|présentiel|diffusion|mise en ligne|publi(?:cation|é~)|sortie|paiement|ouverture|confirm~|dispo~|représentations|rentrée|entretiens?|a écrit|retenus|sélectionnés|(?:envoi|réception|livraison) d(?:u|es) produits?|validation|colis|kit|post|épreuves|gagnant~|lauréat~|(?:enverr|recontacter|contacter|reviendr)ons|call backs?|auditions? (?:en salle|sur place|finale)|convocations?|convoqué~|admissib~|annoncer~|annonce des|(?:sera|seront) annonc~|délibération|stage|(?:en|la) tournée|première(?= (?:le|aura|:))|contrat|facture|congés|vacances|si (?:tu es|vous êtes) libres?|dis moi si|rendez vous(?! sur)|rdv|visionn(?:ons|age|e|erons)|regard(?:ons|erons)|résidence|frais|merci (?:d'avoir|pour (?:ton|ta|votre))|mensurations|valable",
+      "rappels?|résultats?|réponses?|répétitions?|essayages?|(?:second|deuxième|2e|2nd) tour|présentiel|diffusion|mise en ligne|publi(?:cation|é~)|sortie|paiement|ouverture|confirm~|dispo~|représentations|rentrée|entretiens?|a écrit|retenus|sélectionnés|(?:envoi|réception|livraison) d(?:u|es) produits?|validation|colis|kit|post|épreuves|gagnant~|lauréat~|(?:enverr|recontacter|contacter|reviendr)ons|call backs?|auditions? (?:en salle|sur place|finale)|convocations?|convoqué~|admissib~|annoncer~|annonce des|(?:sera|seront) annonc~|délibération|stage|(?:en|la) tournée|première(?= (?:le|aura|:))|contrat|facture|congés|vacances|si (?:tu es|vous êtes) libres?|dis moi si|rendez vous(?! sur)|rdv|visionn(?:ons|age|e|erons)|regard(?:ons|erons)|résidence|frais|merci (?:d'avoir|pour (?:ton|ta|votre))|mensurations|valable|(?:être|sois|soyez|rester) libres?(?! de (?:ch|f|p))",
     extension:
       'prolong~|report~|repouss~|décal~|avancée?|nouve(?:lle date|au délai)|finalement|désormais|rectificati~|erratum|correction|plus de temps|délai supplémentaire|passe au|ramenée?|changement de date|me suis trompée?',
     superseded:
@@ -53,7 +53,7 @@ export const fr: Vocabulary = {
     including: 'compris~|inclus~',
     length: 'dur~',
     video: 'vidéo de présentation|vidéos?|essais?|enregistrement|audition',
-    scene: 'scènes?|monologues?|textes?|chansons?|impro~|jeu|séquences?|chorégraphie',
+    scene: 'scènes?|monologues?|textes?|chansons?|impro~|jeu|séquences?|chorégraphie|solos?',
     photo: 'photos?|photographies?|images?|polas?|jpe?g|pdf|documents?',
     otherLength: 'spots?|pubs?|publicité|épisodes?|court métrage|série|accroche|premières|film final|bande démo',
     and: 'et',
@@ -63,6 +63,7 @@ export const fr: Vocabulary = {
     negation: 'pas|jamais|sans|ni|non|aucune?|évit~|inutile|au lieu de|plutôt que',
     negationAfter:
       "pas (?:être )?(?:accept~|nécessaires?|obligatoires?|requis~|regard~|visionn~|utiles?|pris~)|facultati~|optionnel~|inutiles?|refusé~|interdit~|proscri~|non(?=[.!]?$)|(?:nous|on) (?:nous en|s'en) (?:charg|occup)~|par nos soins|pas (?:demandé~|souhaité~|indispensables?|exigé~)|à (?:éviter|bannir)|au choix|on s'en occupe|exclue?s?",
+    exclusion: 'évit~',
     affirmation: "n'oubli~ pas|ne pas oublier|sans (?:faute|oublier)",
     landscape: "paysage|horizontal~|téléphone couché|en largeur|à l'italienne",
     portrait: 'vertical~|(?:format|mode|en|orientation) portrait|téléphone (?:debout|droit)|en hauteur',

@@ -13,7 +13,7 @@ export const it: Vocabulary = {
     shoot:
       'riprese|si gira|gir(?:eremo|iamo|erà)|shooting|set|pose|girat[oa]|gireremo|lavorazione|giornat[ae] di (?:set|posa)|registriamo',
     otherEvent:
-      'risultat[oi]|esit[oi]|prove|prova costum[ei]|in presenza|second[ao] (?:fase|turno)|selezionat[ei]|debutto|in onda|pubblica~|uscita|lancio|pagamento|apertura|conferm~|disponib~|lezioni|colloqui~|ha scritto|(?:invio|spedizione) (?:del )?prodott[oi]|approvazione|pacco|kit|premiazione|vincitor~|audizioni dal vivo|(?:invier|mander|contatter)emo|call backs?|richiam~|convocat[ie]|convocazioni|graduatoria|ammess[ie]|annunc~|comunicher~|laboratorio|repliche|tournée|contratto|fattura|ferie|se (?:sei|siete) liber[aoie]|fammi sapere se|incontro|vision(?:iamo|eremo)|guard(?:iamo|eremo)|quota|lettura a tavolino|grazie (?:per|di) aver|misure|taglie',
+      'risultat[oi]|esit[oi]|prove|prova costum[ei]|in presenza|second[ao] (?:fase|turno)|selezionat[ei]|debutto|in onda|pubblica~|uscita|lancio|pagamento|apertura|conferm~|disponib~|lezioni|colloqui~|ha scritto|(?:invio|spedizione) (?:del )?prodott[oi]|approvazione|pacco|kit|premiazione|vincitor~|audizioni dal vivo|(?:invier|mander|contatter)emo|call backs?|richiam~|convocat[ie]|convocazioni|graduatoria|ammess[ie]|annunc~|comunicher~|laboratorio|repliche|tournée|contratto|fattura|ferie|se (?:sei|siete) liber[aoie]|fammi sapere se|incontro|vision(?:iamo|eremo)|guard(?:iamo|eremo)|quota|lettura a tavolino|grazie (?:per|di) aver|misure|taglie|(?:essere|sia|tenersi|tieniti|tenetevi) liber[oaie](?! di)',
     extension:
       'prorog~|posticip~|spostat[ao]|anticipat[ao]|rinviat[ao]|slitta~|estes[ao]|nuov[ao] (?:scadenza|termine|data)|rettifica|errata corrige|correzione|più tempo|differit[ao]|prolungat[ao]|rimandat[ao]|cambio data|ora (?:è|scade|avete|hai)',
     superseded:
@@ -64,6 +64,7 @@ export const it: Vocabulary = {
     negation: 'non|no|mai|senza|niente|nessun~|né|evit~|invece di|anziché',
     negationAfter:
       'non (?:sono |è |saranno |verranno |vengono )?(?:accett~|necessari~|serv~|richiest~|obbligatori~|ammess~|pres[ie]|vision~)|facoltativ~|opzional~|scartat~|no(?=[.!]?$)|(?:li )?(?:mettiamo|aggiungiamo) noi|non occorr~|vietat~|da evitare|a (?:tua |vostra )?discrezione|ci pensiamo noi|superflu~|esclus[ie]',
+    exclusion: 'evit~',
     affirmation: 'non (?:ti )?(?:dimentic|scord)~|non solo',
     landscape: 'orizzontal~|telefono (?:sdraiato|coricato|girato)|panoramico',
     portrait: 'vertical~|telefono (?:in piedi|dritto)',

@@ -13,7 +13,7 @@ export const pt: Vocabulary = {
     shoot:
       'gravaç(?:ão|ões)|filmage(?:m|ns)|rodagem|diárias?|gravamos|shooting|filmamos|vamos (?:gravar|filmar|rodar)|grava(?= (?:dia|em|no dia))|rodamos|captação',
     otherEvent:
-      'resultados?|selecionad~|ensaios?|figurino|presencia~|segunda (?:fase|etapa)|estreia|publica~|veiculação|postagem|lançamento|pagamento|abertura|confirm~|disponib~|aulas|entrevistas?|escreveu|divulga~|(?:envio|entrega|recebimento) d[oe]s? produtos?|aprovação|kit|recursos|vencedor~|prova|(?:enviar|entrar|avisar)emos|call backs?|leitura de mesa|convocad~|aprovad~|finalistas|anunci(?:amos|aremos)|banca|matrícula|oficina|temporada|turnê|digressão|contrato|nota fiscal|caixa|férias|se (?:você )?(?:está|estás|tá) livre|me (?:avisa|diz|fala) se|reunião|assist(?:imos|iremos)|taxa|no ar|obrigad[oa] por (?:ter )?(?:envia|manda)~|medidas',
+      'resultados?|selecionad~|ensaios?|figurino|presencia~|segunda (?:fase|etapa)|estreia|publica~|veiculação|postagem|lançamento|pagamento|abertura|confirm~|disponib~|aulas|entrevistas?|escreveu|divulga~|(?:envio|entrega|recebimento) d[oe]s? produtos?|aprovação|kit|recursos|vencedor~|prova|(?:enviar|entrar|avisar)emos|call backs?|leitura de mesa|convocad~|aprovad~|finalistas|anunci(?:amos|aremos)|banca|matrícula|oficina|temporada|turnê|digressão|contrato|nota fiscal|caixa|férias|se (?:você )?(?:está|estás|tá) livre|me (?:avisa|diz|fala) se|reunião|assist(?:imos|iremos)|taxa|no ar|obrigad[oa] por (?:ter )?(?:envia|manda)~|medidas|(?:estar|esteja|estejam|ficar) livres?(?! para escolher)',
     extension:
       'prorrog~|estendid~|adiad~|alargad~|antecipad~|nov[oa] (?:prazo|data)|mudou|passou para|agora (?:é|vai)|errata|correção|retifica~|mais (?:tempo|dias)|ampliad~|alterad~|remarcad~|esticad~|esticou|estend~|passa (?:para|a ser)|ficou (?:para|pra)',
     superseded:
@@ -65,6 +65,7 @@ export const pt: Vocabulary = {
     negation: 'não|nunca|sem|nem|nada de|evit~|jamais|em vez de|dispens~',
     negationAfter:
       'não (?:são |é |serão |será )?(?:aceit~|necessári~|precisa~|obrigatóri~|serve~|avaliad~|considerad~)|não(?=[.!]?$)|opciona~|descartad~|desclassificad~|dispens~|a gente (?:coloca|faz)|nossa conta|não (?:queremos|rola|pode~|vale~)|proibid~|desnecessári~|a (?:seu )?critério|facultativ~|fica com a gente',
+    exclusion: 'evit~',
     affirmation: 'não (?:se |te )?esque~|sem falta',
     landscape: 'horizonta~|deitad[oa]|paisagem|celular de lado|ao baixo',
     portrait: 'vertica~|(?:celular|telemóvel|câmera) (?:em|de) pé|(?:modo|formato) retrato|ao alto',

@@ -99,6 +99,7 @@ type GrammarConcept =
   | 'clauseBreak'
   | 'negation'
   | 'negationAfter'
+  | 'exclusion' // A `negation` that covers a whole list: "skip music, filters and subtitles".
   | 'denial' // Answers a question: "nein".
   | 'affirmation'; // Contains a negation but negates nothing: "don't forget".
 
