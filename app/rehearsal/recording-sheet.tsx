@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button, Card, Sheet, Text } from '@/components/ui';
@@ -8,6 +8,7 @@ import { requestConfirmation } from '@/hooks/use-confirmation';
 import { useI18n } from '@/hooks/use-i18n';
 import { useLocalMutation } from '@/hooks/use-local-data';
 import { useScreenAwake } from '@/hooks/use-screen-awake';
+import { useServices } from '@/hooks/use-services';
 import { encodeLineRecording, MAX_RECORDING_DURATION_MS } from '@/lib/rehearsal/line-recording';
 
 import { deleteRecording, saveRecording } from './script-actions';
@@ -20,6 +21,7 @@ const createCapture = () => ({ chunks: [] as Float32Array[], sampleRate: 0, dura
 
 export function RecordingSheet({ line, onClose }: { line: ScriptLine; onClose(): void }) {
   const { t } = useI18n();
+  const { audioOutput } = useServices();
   const { playPreview, stopPreview } = usePreview();
   const [isRecording, setIsRecording] = useState(false);
   const captureRef = useRef(createCapture());
@@ -63,6 +65,10 @@ export function RecordingSheet({ line, onClose }: { line: ScriptLine; onClose():
   useAppStateChange((status) => {
     if (status !== 'active' && captureRef.current.chunks.length > 0) setIsRecording(false);
   });
+  useEffect(
+    () => (isRecording ? audioOutput.subscribeToInterruptions(() => setIsRecording(false)) : undefined),
+    [isRecording, audioOutput],
+  );
 
   return (
     <Sheet title={t('rehearsal.recording.title')} isDismissible={!isRecording} onClose={onClose}>

@@ -81,6 +81,16 @@ test('stores a recording of a partner’s line', async () => {
   expect(await services.files.list('projects')).toEqual([{ path: listLines()[0].recordingPath, sizeBytes: 16_044 }]);
 });
 
+test('a call closes the microphone during a recording', async () => {
+  await pressControl('Record this line');
+  await pressControl('Start recording');
+  await waitFor(() => expect(services.microphone.isListening()).toBe(true));
+
+  await act(async () => services.audioOutput.emitInterruption());
+
+  await waitFor(() => expect(services.microphone.isListening()).toBe(false));
+});
+
 test('deleting a line removes its recording', async () => {
   await recordPartnerLine();
   await pressControl('Close');

@@ -1,9 +1,13 @@
+import { EventEmitter } from 'node:events';
+
+import { requireNativeModule } from 'expo';
 import { createAudioPlayer } from 'expo-audio';
 import { Platform } from 'react-native';
 
 import { subscribeToInterruptions } from './phone-audio-session';
 
 jest.mock('react-native', () => ({ Platform: {} }));
+jest.mock('expo', () => ({ requireNativeModule: jest.fn() }));
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn() }));
 jest.mock('@/assets/sounds/silence.wav', () => 1);
 
@@ -24,6 +28,17 @@ function setUpPhone(platform) {
   Platform.OS = platform;
   jest.mocked(createAudioPlayer).mockReturnValue(player as never);
   return player;
+}
+
+function setUpIosModule() {
+  const emitter = new EventEmitter();
+  jest.mocked(requireNativeModule).mockReturnValue({
+    addListener(eventName, listener) {
+      emitter.on(eventName, listener);
+      return { remove: () => emitter.off(eventName, listener) };
+    },
+  });
+  return emitter;
 }
 
 test('reports the loss of the audio focus on Android', () => {
@@ -57,8 +72,31 @@ test('releases the player on unsubscribing', () => {
 
 test('plays nothing on iOS', () => {
   const player = setUpPhone('ios');
+  setUpIosModule();
 
   subscribeToInterruptions(jest.fn());
 
   expect(player.play).not.toHaveBeenCalled();
+});
+
+test('reports an interruption of the audio session on iOS', () => {
+  setUpPhone('ios');
+  const emitter = setUpIosModule();
+  const onInterruption = jest.fn();
+  subscribeToInterruptions(onInterruption);
+
+  emitter.emit('onInterruption');
+
+  expect(onInterruption).toHaveBeenCalledTimes(1);
+});
+
+test('reports nothing on iOS after unsubscribing', () => {
+  setUpPhone('ios');
+  const emitter = setUpIosModule();
+  const onInterruption = jest.fn();
+  subscribeToInterruptions(onInterruption)();
+
+  emitter.emit('onInterruption');
+
+  expect(onInterruption).not.toHaveBeenCalled();
 });

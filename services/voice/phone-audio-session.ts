@@ -1,7 +1,13 @@
+import { requireNativeModule } from 'expo';
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
 import { Platform } from 'react-native';
 
 import silence from '@/assets/sounds/silence.wav';
+
+/** The app's own iOS module, in modules/audio-interruptions. */
+interface AudioInterruptionsModule {
+  addListener(eventName: 'onInterruption', listener: () => void): { remove(): void };
+}
 
 /**
  * Makes sound audible, also in silent mode. Only with `doNotMix` does expo-audio reset the iOS session's mode, which the
@@ -19,10 +25,8 @@ export function releasePlayer(player: AudioPlayer): void {
 /**
  * On Android a call takes the audio focus, which expo-audio holds only while a player plays and whose loss it reports
  * only by pausing that player. So a silent player runs until the returned function is called.
- * iOS needs none: a call interrupts its audio session, which silences the voice and the microphone.
  */
-export function subscribeToInterruptions(onInterruption: () => void): () => void {
-  if (Platform.OS !== 'android') return () => {};
+function subscribeToFocusLoss(onInterruption: () => void): () => void {
   const player = createAudioPlayer(silence);
   let wasPlaying = false;
   const subscription = player.addListener('playbackStatusUpdate', ({ playing }) => {
@@ -35,4 +39,18 @@ export function subscribeToInterruptions(onInterruption: () => void): () => void
     subscription.remove();
     releasePlayer(player);
   };
+}
+
+/**
+ * On iOS a call interrupts the audio session, which expo-audio does not report. A silent player cannot detect it there,
+ * because the microphone stream's record-only session plays nothing.
+ */
+function subscribeToSessionInterruptions(onInterruption: () => void): () => void {
+  const audioInterruptions = requireNativeModule<AudioInterruptionsModule>('AudioInterruptions');
+  const subscription = audioInterruptions.addListener('onInterruption', onInterruption);
+  return () => subscription.remove();
+}
+
+export function subscribeToInterruptions(onInterruption: () => void): () => void {
+  return Platform.OS === 'ios' ? subscribeToSessionInterruptions(onInterruption) : subscribeToFocusLoss(onInterruption);
 }

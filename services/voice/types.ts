@@ -37,7 +37,7 @@ export interface AudioOutput {
   /** Resolves when the file at `uri` has ended or `stop` is called. */
   play(uri: string): Promise<void>;
   stop(): void;
-  /** Calls `onInterruption` when a call or another app takes the audio on Android. Returns the unsubscriber. */
+  /** Calls `onInterruption` when a call or another app takes the audio. Returns the unsubscriber. */
   subscribeToInterruptions(onInterruption: () => void): () => void;
 }
 
