@@ -38,7 +38,11 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   locales: Object.fromEntries(LANGUAGES.map((language) => [language, { ios: getIosPermissionTexts(language) }])),
-  ios: { bundleIdentifier: APP_IDENTIFIER },
+  ios: {
+    bundleIdentifier: APP_IDENTIFIER,
+    // expo-age-range needs this entitlement and has no config plugin.
+    entitlements: { 'com.apple.developer.declared-age-range': true },
+  },
   android: {
     package: APP_IDENTIFIER,
     allowBackup: false,
