@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button, IconButton, Notice, RowGroup, SwitchRow, Text } from '@/components/ui';
+import { Button, IconButton, RowGroup, SwitchRow, Text } from '@/components/ui';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useI18n } from '@/hooks/use-i18n';
 import { useServices } from '@/hooks/use-services';
@@ -15,22 +15,36 @@ import { formatTimeZoneNote } from './field-format';
 
 const DEFAULT_TIME = '17:00';
 
-function UtcOffsetStepper({ value, onChange }: { value: number; onChange(offsetMinutes: number): void }) {
+interface UtcOffsetStepperProps {
+  value: number;
+  /** The deadline in the user's time zone, if that differs. */
+  note: string | null;
+  onChange(offsetMinutes: number): void;
+}
+
+function UtcOffsetStepper({ value, note, onChange }: UtcOffsetStepperProps) {
   const { t } = useI18n();
   const westOffset = UTC_OFFSETS_MINUTES.filter((offset) => offset < value).at(-1) ?? value;
   const eastOffset = UTC_OFFSETS_MINUTES.find((offset) => offset > value) ?? value;
   useAnnouncement(formatUtcOffset(value));
   return (
-    <View className="flex-row items-center justify-between px-3.5 py-2">
+    <View className="flex-row items-center gap-2 px-3.5 py-1.5">
       <IconButton
         icon="remove"
         variant="secondary"
         label={t('brief.deadline.zoneWest')}
         onPress={() => onChange(westOffset)}
       />
-      <Text variant="headline" isTabular>
-        {formatUtcOffset(value)}
-      </Text>
+      <View className="flex-1 items-center">
+        <Text variant="headline" isTabular>
+          {formatUtcOffset(value)}
+        </Text>
+        {note && (
+          <Text variant="secondary" color="textMuted" className="max-w-full text-center">
+            {note}
+          </Text>
+        )}
+      </View>
       <IconButton
         icon="add"
         variant="secondary"
@@ -51,7 +65,6 @@ export function DeadlineEditor({ values, onSave, onInput }: EditorProps) {
     () => values.deadline ?? { date: toIsoDate(new Date()), time: null, utcOffsetMinutes: null },
   );
   const value = toWallClockDate(deadline);
-  const timeZoneNote = formatTimeZoneNote(deadline, i18n);
 
   function change(changes: Partial<Deadline>) {
     setDeadline({ ...deadline, ...changes });
@@ -60,21 +73,18 @@ export function DeadlineEditor({ values, onSave, onInput }: EditorProps) {
 
   return (
     <>
-      <DateTimePicker
-        {...{ value, locale, colorScheme }}
-        mode="date"
-        label={t('brief.deadline.date')}
-        formattedValue={i18n.formatDate(value)}
-        onChange={(date) => change({ date: toIsoDate(date) })}
-      />
-      <RowGroup>
-        <SwitchRow
-          title={t('brief.deadline.hasTime')}
-          value={deadline.time !== null}
-          onChange={(hasTime) => change({ time: hasTime ? DEFAULT_TIME : null })}
-        />
+      <View className="flex-row flex-wrap gap-2">
+        <View className="grow">
+          <DateTimePicker
+            {...{ value, locale, colorScheme }}
+            mode="date"
+            label={t('brief.deadline.date')}
+            formattedValue={i18n.formatDate(value)}
+            onChange={(date) => change({ date: toIsoDate(date) })}
+          />
+        </View>
         {deadline.time !== null && (
-          <View className="p-3">
+          <View className="grow">
             <DateTimePicker
               {...{ value, locale, colorScheme }}
               mode="time"
@@ -84,6 +94,13 @@ export function DeadlineEditor({ values, onSave, onInput }: EditorProps) {
             />
           </View>
         )}
+      </View>
+      <RowGroup>
+        <SwitchRow
+          title={t('brief.deadline.hasTime')}
+          value={deadline.time !== null}
+          onChange={(hasTime) => change({ time: hasTime ? DEFAULT_TIME : null })}
+        />
         {deadline.time !== null && (
           <SwitchRow
             title={t('brief.deadline.hasZone')}
@@ -94,11 +111,11 @@ export function DeadlineEditor({ values, onSave, onInput }: EditorProps) {
         {deadline.time !== null && deadline.utcOffsetMinutes !== null && (
           <UtcOffsetStepper
             value={deadline.utcOffsetMinutes}
+            note={formatTimeZoneNote(deadline, i18n)}
             onChange={(utcOffsetMinutes) => change({ utcOffsetMinutes })}
           />
         )}
       </RowGroup>
-      {timeZoneNote && <Notice icon="globe-outline" message={timeZoneNote} />}
       <Button label={t('common.action.done')} onPress={() => onSave({ deadline })} />
     </>
   );

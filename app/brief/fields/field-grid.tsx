@@ -52,7 +52,7 @@ export function FieldGrid({ fields, values, selectedField, deadlineText, onPress
             <Text variant="secondary" color="textMuted" className="max-w-full">
               {t(`brief.field.${field}`)}
             </Text>
-            <Text weight="semibold" numberOfLines={3} className="max-w-full">
+            <Text weight="semibold" numberOfLines={field === 'deadline' ? undefined : 3} className="max-w-full">
               {text}
             </Text>
           </View>
