@@ -1,4 +1,5 @@
 import { onPrepareTranslation, onTranslateTask } from 'expo-translate-text';
+import pLimit from 'p-limit';
 import { Platform } from 'react-native';
 import { z } from 'zod';
 
@@ -21,16 +22,19 @@ const toLanguagePair = (sourceLang: Language, targetLang: Language) => ({
 });
 
 export function createPhoneTranslator(): Translator {
+  // On iOS the library rejects a call while another is running, as after a cancelled job or during a download.
+  const runLimited = pLimit(Platform.OS === 'ios' ? 1 : Infinity);
   return {
     isSupported: Platform.OS !== 'ios' || Number.parseInt(Platform.Version, 10) >= MIN_IOS_VERSION,
     async prepare(sourceLang, targetLang) {
       // Android has no prompt: its first translation downloads the model.
       if (Platform.OS !== 'ios') return;
-      const { status } = await onPrepareTranslation(toLanguagePair(sourceLang, targetLang));
+      const { status } = await runLimited(onPrepareTranslation, toLanguagePair(sourceLang, targetLang));
       if (status === 'cancelled') throw new CancelledError();
     },
     async translate(texts, sourceLang, targetLang) {
-      const { translatedTexts } = await onTranslateTask({ input: texts, ...toLanguagePair(sourceLang, targetLang) });
+      const request = { input: texts, ...toLanguagePair(sourceLang, targetLang) };
+      const { translatedTexts } = await runLimited(onTranslateTask, request);
       return z.array(z.string()).length(texts.length).parse(translatedTexts);
     },
   };

@@ -24,7 +24,7 @@ export interface Transcriber {
 /** The system's on-device translator. It cannot list its models. */
 export interface Translator {
   isSupported: boolean;
-  /** Shows the system's own download prompt, where it has one. Rejects with CancelledError if the user declines. */
+  /** Shows the system's own download prompt, where it has one. Rejects if the user declines or the prompt closes. */
   prepare(sourceLang: Language, targetLang: Language): Promise<void>;
   /** Waits for a missing model to download, so call it only once the user has asked for that model. */
   translate(texts: string[], sourceLang: Language, targetLang: Language): Promise<string[]>;
