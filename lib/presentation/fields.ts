@@ -57,7 +57,6 @@ export type FieldKey = TextKey | MeasurementKey | ListKey;
 export const isMeasurementKey = (key: FieldKey): key is MeasurementKey =>
   MEASUREMENT_KEYS.some((other) => other === key);
 export const isLongTextKey = (key: FieldKey) => LONG_TEXT_KEYS.some((other) => other === key);
-export const isListKey = (key: FieldKey): key is ListKey => key in LIST_COLUMNS;
 
 const createShape = <Key extends string, Schema>(keys: readonly Key[], schema: Schema) =>
   Object.fromEntries(keys.map((key) => [key, schema])) as Record<Key, Schema>;
