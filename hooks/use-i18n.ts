@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 
+import { joinFacts, type Fact } from '@/lib/facts';
 import { getDeadlineInstant, getTimeLeft } from '@/lib/requirements/deadline';
 import type { Deadline } from '@/lib/requirements/requirements';
 import { UserError } from '@/lib/user-error';
@@ -14,6 +15,7 @@ import { GIGABYTE } from '@/shared/units';
 export function createI18n(language: Language, locale: string) {
   const t = createAppTranslator(language);
   const formatter = createFormatter(locale);
+  const direction = getTextDirection(language);
   const formatFraction = (value: string | number) =>
     typeof value === 'number' && !Number.isInteger(value) ? formatter.formatNumber(value) : value;
   const formatFractions = (parameters: MessageParameters = {}) =>
@@ -22,7 +24,8 @@ export function createI18n(language: Language, locale: string) {
     ...formatter,
     t,
     language,
-    direction: getTextDirection(language),
+    direction,
+    formatFacts: (facts: readonly Fact[]) => joinFacts(facts, direction),
     formatSize: (sizeBytes: number) =>
       sizeBytes >= 10 * GIGABYTE
         ? t('common.gigabytes', { size: formatter.formatNumber(sizeBytes / GIGABYTE) })

@@ -9,7 +9,6 @@ import { useI18n } from '@/hooks/use-i18n';
 import { useLocalMutation, useLocalQuery } from '@/hooks/use-local-data';
 import { useRequirements } from '@/hooks/use-project';
 import { toggleItem } from '@/lib/collections';
-import { joinFacts } from '@/lib/facts';
 import { splitList } from '@/lib/text-list';
 import { UserError } from '@/lib/user-error';
 import { MAX_KEYWORDS_LENGTH, type DnaRequest } from '@/shared/api/dna';
@@ -49,13 +48,13 @@ function Introduction() {
 
 export function CastingDnaScreen({ route }: ScreenProps<'CastingDna'>) {
   const { projectId } = route.params;
-  const { t, direction, formatError } = useI18n();
+  const { t, formatError, formatFacts } = useI18n();
   const { framing, ratios } = useRequirements(projectId);
   const ideas = useLocalQuery(['dnaIdeas', projectId], (database) => listDnaIdeas(database, projectId));
   const request = useIdeaRequest(projectId);
   const [keywords, setKeywords] = useState('');
   const keywordList = splitList(keywords);
-  const sentText = joinFacts([keywords.trim(), framing && t(`common.framing.${framing}`), ...ratios], direction);
+  const sentText = formatFacts([keywords.trim(), framing && t(`common.framing.${framing}`), ...ratios]);
   useAnnouncement(request.data?.ideas.map(({ title }) => title).join(', '));
 
   function submit() {

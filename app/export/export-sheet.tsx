@@ -14,7 +14,7 @@ import { MAX_BASE_NAME_LENGTH, splitFileName, toSafeBaseName } from '@/lib/file-
 
 import { formatExportDetails } from './export-details';
 import type { ExportActions } from './use-export-actions';
-import { toWrappableName } from './wrappable-name';
+import { toWrappableName } from '@/lib/file-name/wrappable-name';
 
 const COVER_HEIGHT = 260;
 

@@ -28,10 +28,10 @@ function StepProgress({ nextStep }: { nextStep: ProjectStep }) {
 }
 
 export function FeaturedProject({ project, now }: { project: ProjectSummary; now: Date }) {
-  const { t, formatDeadline, formatTimeLeft } = useI18n();
+  const { t, formatDeadline, formatTimeLeft, formatFacts } = useI18n();
   const navigation = useRootNavigation();
   const { id: projectId, title, role, deadline, status, thumbnailPath } = project;
-  const details = [role, deadline && formatDeadline(deadline)].filter(Boolean).join(' · ');
+  const details = formatFacts([role, deadline && formatDeadline(deadline)]);
   const statusLabel = t(`projects.status.${status}`);
   return (
     <View>

@@ -23,7 +23,7 @@ const PREVIEW_LINE_COUNT = 6;
 
 export function PasteSidesScreen({ route, navigation }: ScreenProps<'PasteSides'>) {
   const { projectId } = route.params;
-  const { t, formatNumber } = useI18n();
+  const { t, formatNumber, formatFacts } = useI18n();
   const reportError = useErrorReporter();
   const lastLine = useScriptLines(projectId).at(-1);
   const monologueSpeaker = useProject(projectId)?.role || t('rehearsal.paste.defaultSpeaker');
@@ -103,7 +103,7 @@ export function PasteSidesScreen({ route, navigation }: ScreenProps<'PasteSides'
           tone={isMonologue ? 'info' : 'success'}
           icon="chatbubbles-outline"
           title={t('rehearsal.lineCount', { count: lines.length })}
-          message={isMonologue ? t('rehearsal.paste.monologue') : listSpeakers(lines).join(' · ')}
+          message={isMonologue ? t('rehearsal.paste.monologue') : formatFacts(listSpeakers(lines))}
         />
       )}
       {lines.slice(0, PREVIEW_LINE_COUNT).map((line, index) => (

@@ -4,7 +4,6 @@ import { Thumbnail } from '@/components/thumbnail';
 import { Badge, CARD_CLASS_NAME, Icon, mergeClassNames, Text, Touchable } from '@/components/ui';
 import type { UploadableExport } from '@/db/uploadable-exports';
 import { useI18n } from '@/hooks/use-i18n';
-import { joinFacts } from '@/lib/facts';
 import { findVideoLimit } from '@/lib/rooms/upload-check';
 import { formatTimecode } from '@/shared/format';
 
@@ -18,11 +17,11 @@ interface ExportChoiceProps {
 
 /** An export that exceeds a limit can be selected too, which shows how to make it fit. */
 export function ExportChoice({ source, isSelected, onPress }: ExportChoiceProps) {
-  const { t, direction, formatSize, formatDateTime } = useI18n();
+  const { t, formatSize, formatDateTime, formatFacts } = useI18n();
   const limit = findVideoLimit(source);
   const limitLabel = limit && t(`rooms.upload.${limit}`);
   const title = formatVideoTitle(source);
-  const details = joinFacts([formatSize(source.sizeBytes), formatTimecode(source.durationMs)], direction);
+  const details = formatFacts([formatSize(source.sizeBytes), formatTimecode(source.durationMs)]);
   const origin = source.label === source.projectTitle ? formatDateTime(source.createdAt) : source.projectTitle;
   return (
     <Touchable

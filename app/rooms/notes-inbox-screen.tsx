@@ -6,7 +6,6 @@ import { ApiQueryPlaceholder, ApiRefreshNotice } from '@/components/api-query-st
 import { EmptyState, Header, Screen, Text } from '@/components/ui';
 import { useApiQuery } from '@/hooks/use-api';
 import { useI18n } from '@/hooks/use-i18n';
-import { joinFacts } from '@/lib/facts';
 import type { Note, VideoNotes } from '@/shared/api/notes';
 
 import { NotePlayer, type NoteSelection } from './note-player';
@@ -20,7 +19,7 @@ import { formatVideoTitle } from './video-title';
 type InboxRow = { group: VideoNotes; note?: Note };
 
 function VideoHeading({ group: { video, roomTitle, notes } }: InboxRow) {
-  const { t, direction } = useI18n();
+  const { t, formatFacts } = useI18n();
   return (
     <View className="flex-row items-center gap-3 pt-1">
       <Poster video={video} className="h-9 w-14 rounded-lg" />
@@ -29,7 +28,7 @@ function VideoHeading({ group: { video, roomTitle, notes } }: InboxRow) {
           {formatVideoTitle(video)}
         </Text>
         <Text variant="secondary" color="textMuted" className="max-w-full">
-          {joinFacts([roomTitle, t('rooms.notes.count', { count: notes.length })], direction)}
+          {formatFacts([roomTitle, t('rooms.notes.count', { count: notes.length })])}
         </Text>
       </View>
     </View>

@@ -2,7 +2,6 @@ import { View } from 'react-native';
 
 import { Badge, CARD_CLASS_NAME, Icon, Text, Touchable } from '@/components/ui';
 import { useI18n } from '@/hooks/use-i18n';
-import { joinFacts } from '@/lib/facts';
 import { sumSizes } from '@/lib/rooms/upload-check';
 import type { Room, RoomVideo } from '@/shared/api/rooms';
 
@@ -34,21 +33,18 @@ interface RoomCardProps {
 
 export function RoomCard({ room, now, onPress }: RoomCardProps) {
   const i18n = useI18n();
-  const { t, direction, formatSize } = i18n;
+  const { t, formatSize, formatFacts } = i18n;
   const isUploading = useSendingCount(room.id) > 0;
   const hasFailedUpload = useUploadStore(({ uploads }) =>
     uploads.some((upload) => upload.roomId === room.id && upload.error),
   );
   const status = describeRoomStatus(room, now, i18n);
   const noteCount = room.videos.reduce((count, video) => count + video.noteCount, 0);
-  const summary = joinFacts(
-    [
-      t('rooms.videos.count', { count: room.videos.length }),
-      room.videos.length > 0 && formatSize(sumSizes(room.videos)),
-      noteCount > 0 && t('rooms.notes.count', { count: noteCount }),
-    ],
-    direction,
-  );
+  const summary = formatFacts([
+    t('rooms.videos.count', { count: room.videos.length }),
+    room.videos.length > 0 && formatSize(sumSizes(room.videos)),
+    noteCount > 0 && t('rooms.notes.count', { count: noteCount }),
+  ]);
   const hasCover = !!room.videos[0]?.posterUrl && !getClosedReason(room, now);
   return (
     <Touchable

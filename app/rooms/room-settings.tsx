@@ -56,7 +56,7 @@ function ClosingRows({ room }: { room: Room }) {
 }
 
 export function RoomSettings({ room, onOpenSheet }: { room: Room; onOpenSheet(name: RoomSheetName): void }) {
-  const { t, formatDateTime } = useI18n();
+  const { t, formatDateTime, formatFacts } = useI18n();
   const update = useApiMutation((callApi, body: Partial<RoomPermissions>) =>
     callApi('updateRoom', { params: { roomId: room.id }, body }),
   );
@@ -83,7 +83,7 @@ export function RoomSettings({ room, onOpenSheet }: { room: Room; onOpenSheet(na
         <ListRow
           icon="create-outline"
           title={t('rooms.form.edit')}
-          subtitle={[room.performerName, room.role].filter(Boolean).join(' · ')}
+          subtitle={formatFacts([room.performerName, room.role])}
           onPress={() => onOpenSheet('details')}
         />
       </RowGroup>

@@ -6,7 +6,6 @@ import { useRootNavigation } from '@/app/navigation/stack';
 import { Icon, ListRow, RowGroup, Section } from '@/components/ui';
 import { VideoPlayerSheet } from '@/components/video-player-sheet';
 import { useI18n } from '@/hooks/use-i18n';
-import { joinFacts } from '@/lib/facts';
 import type { Room, RoomVideo } from '@/shared/api/rooms';
 import { ROOM_LIMITS, ROOM_VIDEO_LIMITS } from '@/shared/cloud-limits';
 import { formatTimecode } from '@/shared/format';
@@ -43,7 +42,7 @@ function AddVideosRow({ roomId }: { roomId: string }) {
 }
 
 export function RoomVideos({ room }: { room: Room }) {
-  const { t, direction, formatSize } = useI18n();
+  const { t, formatSize, formatFacts } = useI18n();
   const navigation = useRootNavigation();
   const canHost = useHostingBlockers().length === 0;
   const [playingVideo, setPlayingVideo] = useState<RoomVideo | null>(null);
@@ -55,14 +54,11 @@ export function RoomVideos({ room }: { room: Room }) {
   if (count === 0 && uploads.length === 0 && !canAddVideo) return null;
 
   const describeVideo = ({ sizeBytes, durationSec, noteCount }: RoomVideo) =>
-    joinFacts(
-      [
-        formatSize(sizeBytes),
-        formatTimecode(durationSec * SECOND_MS),
-        noteCount > 0 && t('rooms.notes.count', { count: noteCount }),
-      ],
-      direction,
-    );
+    formatFacts([
+      formatSize(sizeBytes),
+      formatTimecode(durationSec * SECOND_MS),
+      noteCount > 0 && t('rooms.notes.count', { count: noteCount }),
+    ]);
 
   function openVideo(video: RoomVideo) {
     if (video.noteCount > 0) navigation.navigate('NotesInbox', { videoId: video.id });

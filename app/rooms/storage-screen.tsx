@@ -5,7 +5,6 @@ import { ApiQueryPlaceholder, ApiRefreshNotice } from '@/components/api-query-st
 import { Card, EmptyState, Header, ListRow, Notice, RowGroup, Screen, Section } from '@/components/ui';
 import { useApiQuery } from '@/hooks/use-api';
 import { useI18n } from '@/hooks/use-i18n';
-import { joinFacts } from '@/lib/facts';
 import { sumSizes } from '@/lib/rooms/upload-check';
 import type { StoredVideo } from '@/shared/api/videos';
 
@@ -16,14 +15,14 @@ import { StorageMeter } from './storage-meter';
 import { formatVideoTitle } from './video-title';
 
 function StoredVideoRow({ video, onPress }: { video: StoredVideo; onPress(): void }) {
-  const { t, direction, formatSize } = useI18n();
+  const { t, formatSize, formatFacts } = useI18n();
   const { roomTitle, roomClosedReason } = video;
   const status = roomClosedReason && t(`rooms.status.${roomClosedReason}`);
   return (
     <RowGroup>
       <ListRow
         title={formatVideoTitle(video)}
-        subtitle={joinFacts([formatSize(video.sizeBytes), roomTitle, status], direction)}
+        subtitle={formatFacts([formatSize(video.sizeBytes), roomTitle, status])}
         leading={<Poster video={video} />}
         action={<RemoveVideoButton key={video.id} video={video} />}
         onPress={onPress}

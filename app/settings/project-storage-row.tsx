@@ -13,7 +13,7 @@ interface ProjectStorageRowProps {
 
 /** A project with its share of the space that all projects use. */
 export function ProjectStorageRow({ project, totalBytes }: ProjectStorageRowProps) {
-  const { t, formatSize } = useI18n();
+  const { t, formatSize, formatFacts } = useI18n();
   const navigation = useRootNavigation();
   const { id: projectId, title, status, sizeBytes, thumbnailPath } = project;
   const details = [formatSize(sizeBytes), ...(status === 'archived' ? [t('projects.status.archived')] : [])];
@@ -29,7 +29,7 @@ export function ProjectStorageRow({ project, totalBytes }: ProjectStorageRowProp
           {title}
         </Text>
         <Text variant="secondary" color="textMuted" isTabular className="max-w-full">
-          {details.join(' · ')}
+          {formatFacts(details)}
         </Text>
         <View className="mt-1.5 w-full rounded-full bg-surfaceMuted">
           <View

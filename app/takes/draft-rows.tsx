@@ -16,7 +16,7 @@ interface DraftRowProps {
 }
 
 function DraftRow({ draft: { id, take, content, lastSavedAt }, name, canDelete, onOpen }: DraftRowProps) {
-  const { t, formatDateTime } = useI18n();
+  const { t, formatDateTime, formatFacts } = useI18n();
   const duplicate = useLocalMutation(({ database }) => content && insertDraft(database, take, content));
   const remove = useLocalMutation(({ database }) => deleteDraft(database, id));
 
@@ -36,7 +36,7 @@ function DraftRow({ draft: { id, take, content, lastSavedAt }, name, canDelete, 
       title={name}
       subtitle={
         content
-          ? `${formatTimecode(getTrimmedDurationMs(content))} · ${formatDateTime(lastSavedAt)}`
+          ? formatFacts([formatTimecode(getTrimmedDurationMs(content)), formatDateTime(lastSavedAt)])
           : t('takes.drafts.damaged')
       }
       onPress={onOpen}

@@ -16,11 +16,14 @@ interface TakeCardProps {
 }
 
 export function TakeCard({ take, draftCount, onPress }: TakeCardProps) {
-  const { t, formatDateTime, formatSize } = useI18n();
+  const { t, formatDateTime, formatSize, formatFacts } = useI18n();
   const togglePreferred = usePreferredToggle();
   const length = formatTimecode(take.durationSec * SECOND_MS);
   const kind = t(`common.takeKind.${take.kind}`);
-  const details = `${kind} · ${draftCount > 1 ? t('takes.drafts.count', { count: draftCount }) : formatSize(take.sizeBytes)}`;
+  const details = formatFacts([
+    kind,
+    draftCount > 1 ? t('takes.drafts.count', { count: draftCount }) : formatSize(take.sizeBytes),
+  ]);
   return (
     <Card
       className={mergeClassNames('flex-row items-center gap-0 overflow-hidden p-0', take.preferred && 'border-accent')}

@@ -46,11 +46,11 @@ function PendingTakeCard() {
 }
 
 function TakesSummary({ takes, onCompare }: { takes: Take[]; onCompare(): void }) {
-  const { t, formatSize } = useI18n();
+  const { t, formatSize, formatFacts } = useI18n();
   return (
     <View className="flex-row items-center justify-between gap-2 ps-4">
       <Text variant="secondary" weight="semibold" color="textMuted" isTabular className="shrink">
-        {`${t('exporting.history.fileCount', { count: takes.length })} · ${formatSize(sumSizeBytes(takes))}`}
+        {formatFacts([t('exporting.history.fileCount', { count: takes.length }), formatSize(sumSizeBytes(takes))])}
       </Text>
       <Button
         variant="plain"

@@ -70,7 +70,7 @@ test('acceptance 5: exporting all ratios and the cover adds four entries to the 
   await startExport(page, 'Export 3 videos and cover');
   await getButton(page, 'View exports').click({ timeout: EXPORT_TIMEOUT_MS });
 
-  await expect(page.getByText(/^4 files/)).toBeVisible();
+  await expect(page.getByText(/^4\sfiles/)).toBeVisible();
   await getButton(page, 'Select').click();
   for (const entry of ['_16x9.mp4, 16:9', '_9x16.mp4, 9:16', '_4x5.mp4, 4:5', '_cover.jpg, Cover']) {
     await page.getByRole('checkbox', { name: `Ana_Reyes_Mara${entry}` }).click();

@@ -70,7 +70,7 @@ test('export progress and failure', async ({ page }) => {
   await openExport(page);
   await pauseExportHalfway(page);
   await getButton(page, 'Export 3 videos and cover').click();
-  await expect(page.getByText(/^4:5 · Exporting/)).toBeVisible();
+  await expect(page.getByText(/^4:5\s· Exporting/)).toBeVisible();
   await captureScreen(page, 'export-progress');
 
   await page.evaluate(() => window.failExport(new window.sidelight.userErrors.UserError('media.error.interrupted')));

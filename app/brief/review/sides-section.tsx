@@ -11,7 +11,7 @@ interface SidesSectionProps {
 }
 
 export function SidesSection({ lines, hasSavedScript, replacesScript, onReplacesScriptChange }: SidesSectionProps) {
-  const { t } = useI18n();
+  const { t, formatFacts } = useI18n();
   if (lines.length === 0) return null;
   const speakers = [...new Set(lines.map(({ speaker }) => speaker))].slice(0, MAX_LISTED_SPEAKER_COUNT);
   return (
@@ -20,7 +20,7 @@ export function SidesSection({ lines, hasSavedScript, replacesScript, onReplaces
         <ListRow
           icon="chatbubbles-outline"
           title={t('brief.review.lineCount', { count: lines.length })}
-          subtitle={speakers.join(' · ')}
+          subtitle={formatFacts(speakers)}
         />
         {hasSavedScript && (
           <SwitchRow title={t('brief.review.replaceScript')} value={replacesScript} onChange={onReplacesScriptChange} />

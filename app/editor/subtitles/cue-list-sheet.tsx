@@ -6,7 +6,6 @@ import { CARD_CLASS_NAME, Icon, ListRow, mergeClassNames, Sheet } from '@/compon
 import { useI18n } from '@/hooks/use-i18n';
 import type { SubtitleCue } from '@/lib/draft/draft';
 import { formatPreciseTimecode } from '@/lib/export-job/frame-time';
-import { joinFacts } from '@/lib/facts';
 import { getCueWarning } from '@/lib/subtitles/cue-limits';
 
 import type { SubtitleTrack } from './use-subtitle-track';
@@ -15,13 +14,13 @@ const MAX_WINDOW_HEIGHT_FRACTION = 0.6;
 const ESTIMATED_ROW_HEIGHT = 60;
 
 function CueRow({ cue, onPress }: { cue: SubtitleCue; onPress(): void }) {
-  const { t, direction } = useI18n();
+  const { t, formatFacts } = useI18n();
   const warning = getCueWarning(cue);
   const times = `${formatPreciseTimecode(cue.startMs)} – ${formatPreciseTimecode(cue.endMs)}`;
   return (
     <ListRow
       title={cue.text}
-      subtitle={joinFacts([times, warning && t(`editor.cue.warning.${warning}`)], direction)}
+      subtitle={formatFacts([times, warning && t(`editor.cue.warning.${warning}`)])}
       trailing={warning && <Icon name="warning" size={18} color="warning" />}
       onPress={onPress}
     />

@@ -23,7 +23,8 @@ export function CheckRow({ line, check, now }: { line: CheckLine; check: Project
     setChecklistItemDone(database, item.id, !item.done),
   );
   const name = line.kind === 'item' ? line.item.label : t(`exporting.check.line.${line.kind}`);
-  const title = 'file' in line && check.requiredFileCount > 1 ? `${getFileLabel(line.file, t)} · ${name}` : name;
+  const title =
+    'file' in line && check.requiredFileCount > 1 ? i18n.formatFacts([getFileLabel(line.file, t), name]) : name;
   const fix = findFix(line, check, navigation);
   const tickableItem = line.kind === 'item' && !line.isMeasured ? line.item : undefined;
 

@@ -59,7 +59,7 @@ export function describeLine(line: CheckLine, requirements: Requirements, now: D
       return t(line.status === 'pass' ? 'exporting.subtitles.notAsked' : 'exporting.subtitles.missing');
     case 'deadline':
       if (!deadline) return t('projects.noDeadline');
-      return `${i18n.formatTimeLeft(getDeadlineInstant(deadline), now)} · ${i18n.formatDeadline(deadline)}`;
+      return i18n.formatFacts([i18n.formatTimeLeft(getDeadlineInstant(deadline), now), i18n.formatDeadline(deadline)]);
     case 'item':
       if (line.isMeasured) return t('exporting.check.itemMeasured');
       return t(line.item.done ? 'exporting.check.itemTicked' : 'exporting.check.itemOpen');

@@ -8,7 +8,7 @@ import { ExportSheet } from '@/app/export/export-sheet';
 import { ProgressRing } from '@/app/export/progress-ring';
 import { RatioThumbnail } from '@/app/export/ratio-thumbnail';
 import { useExportActions } from '@/app/export/use-export-actions';
-import { toWrappableName } from '@/app/export/wrappable-name';
+import { toWrappableName } from '@/lib/file-name/wrappable-name';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { ProjectAttachments } from '@/app/presentation';
 import { Button, Card, Deferred, Header, IconButton, ListRow, RowGroup, Screen, Text } from '@/components/ui';

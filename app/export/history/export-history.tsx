@@ -37,7 +37,7 @@ interface ExportHistoryProps {
 }
 
 export function ExportHistory({ projectId, header, footer, emptyAction }: ExportHistoryProps) {
-  const { t, formatSize } = useI18n();
+  const { t, formatSize, formatFacts } = useI18n();
   const actions = useExportActions();
   const { limit: maxProjectCount, raiseLimit } = useRowLimit(INITIAL_PROJECT_COUNT);
   const entries = useLocalQuery(['exportHistory', projectId, maxProjectCount], (database) =>
@@ -52,7 +52,7 @@ export function ExportHistory({ projectId, header, footer, emptyAction }: Export
   const { fileCount, sizeBytes } = selectedEntries
     ? { fileCount: selectedEntries.length, sizeBytes: getTotalSizeBytes(selectedEntries) }
     : totals;
-  const summary = `${t('exporting.history.fileCount', { count: fileCount })} · ${formatSize(sizeBytes)}`;
+  const summary = formatFacts([t('exporting.history.fileCount', { count: fileCount }), formatSize(sizeBytes)]);
   useAnnouncement(selectedEntries ? summary : undefined);
 
   if (entries.length === 0) {

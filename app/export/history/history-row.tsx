@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { formatExportDetails, getPicturePath } from '@/app/export/export-details';
 import { RatioThumbnail } from '@/app/export/ratio-thumbnail';
-import { toWrappableName } from '@/app/export/wrappable-name';
+import { toWrappableName } from '@/lib/file-name/wrappable-name';
 import { Badge, Card, Icon, IconButton, mergeClassNames, Text, Touchable } from '@/components/ui';
 import type { HistoryEntry } from '@/db/export-history';
 import { useI18n } from '@/hooks/use-i18n';

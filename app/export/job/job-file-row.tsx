@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { RatioThumbnail } from '@/app/export/ratio-thumbnail';
-import { toWrappableName } from '@/app/export/wrappable-name';
+import { toWrappableName } from '@/lib/file-name/wrappable-name';
 import { Icon, ProgressBar, Text } from '@/components/ui';
 import type { ExportedFile } from '@/db/schema';
 import { useI18n, type I18n } from '@/hooks/use-i18n';
@@ -21,7 +21,7 @@ interface JobFileRowProps {
 }
 
 export function JobFileRow({ file, finishedFile, isRunning }: JobFileRowProps) {
-  const { t, formatSize } = useI18n();
+  const { t, formatSize, formatFacts } = useI18n();
   const { fileName, ratio, stage, remainingMs } = file;
   const isActive = stage !== 'waiting' && stage !== 'finished';
   const status = isRunning && stage !== 'finished' ? t(`exporting.job.stage.${stage}`) : t('exporting.job.notExported');
@@ -33,7 +33,7 @@ export function JobFileRow({ file, finishedFile, isRunning }: JobFileRowProps) {
       <View className="flex-1 gap-1">
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
           <Text weight="semibold" isTabular className="shrink">
-            {`${shape} · ${finishedFile ? formatSize(finishedFile.sizeBytes) : status}`}
+            {formatFacts([shape, finishedFile ? formatSize(finishedFile.sizeBytes) : status])}
           </Text>
           {isActive && remainingMs !== null && (
             <Text variant="secondary" color="textMuted" isTabular className="shrink">

@@ -13,11 +13,11 @@ import { formatTimecode } from '@/shared/format';
 import type { ExportForm } from './use-export-form';
 
 function ClipRow({ clip: { take, content }, ...props }: { clip: Clip } & Pick<ListRowProps, 'action' | 'onPress'>) {
-  const { t } = useI18n();
+  const { t, formatFacts } = useI18n();
   return (
     <ListRow
       title={take.label}
-      subtitle={`${t(`common.takeKind.${take.kind}`)} · ${formatTimecode(getTrimmedDurationMs(content))}`}
+      subtitle={formatFacts([t(`common.takeKind.${take.kind}`), formatTimecode(getTrimmedDurationMs(content))])}
       leading={<Thumbnail path={take.thumbnailPath} className="h-11 w-11" />}
       {...props}
     />

@@ -44,7 +44,7 @@ function CoverPreview({ cover: { clip, atMs, ratio, name, role } }: { cover: Cov
 
 export function CoverSheet({ form, onClose, onEditName }: FormSheetProps & { onEditName(): void }) {
   const { options, naming, job, changeOptions } = form;
-  const { t } = useI18n();
+  const { t, formatFacts } = useI18n();
 
   function setCoverShowsName(coverShowsName: boolean) {
     changeOptions({ coverShowsName });
@@ -69,7 +69,7 @@ export function CoverSheet({ form, onClose, onEditName }: FormSheetProps & { onE
         {options.hasCover && (
           <SwitchRow
             title={t('exporting.cover.showName')}
-            subtitle={[naming.performerName, naming.role].filter(Boolean).join(' · ')}
+            subtitle={formatFacts([naming.performerName, naming.role])}
             value={options.coverShowsName}
             onChange={setCoverShowsName}
           />

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { getFileLabel } from '@/app/export/file-label';
-import { toWrappableName } from '@/app/export/wrappable-name';
+import { toWrappableName } from '@/lib/file-name/wrappable-name';
 import { Button, Notice, Sheet, Text, TextField } from '@/components/ui';
 import { updateProject } from '@/db/projects';
 import { getOrCreateRequiredFileId, updateRequiredFile } from '@/db/required-files';

@@ -1,5 +1,5 @@
 import { getFileLabel } from '@/app/export/file-label';
-import { toWrappableName } from '@/app/export/wrappable-name';
+import { toWrappableName } from '@/lib/file-name/wrappable-name';
 import { Thumbnail } from '@/components/thumbnail';
 import { Icon, ListRow, RowGroup, Section } from '@/components/ui';
 import { useI18n, type I18n } from '@/hooks/use-i18n';
@@ -17,13 +17,13 @@ interface RowsProps {
   onOpenSheet(sheet: OpenSheet): void;
 }
 
-function describeSubtitles({ clips, options, setup }: ExportForm, t: I18n['t']) {
+function describeSubtitles({ clips, options, setup }: ExportForm, { t, formatFacts }: I18n) {
   const hasCues = listJoinedCues(clips.map((clip) => clip.content)).length > 0;
   const outputs = [
     ...(hasCues && options.burnsInSubtitles ? [t('exporting.subtitles.burntIn')] : []),
     ...(hasCues && options.writesSubtitleFile ? [t('exporting.subtitles.file')] : []),
   ];
-  if (outputs.length > 0) return { text: outputs.join(' · '), isMissing: false };
+  if (outputs.length > 0) return { text: formatFacts(outputs), isMissing: false };
   const isMissing = setup.requirements.subtitlesRequired;
   return { text: t(isMissing ? 'exporting.subtitles.missing' : 'exporting.subtitles.notAsked'), isMissing };
 }
@@ -38,11 +38,12 @@ function describeFraming({ previewClip, options }: ExportForm, t: I18n['t']): st
 const WARNING_ICON = <Icon name="alert-circle" size={22} color="warning" />;
 
 export function OptionRows({ form, onOpenSheet }: RowsProps) {
-  const { t, formatSize } = useI18n();
+  const i18n = useI18n();
+  const { t, formatSize, formatFacts } = i18n;
   const { options, job, clips } = form;
   const fitLabel = t(`exporting.fit.${options.sizeTarget.kind}`);
   const fileName = job.videos[0]?.outputs[0]?.fileName ?? job.cover?.fileName;
-  const subtitles = describeSubtitles(form, t);
+  const subtitles = describeSubtitles(form, i18n);
   const trimmedLength = formatTimecode(getClipsDurationMs(clips));
   const fullLength = formatTimecode(getUntrimmedDurationMs(clips));
   return (
@@ -50,7 +51,7 @@ export function OptionRows({ form, onOpenSheet }: RowsProps) {
       <ListRow
         icon="resize-outline"
         title={t('exporting.fit.title')}
-        subtitle={job.maxSizeBytes === null ? fitLabel : `${fitLabel} · ${formatSize(job.maxSizeBytes)}`}
+        subtitle={formatFacts([fitLabel, job.maxSizeBytes !== null && formatSize(job.maxSizeBytes)])}
         onPress={() => onOpenSheet({ name: 'fit' })}
       />
       <ListRow
@@ -81,7 +82,7 @@ export function OptionRows({ form, onOpenSheet }: RowsProps) {
       <ListRow
         icon="image-outline"
         title={t('exporting.cover.title')}
-        subtitle={job.cover ? `${job.cover.ratio} · ${formatTimecode(job.cover.atMs)}` : t('exporting.cover.off')}
+        subtitle={job.cover ? formatFacts([job.cover.ratio, formatTimecode(job.cover.atMs)]) : t('exporting.cover.off')}
         onPress={() => onOpenSheet({ name: 'cover' })}
       />
     </RowGroup>
@@ -89,12 +90,12 @@ export function OptionRows({ form, onOpenSheet }: RowsProps) {
 }
 
 export function FileRows({ form: { setup, options }, onOpenSheet }: RowsProps) {
-  const { t } = useI18n();
+  const { t, formatFacts } = useI18n();
 
   function describeFile({ id, clips }: SetupFile): string {
     if (clips.length === 0) return t('exporting.files.noTake');
     if (options.skippedFileIds.includes(id)) return t('exporting.files.skipped');
-    return `${clips.map((clip) => clip.take.label).join(' + ')} · ${formatTimecode(getClipsDurationMs(clips))}`;
+    return formatFacts([clips.map((clip) => clip.take.label).join(' + '), formatTimecode(getClipsDurationMs(clips))]);
   }
 
   return (

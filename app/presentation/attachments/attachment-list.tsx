@@ -5,9 +5,7 @@ import { useI18n } from '@/hooks/use-i18n';
 import { useLocalMutation, useLocalQuery } from '@/hooks/use-local-data';
 
 import { removeAttachment, toOutgoingAttachment } from './attachment-storage';
-
-/** Lets a file name wrap after an underscore. */
-const ZERO_WIDTH_SPACE = '\u200b';
+import { toWrappableName } from '@/lib/file-name/wrappable-name';
 
 export const useAttachments = (projectId: string) =>
   useLocalQuery(['attachments', projectId], (database) => listAttachments(database, projectId));
@@ -24,7 +22,7 @@ export function AttachmentList({ attachments }: { attachments: LabelledAttachmen
           return (
             <ListRow
               key={attachment.id}
-              title={name.replaceAll('_', `_${ZERO_WIDTH_SPACE}`)}
+              title={toWrappableName(name)}
               subtitle={formatSize(attachment.sizeBytes)}
               leading={
                 <Thumbnail

@@ -9,7 +9,6 @@ import { Button, Chip, ChipRow, Header, ListRow, RowGroup, Screen } from '@/comp
 import { updatePresentation, type PresentationChanges, type PresentationWithPhotos } from '@/db/presentations';
 import { useI18n } from '@/hooks/use-i18n';
 import { useLocalMutation } from '@/hooks/use-local-data';
-import { joinFacts } from '@/lib/facts';
 import { createFileName } from '@/lib/presentation/file-names';
 import { getSubjectName } from '@/lib/presentation/forms';
 import { findPaletteName, getPageSize, MAX_PHOTO_COUNTS, TEMPLATES } from '@/lib/presentation/options';
@@ -21,7 +20,7 @@ import { createTemporaryPdfPath, usePdf } from './use-pdf';
 
 function Builder({ presentation }: { presentation: PresentationWithPhotos }) {
   const i18n = useI18n();
-  const { t, direction, formatNumber } = i18n;
+  const { t, formatNumber, formatFacts } = i18n;
   const navigation = useRootNavigation();
   const pdf = usePdf(presentation);
   const [isStyling, setIsStyling] = useState(false);
@@ -115,7 +114,7 @@ function Builder({ presentation }: { presentation: PresentationWithPhotos }) {
         <ListRow
           icon="color-palette-outline"
           title={t('presentation.style.title')}
-          subtitle={joinFacts(styleFacts, direction)}
+          subtitle={formatFacts(styleFacts)}
           onPress={() => setIsStyling(true)}
         />
       </RowGroup>

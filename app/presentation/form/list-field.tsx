@@ -46,7 +46,7 @@ interface ListFieldProps {
 }
 
 export function ListField({ listKey, initialRows, onChange }: ListFieldProps) {
-  const { t } = useI18n();
+  const { t, formatFacts } = useI18n();
   const [rows, setRows] = useState<Row[]>(() => initialRows.map((cells) => ({ id: createId(), cells })));
   const title = t(`presentation.field.${listKey}`);
   const columns = LIST_COLUMNS[listKey];
@@ -62,7 +62,7 @@ export function ListField({ listKey, initialRows, onChange }: ListFieldProps) {
   }
 
   async function removeRow(row: Row) {
-    const message = row.cells.filter(Boolean).join(' · ');
+    const message = formatFacts(row.cells);
     const confirmation = { title, message, confirmLabel: t('common.action.remove'), isDestructive: true };
     if (!message || (await requestConfirmation(confirmation))) saveRows(rows.filter((other) => other !== row));
   }
