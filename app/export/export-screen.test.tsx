@@ -3,7 +3,9 @@ import { AccessibilityInfo, AppState } from 'react-native';
 
 import { findDraft, insertDraft } from '@/db/drafts';
 import { listExports } from '@/db/exports';
+import { saveRequirements } from '@/db/requirements';
 import { updateSettings } from '@/hooks/use-settings';
+import { EMPTY_REQUIREMENTS } from '@/lib/requirements/requirements';
 import { CancelledError, UserError } from '@/lib/user-error';
 import { insertTestProject, insertTestRequirements, insertTestTake } from '@/tests/support/records';
 import { createTestServices, pressControl, renderApp, typeText } from '@/tests/support/render-app';
@@ -55,6 +57,15 @@ test('preselects the ratios and the size limit of the brief', async () => {
   expect(screen.getByText('Fits 50 MB')).toBeOnTheScreen();
   expect(screen.getByText('1:48 of 2:00 allowed')).toBeOnTheScreen();
   expect(screen.getByText('1080p')).toBeOnTheScreen();
+});
+
+test('offers to record the slate that the brief asks for', async () => {
+  saveRequirements(services.database, projectId, EMPTY_REQUIREMENTS, [{ label: 'Slate', topic: 'slate' }]);
+  const { navigationRef } = await openExport();
+
+  await pressControl('Record it');
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'Recorder', params: { kind: 'slate' } });
 });
 
 test('suggests a length when no watchable setting fits a custom size', async () => {

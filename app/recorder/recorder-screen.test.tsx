@@ -2,9 +2,11 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState } from 'react-native';
 
 import { updateRehearsalSettings } from '@/db/rehearsals';
+import { saveRequirements } from '@/db/requirements';
 import { listScriptLines, replaceScriptLines } from '@/db/script-lines';
 import { listTakes } from '@/db/takes';
 import { drawScene } from '@/dev/synthetic-scene';
+import { EMPTY_REQUIREMENTS } from '@/lib/requirements/requirements';
 import { insertTestProject, insertTestRequirements } from '@/tests/support/records';
 import { confirmDialog, createTestServices, pressControl, renderApp } from '@/tests/support/render-app';
 
@@ -141,6 +143,14 @@ test('a slate is saved as a slate', async () => {
 
   await waitForText('Keep');
   expect(getTakes()).toMatchObject([{ kind: 'slate', label: 'Slate 1' }]);
+});
+
+test('a slate that the brief asks for without details prompts for the usual ones', async () => {
+  saveRequirements(services.database, projectId, EMPTY_REQUIREMENTS, [{ label: 'Slate', topic: 'slate' }]);
+
+  await renderRecorder({ kind: 'slate' });
+
+  expect(await screen.findByText('Your name, then your height, location and agent.')).toBeOnTheScreen();
 });
 
 test('Edit opens the new take in the editor, in place of the recorder', async () => {

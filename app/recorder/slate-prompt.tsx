@@ -11,10 +11,12 @@ import { OverlayText } from './overlay';
 export function SlatePrompt({ projectId, isCompact }: { projectId: string; isCompact: boolean }) {
   const { t } = useI18n();
   const name = useSettings((settings) => settings.performerName);
-  const briefInstruction = useLocalQuery(
-    ['slateInstruction', projectId],
+  const slateLabel = useLocalQuery(
+    ['slateLabel', projectId],
     (database) => listChecklistItems(database, projectId).find((item) => item.topic === 'slate')?.label ?? null,
   );
+  // A brief that gives no details leaves only the topic's name as the label.
+  const briefInstruction = slateLabel === t('brief.checklist.topic.slate') ? null : slateLabel;
   const defaultText = name ? t('recorder.slate.withName', { name }) : t('recorder.slate.withoutName');
   return (
     <View accessible className="items-start gap-0.5 rounded-card bg-background/80 px-4 py-2.5">

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { ScrollView, View } from 'react-native';
 
 import { useRootNavigation } from '@/app/navigation/stack';
-import { useDeleteTake } from '@/app/takes';
+import { useDeleteTake, useMissingTakeKinds } from '@/app/takes';
 import { Badge, Button, Header, Notice, Screen } from '@/components/ui';
 import { getOrCreateDraftId } from '@/db/drafts';
 import type { Take } from '@/db/schema';
@@ -27,8 +27,33 @@ interface TakeReviewProps {
   onDone(): void;
 }
 
+/** Leads to the other kind of take that the brief still needs, or to Export. Keep already leads to the same kind. */
+function AfterTakeButton({ shot, onDone }: Pick<TakeReviewProps, 'shot' | 'onDone'>) {
+  const { t } = useI18n();
+  const navigation = useRootNavigation();
+  const { projectId } = shot;
+  const [missingKind] = useMissingTakeKinds(projectId);
+  if (missingKind === shot.kind) return null;
+  if (!missingKind) {
+    const openExport = () => navigation.popTo('Export', { projectId });
+    return <Button size="small" variant="plain" label={t('projects.nextStep.export')} onPress={openExport} />;
+  }
+  return (
+    <Button
+      size="small"
+      variant="plain"
+      label={t(missingKind === 'slate' ? 'projects.nextStep.slate' : 'projects.nextStep.record')}
+      onPress={() => {
+        shot.choose({ kind: missingKind });
+        onDone();
+      }}
+    />
+  );
+}
+
 /** Offers Play, Retake, Edit and Keep. The take is already saved, so leaving the screen keeps it. */
-export function TakeReview({ take, shot: { maxDurationMs, orientation }, wasInterrupted, onDone }: TakeReviewProps) {
+export function TakeReview({ take, shot, wasInterrupted, onDone }: TakeReviewProps) {
+  const { maxDurationMs, orientation } = shot;
   const { t } = useI18n();
   const { database, files } = useServices();
   const navigation = useRootNavigation();
@@ -105,6 +130,7 @@ export function TakeReview({ take, shot: { maxDurationMs, orientation }, wasInte
             />
           </View>
           <Button icon="checkmark" label={t('recorder.review.keep')} onPress={keepTake} />
+          {!deletion.isPending && <AfterTakeButton shot={shot} onDone={onDone} />}
         </ScrollView>
       </View>
     </Screen>

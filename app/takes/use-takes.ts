@@ -1,4 +1,5 @@
 import type { Take } from '@/db/schema';
+import { getMissingTakeKinds } from '@/db/missing-takes';
 import { listTakes, setTakePreferred } from '@/db/takes';
 import { useI18n } from '@/hooks/use-i18n';
 import { useLocalMutation, useLocalQuery } from '@/hooks/use-local-data';
@@ -28,3 +29,6 @@ export function usePreferredToggle(): (take: Take) => void {
 export function useNextTakeLabel(projectId: string, kind: TakeKind): string {
   return createTakeLabel(useTakes(projectId), kind, useI18n().t);
 }
+
+export const useMissingTakeKinds = (projectId: string) =>
+  useLocalQuery(['missingTakeKinds', projectId], (database) => getMissingTakeKinds(database, projectId));

@@ -1,5 +1,4 @@
-import { useRootNavigation } from '@/app/navigation/stack';
-import { Button, Deferred, Header, Notice, Screen, Section, Text } from '@/components/ui';
+import { Button, Deferred, Header, Screen, Section, Text } from '@/components/ui';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useI18n, type I18n } from '@/hooks/use-i18n';
 import { estimateJob } from '@/lib/export-job/estimate';
@@ -9,6 +8,7 @@ import { isNamingIncomplete } from '@/lib/file-name/export-names';
 import { CoverFramePicker } from './cover-frame-picker';
 import { EstimateCard } from './estimate-card';
 import { RatioPicker } from './ratio-picker';
+import { SetupNotices } from './setup-notices';
 import { FileRows, OptionRows } from './setup-rows';
 import { SetupSheet, type OpenSheet } from './setup-sheets';
 import type { ExportForm } from './use-export-form';
@@ -29,9 +29,8 @@ interface SetupViewProps {
 
 /** The Export screen before a job starts. */
 export function SetupView({ form, openSheet, onOpenSheetChange, onStart }: SetupViewProps) {
-  const { setup, options, job, previewClip } = form;
+  const { options, job, previewClip } = form;
   const { t } = useI18n();
-  const navigation = useRootNavigation();
   const estimate = estimateJob(job);
   const croppedRatios = job.cover ? [...options.ratios, job.cover.ratio] : options.ratios;
   const isTracking = usePreviewTracking(previewClip, croppedRatios);
@@ -53,14 +52,7 @@ export function SetupView({ form, openSheet, onOpenSheetChange, onStart }: Setup
 
   return (
     <Screen header={<Header title={t('exporting.title')} />} footer={startButton}>
-      {setup.corruptDrafts.map(({ id, take }) => (
-        <Notice
-          key={id}
-          tone="warning"
-          message={t('exporting.corruptDraft', { label: take.label })}
-          action={{ label: t('exporting.openEditor'), onPress: () => navigation.navigate('Editor', { draftId: id }) }}
-        />
-      ))}
+      <SetupNotices form={form} />
       <Deferred>
         {previewClip && (
           <>

@@ -28,6 +28,7 @@ export const projects = {
     brief: 'Next: add the brief',
     rehearse: 'Next: rehearse your lines',
     record: 'Next: record a take',
+    slate: 'Next: record your slate',
     export: 'Next: export your take',
     send: 'Next: check and send',
   },
