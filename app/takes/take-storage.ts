@@ -2,7 +2,7 @@ import type { Database } from '@/db/database';
 import { insertDraft, listDrafts, saveDraft } from '@/db/drafts';
 import type { Take } from '@/db/schema';
 import { deleteTakeRows, insertTake, listTakes, renameTake, setTakeKind } from '@/db/takes';
-import { applySlateFraming } from '@/lib/export-job/draft-edits';
+import { applyUprightFraming } from '@/lib/export-job/draft-edits';
 import { createId } from '@/lib/id';
 import { getProjectPath } from '@/lib/project/paths';
 import type { TakeKind } from '@/lib/requirements/requirements';
@@ -29,9 +29,9 @@ export function createTakeLabel(existingTakes: Take[], kind: TakeKind, t: AppTra
   return formatLabel(number);
 }
 
-function saveSlateFraming(database: Database, take: Take): void {
+function saveUprightFraming(database: Database, take: Take): void {
   for (const { id, content } of listDrafts(database, take.projectId).filter((draft) => draft.take.id === take.id)) {
-    if (content) saveDraft(database, id, applySlateFraming(content, take));
+    if (content) saveDraft(database, id, applyUprightFraming(content, take));
   }
 }
 
@@ -42,7 +42,7 @@ export function changeTakeKind(database: Database, t: AppTranslate, take: Take, 
   const hasDefaultLabel = take.label === t(`takes.label.${take.kind}`, { number });
   if (hasDefaultLabel) renameTake(database, take.id, createTakeLabel(listTakes(database, take.projectId), kind, t));
   setTakeKind(database, take.id, kind);
-  if (kind === 'slate') saveSlateFraming(database, take);
+  if (kind === 'slate') saveUprightFraming(database, { ...take, kind });
 }
 
 /** Copies the video at `sourceUri` into the project as a take with one draft. A failure stores nothing. */
@@ -78,7 +78,7 @@ export async function addTake(services: TakeServices, t: AppTranslate, newTake: 
         durationSec: durationMs / SECOND_MS,
       });
       insertDraft(transaction, take);
-      if (kind === 'slate') saveSlateFraming(transaction, take);
+      saveUprightFraming(transaction, take);
       return take;
     });
   } catch (error) {

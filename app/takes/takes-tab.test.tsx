@@ -73,6 +73,17 @@ test('an upright slate shows its whole picture in the wider ratios', async () =>
   await waitFor(() => expect(listDrafts(services.database, projectId)[0].content.crop).toMatchObject(expectedCrops));
 });
 
+test('an upright scene starts with its whole picture in 16:9 only', async () => {
+  const size = { width: 1080, height: 1920 };
+  services.mediaEngine.probe.mockResolvedValueOnce({ ...size, durationMs: 4000, sizeBytes: 1000 });
+  await renderTakes();
+
+  await addVideoFromGallery();
+
+  const expectedCrops = { '16:9': { mode: 'fit' }, '4:5': { mode: 'track' }, '9:16': { mode: 'track' } };
+  await waitFor(() => expect(listDrafts(services.database, projectId)[0].content.crop).toMatchObject(expectedCrops));
+});
+
 test('Export opens from the list of takes', async () => {
   insertDraft(services.database, insertTestTake(services.database, projectId));
   await renderTakes();

@@ -1,5 +1,6 @@
 import { getActiveCues, getTrimmedDurationMs, type DraftContent, type SubtitleCue } from '@/lib/draft/draft';
 import type { Size } from '@/lib/export/crop';
+import type { TakeKind } from '@/lib/requirements/requirements';
 import { ASPECT_RATIOS, RATIOS, type Ratio } from '@/shared/ratio';
 
 export type FillMode = 'fill' | 'fit';
@@ -12,13 +13,19 @@ export function applyFraming(content: DraftContent, ratio: Ratio, framing: FillM
   return { ...content, crop: { ...content.crop, [ratio]: { ...crop, mode: framing === 'fit' ? 'fit' : 'track' } } };
 }
 
-/** An upright slate often shows the whole body, which a wider crop would cut. A manual crop stays. */
-export function applySlateFraming(content: DraftContent, { width, height }: Size): DraftContent {
+/**
+ * Shows the whole of an upright take where a crop would cut the subject: a scene in 16:9, which keeps a third of its
+ * height, and a slate, which often shows the whole body, in every wider ratio. A manual crop stays.
+ */
+export function applyUprightFraming(
+  content: DraftContent,
+  { width, height, kind }: Size & { kind: TakeKind },
+): DraftContent {
   if (width >= height) return content;
-  return RATIOS.filter((ratio) => ASPECT_RATIOS[ratio] > width / height && content.crop[ratio].mode === 'track').reduce(
-    (result, ratio) => applyFraming(result, ratio, 'fit'),
-    content,
-  );
+  const ratios: Ratio[] = kind === 'slate' ? RATIOS.filter((ratio) => ASPECT_RATIOS[ratio] > width / height) : ['16:9'];
+  return ratios
+    .filter((ratio) => content.crop[ratio].mode === 'track')
+    .reduce((result, ratio) => applyFraming(result, ratio, 'fit'), content);
 }
 
 /** Copies the keyframes of `tracked` to each crop of `content` that still waits for them. */
