@@ -20,7 +20,7 @@ export function NewProjectSheet({ step, onStepChange }: NewProjectSheetProps) {
   const create = useLocalMutation(({ database }, title: string) => insertProject(database, { title }), {
     onSuccess(project) {
       close();
-      navigation.navigate('Project', { projectId: project.id });
+      navigation.navigate('Project', { projectId: project.id, screen: 'Takes' });
     },
   });
 

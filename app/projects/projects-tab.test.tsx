@@ -29,7 +29,7 @@ test('creates a project without a brief', async () => {
   await typeText('Project title', '  Night Ferry ');
   await pressControl('Create project');
 
-  await screen.findByRole('tab', { name: 'Brief' });
+  await screen.findByText('No takes yet');
   expect(services.database.select().from(projects).all()).toMatchObject([{ title: 'Night Ferry' }]);
 });
 

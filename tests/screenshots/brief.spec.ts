@@ -116,6 +116,7 @@ test('brief tab without a brief', async ({ page }) => {
   await getButton(page, 'Start without one').click();
   await page.getByLabel('Project title').fill('The Long Field');
   await getButton(page, 'Create project').click();
+  await page.getByRole('tab', { name: 'Brief' }).click();
   await expect(page.getByText('No brief yet')).toBeVisible();
   await captureScreen(page, 'brief-tab-empty');
 });
