@@ -182,7 +182,6 @@ describe('the account screen', () => {
     await renderApp(services, 'Account');
 
     await pressControl('I am 18 or older');
-    await pressControl('I am 18 or older', 'checkbox');
     await pressControl('Confirm');
 
     expect(await screen.findByRole('button', { name: 'Choose a plan' })).toBeOnTheScreen();
@@ -211,7 +210,6 @@ test('a store age signal of a minor blocks hosting despite the declaration', asy
   await renderApp(services, 'Account');
 
   await pressControl(/^Being 18 or older/);
-  await pressControl('I am 18 or older', 'checkbox');
   await pressControl('Confirm');
 
   expect(await screen.findByText('Your app store’s age range doesn’t allow hosting.')).toBeOnTheScreen();

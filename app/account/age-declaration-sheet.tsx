@@ -1,6 +1,4 @@
-import { useState } from 'react';
-
-import { Button, CheckboxRow, Notice, RowGroup, Sheet, Text } from '@/components/ui';
+import { Button, Notice, Sheet, Text } from '@/components/ui';
 import { useApiMutation } from '@/hooks/use-api';
 import { useI18n } from '@/hooks/use-i18n';
 import { useServices } from '@/hooks/use-services';
@@ -24,18 +22,13 @@ export function useAgeDeclaration(onDeclared?: () => void) {
 
 export function AgeDeclarationSheet({ onClose }: { onClose(): void }) {
   const { t, formatError } = useI18n();
-  const [isChecked, setIsChecked] = useState(false);
   const declaration = useAgeDeclaration(onClose);
   return (
-    <Sheet title={t('account.hosting.adult')} onClose={onClose}>
+    <Sheet title={t('account.hosting.declaration')} onClose={onClose}>
       <Text color="textMuted">{t('account.hosting.declarationMessage')}</Text>
-      <RowGroup>
-        <CheckboxRow title={t('account.hosting.declaration')} value={isChecked} onChange={setIsChecked} />
-      </RowGroup>
       {declaration.error && <Notice tone="danger" message={formatError(declaration.error)} />}
       <Button
         label={t('account.hosting.confirm')}
-        disabled={!isChecked}
         isLoading={declaration.isPending}
         onPress={() => declaration.mutate()}
       />

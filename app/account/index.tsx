@@ -9,6 +9,7 @@ export { AccountBackgroundTasks } from './account-background-tasks';
 export { AccountRows, HostedProfileRow } from './account-rows';
 export { AgeDeclarationSheet, useAgeDeclaration } from './age-declaration-sheet';
 export { HostingChecklist, useHostingBlockers } from './hosting-checklist';
+export { HostingStepButton } from './hosting-step-button';
 export { withAccount, type AccountProps } from './with-account';
 
 export const accountScreens = (

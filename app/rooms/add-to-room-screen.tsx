@@ -1,9 +1,12 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 
-import { useHostingBlockers } from '@/app/account';
+import { HostingStepButton, useHostingBlockers } from '@/app/account';
 import type { ScreenProps } from '@/app/navigation/routes';
+import { useRootNavigation } from '@/app/navigation/stack';
 import { ApiQueryPlaceholder, ApiRefreshNotice } from '@/components/api-query-state';
-import { Button, EmptyState, Header, Screen } from '@/components/ui';
+import { Button, Header, Screen } from '@/components/ui';
 import { useApiQuery } from '@/hooks/use-api';
 import { useI18n } from '@/hooks/use-i18n';
 import { useNow } from '@/hooks/use-now';
@@ -12,16 +15,47 @@ import { ROOM_LIMITS } from '@/shared/cloud-limits';
 
 import { RefreshableList } from './refreshable-list';
 import { RoomCard } from './room-card';
-import { RoomIllustration } from './room-illustration';
 import { getClosedReason } from './room-status';
 import { ShareIntro } from './share-intro';
 
-/** Offers the open rooms that have space for a video, and a new room. */
+/** Explains what hosting needs, and leads to the first condition that is not met. */
+function HostingSetup() {
+  const { t } = useI18n();
+  const navigation = useRootNavigation();
+  const blockers = useHostingBlockers();
+  const isSignedIn = useAccount() !== null;
+  const header = <Header title={t('rooms.upload.chooseRoom')} />;
+  const accountButtons = (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        variant="secondary"
+        label={t('account.signIn')}
+        className="grow px-3"
+        onPress={() => navigation.navigate('SignIn')}
+      />
+      <Button
+        label={t('account.signUp')}
+        className="grow px-3"
+        onPress={() => navigation.navigate('SignIn', { isNewAccount: true })}
+      />
+    </View>
+  );
+  const stepButton = !blockers.includes('age_restricted') && (
+    <HostingStepButton needsDeclaration={blockers.includes('declaration_required')} />
+  );
+  return (
+    <Screen header={header} footer={isSignedIn ? stepButton : accountButtons}>
+      <ShareIntro />
+    </Screen>
+  );
+}
+
+/** Offers the open rooms that have space for a video, and a new room. Without such a room, it opens NewRoom. */
 export function AddToRoomScreen({ navigation, route }: ScreenProps<'AddToRoom'>) {
   const { t } = useI18n();
   const { exportIds } = route.params;
   const now = useNow();
-  const isSignedIn = useAccount() !== null;
+  const isFocused = useIsFocused();
   const canHost = useHostingBlockers().length === 0;
   const roomsQuery = useApiQuery('listRooms', {});
   const rooms = roomsQuery.data?.rooms.filter(
@@ -29,16 +63,15 @@ export function AddToRoomScreen({ navigation, route }: ScreenProps<'AddToRoom'>)
   );
   const header = <Header title={t('rooms.upload.chooseRoom')} />;
 
-  if (!canHost) {
-    const signInButton = <Button label={t('account.signIn')} onPress={() => navigation.navigate('SignIn')} />;
-    return (
-      <Screen header={header} footer={!isSignedIn && signInButton}>
-        <ShareIntro />
-      </Screen>
-    );
-  }
+  // The last condition is met on the Subscription screen, which stays open until the user leaves it.
+  const needsNewRoom = isFocused && canHost && rooms?.length === 0;
+  useEffect(() => {
+    if (needsNewRoom) navigation.replace('NewRoom', { exportIds });
+  }, [needsNewRoom, exportIds, navigation]);
 
-  if (!rooms) {
+  if (!canHost) return <HostingSetup />;
+
+  if (!rooms?.length) {
     return (
       <Screen header={header}>
         <ApiQueryPlaceholder query={roomsQuery} />
@@ -49,35 +82,27 @@ export function AddToRoomScreen({ navigation, route }: ScreenProps<'AddToRoom'>)
   return (
     <Screen
       header={header}
-      isScrollable={rooms.length === 0}
+      isScrollable={false}
       footer={
         <Button icon="add" label={t('rooms.newRoom')} onPress={() => navigation.replace('NewRoom', { exportIds })} />
       }
     >
-      {rooms.length === 0 ? (
-        <EmptyState
-          illustration={<RoomIllustration />}
-          title={t('rooms.intro.title')}
-          message={t('rooms.empty.message')}
-        />
-      ) : (
-        <RefreshableList
-          data={rooms}
-          keyExtractor={(room) => room.id}
-          renderItem={({ item }) => (
-            <RoomCard
-              room={item}
-              now={now}
-              onPress={() => navigation.replace('ChooseVideos', { roomId: item.id, exportIds })}
-            />
-          )}
-          ListHeaderComponent={
-            <View className={roomsQuery.isError ? 'pb-3' : undefined}>
-              <ApiRefreshNotice query={roomsQuery} />
-            </View>
-          }
-        />
-      )}
+      <RefreshableList
+        data={rooms}
+        keyExtractor={(room) => room.id}
+        renderItem={({ item }) => (
+          <RoomCard
+            room={item}
+            now={now}
+            onPress={() => navigation.replace('ChooseVideos', { roomId: item.id, exportIds })}
+          />
+        )}
+        ListHeaderComponent={
+          <View className={roomsQuery.isError ? 'pb-3' : undefined}>
+            <ApiRefreshNotice query={roomsQuery} />
+          </View>
+        }
+      />
     </Screen>
   );
 }

@@ -60,6 +60,15 @@ describe('uploads', () => {
     expect(findProject(services.database, source.projectId).sharedAt).toEqual(expect.any(Date));
   });
 
+  test('without an open room, Add to a room opens the form of a new one', async () => {
+    user.rooms = [];
+    const source = await insertVideoExport();
+
+    await renderApp(services, 'AddToRoom', { exportIds: [source.id] });
+
+    expect(await screen.findByLabelText('Room name')).toHaveDisplayValue('Callback');
+  });
+
   test('a double tap starts one upload', async () => {
     services.fakeServer.stallsUploads = true;
     await openWithSelection(await insertVideoExport());

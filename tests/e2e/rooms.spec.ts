@@ -147,7 +147,6 @@ test('a new user signs up by mail, subscribes and shares a first room', async ({
   await expect(getButton(page, 'Account')).toBeVisible();
 
   await getButton(page, /^Being 18 or older/).click();
-  await page.getByRole('checkbox', { name: 'I am 18 or older' }).click();
   await getButton(page, 'Confirm').click();
   await getButton(page, /^A VIP subscription/).click();
   await getButton(page, 'Subscribe').click();

@@ -12,6 +12,12 @@ const NOTES = [
   { atMs: 6800, name: 'Tom', text: 'Great ending.' },
 ];
 
+test('adding to a room without an account', async ({ page, server }) => {
+  await openCloudApp(page, server);
+  await openRoute(page, 'AddToRoom', { exportIds: [] });
+  await captureScreen(page, 'add-to-room');
+});
+
 test('a first room', async ({ page, server }) => {
   const account = await server.createAccount();
   await openCloudApp(page, server, { account, hasSampleData: true });
@@ -108,9 +114,6 @@ test('rooms with videos and notes', async ({ page, server }) => {
   await openRoute(page, 'Room', { roomId: revokedRoom.id });
   await expect(page.getByRole('heading', { name: 'Revoked' })).toBeVisible();
   await captureScreen(page, 'room-revoked');
-
-  await openRoute(page, 'AddToRoom', { exportIds: [] });
-  await captureScreen(page, 'add-to-room');
 
   await page.route(`${server.url}/**`, (route) => route.abort());
   await openRoute(page, 'Storage');
