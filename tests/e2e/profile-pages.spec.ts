@@ -1,4 +1,4 @@
-import { expectAccessible } from '@/tests/support/expect-accessible';
+import { expectAccessible } from '@/tests/support/accessibility';
 import { getButton } from '@/tests/support/preview';
 import { expect, test } from '@/tests/support/server/fixture';
 import {

@@ -1,5 +1,5 @@
 import { SEED_PIN } from '@/dev/server/seed';
-import { expectAccessible } from '@/tests/support/expect-accessible';
+import { expectAccessible } from '@/tests/support/accessibility';
 import { expect, test } from '@/tests/support/server/fixture';
 import { createRoomWithVideo } from '@/tests/support/server/room';
 import { openRoomPage, seekVideo, submitPin } from '@/tests/support/server/room-page';

@@ -1,12 +1,23 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
-/** Returns one line for each element that has a serious or critical axe finding. */
-export async function listSeriousViolations(page: Page) {
+/** Returns the impact and a one-line description of each element that has an axe finding. */
+async function listViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page }).analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) =>
-      nodes.map(({ html, any }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '')} ${any[0]?.message ?? ''}`),
-    );
+  return violations.flatMap(({ id, impact, nodes }) =>
+    nodes.map(({ html, any }) => ({
+      impact,
+      description: `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '')} ${any[0]?.message ?? ''}`,
+    })),
+  );
+}
+
+/** For the preview, where the milder findings concern HTML landmarks and heading levels, which a phone lacks. */
+export async function listSeriousViolations(page: Page) {
+  return (await listViolations(page)).filter(({ impact }) => impact === 'serious' || impact === 'critical');
+}
+
+/** For the server's web pages, which must have no finding of any impact. */
+export async function expectAccessible(page: Page) {
+  expect(await listViolations(page)).toEqual([]);
 }
