@@ -14,6 +14,8 @@ interface Line extends FoldedText {
 
 const MIN_WRAP_WIDTH = 36;
 const MAX_WRAP_WIDTH = 110;
+/** A mail program may count characters, and then a line of Korean is nearly twice as wide. */
+const MAX_WRAP_LENGTH = 80;
 /** Proportional type wraps raggedly, so a wrapped line can be this much shorter than the longest. */
 const RAGGED_FRACTION = 0.85;
 
@@ -128,7 +130,7 @@ function findWrappedLines(lines: Line[], documentWidth: number, itemNumbers: Rea
   // Every list has a longest line, so one full line proves a wrap only at the width of the whole text.
   const isWrapped =
     wrapWidth >= MIN_WRAP_WIDTH &&
-    wrapWidth <= MAX_WRAP_WIDTH &&
+    (wrapWidth <= MAX_WRAP_WIDTH || lines.every((line) => line.text.length <= MAX_WRAP_LENGTH)) &&
     (fullCount > 1 || wrapWidth >= documentWidth * RAGGED_FRACTION);
   const isProse = fullCount > 1 && fullCount * 3 >= lines.length - 1;
   return lines.map((line, index) => {
