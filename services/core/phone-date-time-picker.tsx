@@ -10,13 +10,13 @@ function IosPicker({ mode, label, value, locale, colorScheme, onChange }: DateTi
   return (
     <NativeDateTimePicker
       mode={mode}
-      display={mode === 'date' ? 'inline' : 'spinner'}
+      display="compact"
       accessibilityLabel={label}
       value={value}
       locale={locale}
       themeVariant={colorScheme}
       accentColor={COLORS[colorScheme].accentText}
-      style={{ alignSelf: 'center' }}
+      style={{ alignSelf: 'flex-start' }}
       onValueChange={(_, date) => onChange(date)}
     />
   );
