@@ -2,9 +2,9 @@ import { StyleSheet } from 'react-native';
 import Svg, { G, Line, Path, Rect } from 'react-native-svg';
 
 import { useTheme } from '@/hooks/use-theme';
+import { FIGURE_HEIGHT, FIGURE_PATH } from '@/lib/framing-figure';
 import type { Rectangle } from '@/lib/recorder/guide';
 
-import { FIGURE_HEIGHT, FIGURE_PATH } from './figure-path';
 import type { Shot } from './use-shot';
 
 interface FramingGuideProps {
