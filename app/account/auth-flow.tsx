@@ -5,6 +5,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { Button, Header, Icon, Notice, Screen, SegmentedControl, Text } from '@/components/ui';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useI18n } from '@/hooks/use-i18n';
+import { useWindowClass } from '@/hooks/use-window-class';
 import type { AuthStep } from '@/lib/account/auth-form';
 import { isRefusal } from '@/services/cloud/api-errors';
 
@@ -25,6 +26,7 @@ export function AuthFlow({ initialStep = 'signIn' }: { initialStep?: AuthStep })
   const { t, formatError } = useI18n();
   const flow = useAuthFlow(initialStep);
   const { step, error, invalidFields } = flow;
+  const { isShort } = useWindowClass();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const message =
     step === 'signIn' && flow.hasSessionExpired
@@ -56,9 +58,11 @@ export function AuthFlow({ initialStep = 'signIn' }: { initialStep?: AuthStep })
       }
     >
       <View className="items-center gap-2 pb-2">
-        <View className="h-14 w-14 items-center justify-center rounded-full bg-accent/15">
-          <Icon name={icon} size={28} color="accentText" />
-        </View>
+        {!isShort && (
+          <View className="h-14 w-14 items-center justify-center rounded-full bg-accent/15">
+            <Icon name={icon} size={28} color="accentText" />
+          </View>
+        )}
         <Text role="heading" variant="title" maxFontSizeMultiplier={1.5} className="text-center">
           {t(`account.step.${step}.title`)}
         </Text>

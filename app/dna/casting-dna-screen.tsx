@@ -6,6 +6,7 @@ import { Button, Chip, ChipRow, Header, Notice, Screen, Section, SkeletonList, T
 import { listDnaIdeas, replaceDnaIdeas } from '@/db/dna-ideas';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useI18n } from '@/hooks/use-i18n';
+import { useWindowClass } from '@/hooks/use-window-class';
 import { useLocalMutation, useLocalQuery } from '@/hooks/use-local-data';
 import { useRequirements } from '@/hooks/use-project';
 import { toggleItem } from '@/lib/collections';
@@ -33,9 +34,10 @@ function useIdeaRequest(projectId: string) {
 
 function Introduction() {
   const { t } = useI18n();
+  const { isShort } = useWindowClass();
   return (
     <View className="grow items-center justify-center gap-2 px-3 pb-2">
-      <IdeasIllustration />
+      {!isShort && <IdeasIllustration />}
       <Text role="heading" variant="title" className="text-center">
         {t('dna.emptyTitle')}
       </Text>

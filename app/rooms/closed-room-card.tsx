@@ -25,11 +25,11 @@ export function ClosedRoomCard({ reason, onReopen }: { reason: RoomClosedReason;
     <>
       <Card>
         <View className="flex-row items-center gap-3.5">
-          <View className={`rounded-full p-3 ${tone.className}`}>
-            <Icon name={ICONS[reason]} size={26} color={tone.color} />
+          <View className={`h-12 w-12 items-center justify-center rounded-full ${tone.className}`}>
+            <Icon name={ICONS[reason]} size={24} color={tone.color} />
           </View>
           <View className="flex-1 items-start gap-0.5">
-            <Text role="heading" variant="title">
+            <Text role="heading" variant="title" maxFontSizeMultiplier={1.5}>
               {t(`rooms.status.${reason}`)}
             </Text>
             <Text variant="secondary" color="textMuted">

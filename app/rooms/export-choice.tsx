@@ -4,6 +4,7 @@ import { Thumbnail } from '@/components/thumbnail';
 import { Badge, CARD_CLASS_NAME, Icon, mergeClassNames, Text, Touchable } from '@/components/ui';
 import type { UploadableExport } from '@/db/uploadable-exports';
 import { useI18n } from '@/hooks/use-i18n';
+import { useWindowClass } from '@/hooks/use-window-class';
 import { findVideoLimit } from '@/lib/rooms/upload-check';
 import { formatTimecode } from '@/shared/format';
 
@@ -18,6 +19,7 @@ interface ExportChoiceProps {
 /** An export that exceeds a limit can be selected too, which shows how to make it fit. */
 export function ExportChoice({ source, isSelected, onPress }: ExportChoiceProps) {
   const { t, formatSize, formatDateTime, formatFacts } = useI18n();
+  const { isNarrow } = useWindowClass();
   const limit = findVideoLimit(source);
   const limitLabel = limit && t(`rooms.upload.${limit}`);
   const title = formatVideoTitle(source);
@@ -36,7 +38,7 @@ export function ExportChoice({ source, isSelected, onPress }: ExportChoiceProps)
       onPress={onPress}
     >
       <View className="flex-row items-center gap-3 self-stretch">
-        <Thumbnail path={source.thumbnailPath} className="h-[60px] w-[88px]" />
+        <Thumbnail path={source.thumbnailPath} className={isNarrow ? 'h-14 w-14' : 'h-[60px] w-[88px]'} />
         <View className="flex-1 items-start">
           <Text weight="semibold" className="max-w-full">
             {title}

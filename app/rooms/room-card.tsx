@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { Badge, CARD_CLASS_NAME, Icon, Text, Touchable } from '@/components/ui';
 import { useI18n } from '@/hooks/use-i18n';
+import { useWindowClass } from '@/hooks/use-window-class';
 import { sumSizes } from '@/lib/rooms/upload-check';
 import type { Room, RoomVideo } from '@/shared/api/rooms';
 
@@ -34,6 +35,7 @@ interface RoomCardProps {
 export function RoomCard({ room, now, onPress }: RoomCardProps) {
   const i18n = useI18n();
   const { t, formatSize, formatFacts } = i18n;
+  const { isNarrow } = useWindowClass();
   const isUploading = useSendingCount(room.id) > 0;
   const hasFailedUpload = useUploadStore(({ uploads }) =>
     uploads.some((upload) => upload.roomId === room.id && upload.error),
@@ -54,7 +56,7 @@ export function RoomCard({ room, now, onPress }: RoomCardProps) {
     >
       {hasCover && <RoomCover videos={room.videos} />}
       <View className="flex-row items-center gap-3 p-3.5">
-        {!hasCover && <Poster video={room.videos[0]} className="h-14 w-14" />}
+        {!hasCover && !isNarrow && <Poster video={room.videos[0]} className="h-14 w-14" />}
         <View className="flex-1 items-start gap-0.5">
           <Text variant={hasCover ? 'headline' : 'body'} weight="semibold" numberOfLines={2} className="max-w-full">
             {room.title}

@@ -6,14 +6,15 @@ import { SCREEN_MARGIN } from '@/constants/design-tokens';
 import { setFocalPoint } from '@/db/presentations';
 import type { PresentationPhoto } from '@/db/schema';
 import { useI18n } from '@/hooks/use-i18n';
+import { useWindowClass } from '@/hooks/use-window-class';
 import { useLocalMutation } from '@/hooks/use-local-data';
 import { clamp } from '@/lib/math';
 
 import { CroppedPhoto } from './cropped-photo';
 
-const MAX_PHOTO_HEIGHT = 300;
-const SAMPLE_WIDTH = 96;
-const SAMPLE_HEIGHTS = [56, 150];
+const REGULAR_SIZES = { maxPhotoHeight: 300, sampleWidth: 96, sampleHeights: [56, 150] };
+/** These keep Save in view in a short window. */
+const COMPACT_SIZES = { maxPhotoHeight: 170, sampleWidth: 72, sampleHeights: [42, 112] };
 const MARKER_RADIUS = 20;
 const AXES = [
   ['focalX', 'horizontal'],
@@ -24,8 +25,9 @@ export function FocalPointSheet({ photo, onClose }: { photo: PresentationPhoto; 
   const { t, formatPercent } = useI18n();
   const [point, setPoint] = useState({ focalX: photo.focalX, focalY: photo.focalY });
   const save = useLocalMutation(({ database }) => setFocalPoint(database, photo.id, point), { onSuccess: onClose });
-  const maxWidth = useWindowDimensions().width - 3 * SCREEN_MARGIN - SAMPLE_WIDTH;
-  const scale = Math.min(maxWidth / photo.width, MAX_PHOTO_HEIGHT / photo.height);
+  const { maxPhotoHeight, sampleWidth, sampleHeights } = useWindowClass().isShort ? COMPACT_SIZES : REGULAR_SIZES;
+  const maxWidth = useWindowDimensions().width - 3 * SCREEN_MARGIN - sampleWidth;
+  const scale = Math.min(maxWidth / photo.width, maxPhotoHeight / photo.height);
   const width = photo.width * scale;
   const height = photo.height * scale;
 
@@ -61,11 +63,11 @@ export function FocalPointSheet({ photo, onClose }: { photo: PresentationPhoto; 
           </View>
         </View>
         <View className="gap-2">
-          {SAMPLE_HEIGHTS.map((sampleHeight) => (
+          {sampleHeights.map((sampleHeight) => (
             <CroppedPhoto
               key={sampleHeight}
               photo={{ ...photo, ...point }}
-              width={SAMPLE_WIDTH}
+              width={sampleWidth}
               height={sampleHeight}
               className="rounded-xl"
             />
