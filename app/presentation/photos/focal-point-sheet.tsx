@@ -6,15 +6,17 @@ import { SCREEN_MARGIN } from '@/constants/design-tokens';
 import { setFocalPoint } from '@/db/presentations';
 import type { PresentationPhoto } from '@/db/schema';
 import { useI18n } from '@/hooks/use-i18n';
-import { useWindowClass } from '@/hooks/use-window-class';
 import { useLocalMutation } from '@/hooks/use-local-data';
 import { clamp } from '@/lib/math';
 
 import { CroppedPhoto } from './cropped-photo';
 
-const REGULAR_SIZES = { maxPhotoHeight: 300, sampleWidth: 96, sampleHeights: [56, 150] };
-/** These keep Save in view in a short window. */
-const COMPACT_SIZES = { maxPhotoHeight: 170, sampleWidth: 72, sampleHeights: [42, 112] };
+const MIN_PHOTO_HEIGHT = 160;
+const MAX_PHOTO_HEIGHT = 300;
+/** The part of the window's height that the text, the sliders and Save need. */
+const CONTROLS_HEIGHT = 470;
+const SAMPLE_WIDTH = 96;
+const SAMPLE_HEIGHTS = [56, 150];
 const MARKER_RADIUS = 20;
 const AXES = [
   ['focalX', 'horizontal'],
@@ -25,9 +27,11 @@ export function FocalPointSheet({ photo, onClose }: { photo: PresentationPhoto; 
   const { t, formatPercent } = useI18n();
   const [point, setPoint] = useState({ focalX: photo.focalX, focalY: photo.focalY });
   const save = useLocalMutation(({ database }) => setFocalPoint(database, photo.id, point), { onSuccess: onClose });
-  const { maxPhotoHeight, sampleWidth, sampleHeights } = useWindowClass().isShort ? COMPACT_SIZES : REGULAR_SIZES;
-  const maxWidth = useWindowDimensions().width - 3 * SCREEN_MARGIN - sampleWidth;
-  const scale = Math.min(maxWidth / photo.width, maxPhotoHeight / photo.height);
+  const window = useWindowDimensions();
+  const maxHeight = clamp(window.height - CONTROLS_HEIGHT, MIN_PHOTO_HEIGHT, MAX_PHOTO_HEIGHT);
+  const sampleScale = maxHeight / MAX_PHOTO_HEIGHT;
+  const maxWidth = window.width - 3 * SCREEN_MARGIN - SAMPLE_WIDTH * sampleScale;
+  const scale = Math.min(maxWidth / photo.width, maxHeight / photo.height);
   const width = photo.width * scale;
   const height = photo.height * scale;
 
@@ -63,12 +67,12 @@ export function FocalPointSheet({ photo, onClose }: { photo: PresentationPhoto; 
           </View>
         </View>
         <View className="gap-2">
-          {sampleHeights.map((sampleHeight) => (
+          {SAMPLE_HEIGHTS.map((sampleHeight) => (
             <CroppedPhoto
               key={sampleHeight}
               photo={{ ...photo, ...point }}
-              width={sampleWidth}
-              height={sampleHeight}
+              width={SAMPLE_WIDTH * sampleScale}
+              height={sampleHeight * sampleScale}
               className="rounded-xl"
             />
           ))}
