@@ -33,6 +33,19 @@ test('creates a project without a brief', async () => {
   expect(services.database.select().from(projects).all()).toMatchObject([{ title: 'Night Ferry' }]);
 });
 
+test('shows a change that was saved while another screen covered the list', async () => {
+  insertTestProject(services.database);
+  await renderApp(services);
+  await pressControl(/^Night Ferry/);
+  await chooseMenuAction('Rename');
+  await typeText('Project title', 'Day Ferry');
+  await pressControl('Save');
+
+  await pressControl('Back');
+
+  expect(await screen.findByRole('button', { name: /^Day Ferry/ })).toBeOnTheScreen();
+});
+
 test('shows a past deadline as overdue', async () => {
   const deadline = { date: '2025-06-01', time: null, utcOffsetMinutes: null };
   insertTestRequirements(services.database, insertTestProject(services.database).id, { deadline });
