@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { IconButton, Section, SegmentedControl, SliderField } from '@/components/ui';
+import { IconButton, mergeClassNames, Section, SegmentedControl, SliderField } from '@/components/ui';
 import type { Take } from '@/db/schema';
 import { useI18n } from '@/hooks/use-i18n';
 import { useScreenAwake } from '@/hooks/use-screen-awake';
@@ -23,13 +23,15 @@ interface ComparisonProps {
 export function Comparison({ takes, onChangeTake }: ComparisonProps) {
   const { t } = useI18n();
   const playback = useComparisonPlayback(takes);
-  const [showsWholePicture, setShowsWholePicture] = useState(false);
+  const [showsWholePicture, setShowsWholePicture] = useState(true);
   const { positionSec, durationSec, isPlaying } = playback;
   const hasPortraitTake = takes.some(({ width, height }) => height > width);
+  // Uncropped landscape takes would be tiny in two columns.
+  const isStacked = showsWholePicture && !hasPortraitTake;
   useScreenAwake(isPlaying);
   return (
     <>
-      <View className="grow flex-row items-center gap-2">
+      <View className={mergeClassNames('grow gap-2', isStacked ? 'justify-center' : 'flex-row items-center')}>
         {PANE_INDEXES.map((index) => (
           <ComparePane
             key={index}
@@ -37,6 +39,7 @@ export function Comparison({ takes, onChangeTake }: ComparisonProps) {
             player={playback.players[index]}
             aspectRatio={ASPECT_RATIOS[hasPortraitTake ? '9:16' : '4:5']}
             isAudible={playback.audibleIndex === index}
+            isStacked={isStacked}
             showsWholePicture={showsWholePicture}
             onChangeTake={() => onChangeTake(index)}
           />
