@@ -6,6 +6,8 @@ export interface Scene {
   /** Null draws no person. */
   headX?: number | null;
   top?: number;
+  /** Half the head's width, in pixels of a frame that is 96 wide. */
+  headRadius?: number;
   wall?: Color;
   head?: Color;
   shirt?: Color;
@@ -18,7 +20,6 @@ export interface Scene {
 }
 
 const [WIDTH, HEIGHT] = [96, 54];
-const HEAD_RADIUS = 9;
 
 /** Returns a pattern of boxes that depends only on the position. */
 function getClutterColor(x: number, y: number): Color {
@@ -28,13 +29,13 @@ function getClutterColor(x: number, y: number): Color {
 
 /** Draws a head and shoulders in front of an unevenly lit wall. */
 export function drawScene(scene: Scene = {}): SmallFrame {
-  const { headX = 0.5, top = 0.12, brightness = 1, shiftX = 0 } = scene;
+  const { headX = 0.5, top = 0.12, headRadius = 9, brightness = 1, shiftX = 0 } = scene;
   const { wall = [170, 175, 185], head = [150, 105, 80], shirt = [40, 70, 60] } = scene;
 
   function getColor(x: number, y: number): number[] {
     if (headX !== null) {
       const [offsetX, offsetY] = [x + 0.5 - headX * WIDTH, y - top * HEIGHT];
-      if (Math.hypot(offsetX / HEAD_RADIUS, offsetY / 12 - 1) < 1) return head;
+      if (Math.hypot(offsetX / headRadius, offsetY / 12 - 1) < 1) return head;
       if (Math.hypot(offsetX / 21, (offsetY - 52) / 30) < 1) return shirt;
     }
     return scene.hasClutter ? getClutterColor(x, y) : wall.map((channel) => channel - x * 0.2);

@@ -9,6 +9,7 @@ const TIP_ICONS: Record<Tip, IconName> = {
   dark: 'bulb-outline',
   backlit: 'sunny-outline',
   offCenter: 'swap-horizontal',
+  tooClose: 'contract-outline',
   tooHigh: 'arrow-up',
   tooLow: 'arrow-down',
   unknown: 'scan-outline',

@@ -34,6 +34,15 @@ test.each([
   expect(getPictureTip(scene)).toBe(expectedTip);
 });
 
+test.each([
+  ['fullBody', 'tooClose'],
+  ['mediumCloseUp', 'good'],
+])('a close subject under the %s guide is %s', (framing, expectedStatus) => {
+  const analysis = createFrameAnalyzer()(drawScene({ headRadius: 12, longSide: COACH_LONG_SIDE }));
+
+  expect(getFramingStatus(analysis, computeGuide(framing, '16:9', 'landscape'))).toBe(expectedStatus);
+});
+
 test('a dark subject in front of an ordinary wall is not backlit', () => {
   expect(getPictureTip({ head: [60, 40, 30] })).toBe('ready');
 });

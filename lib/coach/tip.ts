@@ -9,7 +9,18 @@ export interface CoachStatus {
 }
 
 /** The problem that spoils a take most comes first. */
-const PROBLEMS = ['dark', 'clipped', 'backlit', 'offCenter', 'tooHigh', 'tooLow', 'noisy', 'quiet', 'unknown'] as const;
+const PROBLEMS = [
+  'dark',
+  'clipped',
+  'backlit',
+  'offCenter',
+  'tooClose',
+  'tooHigh',
+  'tooLow',
+  'noisy',
+  'quiet',
+  'unknown',
+] as const;
 
 export type Tip = (typeof PROBLEMS)[number] | 'ready';
 

@@ -112,15 +112,15 @@ function findHead({ width, height, values }: Plane, left: number, right: number)
   return { x: momentX / mass, y: momentY / mass };
 }
 
-/** Returns the middle of the silhouette in the head's row, or `head.x` where that is too wide to be a head. */
-function centerOnSilhouette({ width, height, values }: Plane, head: { x: number; y: number }): number {
+/** Returns the silhouette's extent in the head's row, or null where there is none or it is too wide to be a head. */
+function findHeadSpan({ width, height, values }: Plane, head: { x: number; y: number }) {
   const rowStart = Math.round(head.y) * width;
   const isInside = (x: number) => x >= 0 && x < width && (values[rowStart + x] ?? 0) > OUTLINE_THRESHOLD;
   let [left, right] = [Math.round(head.x), Math.round(head.x)];
-  if (!isInside(left)) return head.x;
+  if (!isInside(left)) return null;
   while (isInside(left - 1)) left -= 1;
   while (isInside(right + 1)) right += 1;
-  return right - left < MAX_HEAD_WIDTH * Math.min(width, height) ? (left + right) / 2 : head.x;
+  return right - left < MAX_HEAD_WIDTH * Math.min(width, height) ? { left, right } : null;
 }
 
 /** Follows the silhouette upwards from the head's centre to its last row. */
@@ -154,11 +154,13 @@ export function locateSubject(planes: ColorPlanes, activity: Plane, previousHead
   const columns = findSubjectColumns(computeColumnScores(evidence), isCluttered ? MIN_PEAK_RATIO : 0, previousHeadX);
   if (!columns) return null;
   const head = findHead(evidence, columns.left, columns.right);
-  if (!isCluttered) head.x = centerOnSilhouette(foreground, head);
+  const headSpan = isCluttered ? null : findHeadSpan(foreground, head);
+  if (headSpan) head.x = (headSpan.left + headSpan.right) / 2;
   return {
     headX: (head.x + 0.5) / width,
     top: (isCluttered ? findEvidenceTop(evidence, head) : findSilhouetteTop(foreground, head)) / height,
     left: columns.left / width,
     right: (columns.right + 1) / width,
+    ...(headSpan && { headWidth: (headSpan.right + 1 - headSpan.left) / width }),
   };
 }

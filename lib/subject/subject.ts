@@ -5,6 +5,8 @@ export interface SubjectBox {
   top: number;
   left: number;
   right: number;
+  /** The width of the silhouette in the head's row. It is absent where the background hides the silhouette. */
+  headWidth?: number;
 }
 
 export interface SubjectSample {

@@ -17,6 +17,7 @@ export const recorder = {
     dark: { title: 'Add light', message: 'Face a window, or put a lamp behind the phone.' },
     backlit: { title: 'Turn towards the light', message: 'The background is much brighter than the foreground.' },
     offCenter: { title: 'Move to the centre', message: 'Line up with the guide.' },
+    tooClose: { title: 'Step back', message: 'You are too close to fit the guide.' },
     tooHigh: { title: 'Leave more headroom', message: 'Tilt the phone up, or step back.' },
     tooLow: { title: 'Leave less headroom', message: 'Tilt the phone down, or come closer.' },
     unknown: { title: 'Step into the guide', message: 'A plain background works best.' },
