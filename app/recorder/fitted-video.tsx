@@ -34,16 +34,18 @@ export function FittedVideo({ uri, aspectRatio }: FittedVideoProps) {
           playsInline
           style={{ width, height: width / aspectRatio }}
         />
+        {!hasStarted && (
+          <View className="absolute inset-x-0 bottom-3 items-center">
+            <IconButton
+              icon="play"
+              variant="overlay"
+              size="large"
+              label={t('common.action.play')}
+              onPress={startPlayback}
+            />
+          </View>
+        )}
       </View>
-      {!hasStarted && (
-        <IconButton
-          icon="play"
-          variant="overlay"
-          size="large"
-          label={t('common.action.play')}
-          onPress={startPlayback}
-        />
-      )}
     </View>
   );
 }

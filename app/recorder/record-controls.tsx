@@ -22,7 +22,8 @@ export function RecordControls({ phase, isVertical, canRecord, reader, ...action
   const { t } = useI18n();
   const isIdle = phase === 'idle';
   const stopLabel = phase === 'countdown' ? t('common.action.cancel') : t('recorder.stop');
-  const slotClassName = 'flex-1 items-center justify-center';
+  // In a row, the slots align at the top, so that both icons stay level when one label wraps.
+  const slotClassName = isVertical ? 'flex-1 items-center justify-center' : 'flex-1 items-center self-stretch pt-2';
   return (
     <View className={isVertical ? 'w-24 flex-1 items-center' : 'flex-row items-center gap-2'}>
       <View className={slotClassName}>

@@ -28,21 +28,28 @@ export function TakeStatus({ shot, startedAtMs }: { shot: Shot; startedAtMs: num
   const elapsed = formatTimecode(elapsedMs);
   const { maxDurationMs } = shot;
   const isOverLimit = maxDurationMs !== null && elapsedMs > maxDurationMs;
+  const limit = maxDurationMs === null ? null : formatTimecode(maxDurationMs);
   return (
-    <OverlayPill>
+    <OverlayPill
+      accessible
+      role="timer"
+      aria-label={
+        limit ? t('recorder.statusWithLimit', { label, elapsed, limit }) : t('recorder.status', { label, elapsed })
+      }
+    >
       {startedAtMs !== null && <View className="h-2.5 w-2.5 rounded-full bg-record" />}
-      <OverlayText
-        role="timer"
-        variant="secondary"
-        weight="semibold"
-        color={isOverLimit ? 'danger' : 'onScrim'}
-        isTabular
-        className="shrink text-center"
-      >
-        {maxDurationMs === null
-          ? t('recorder.status', { label, elapsed })
-          : t('recorder.statusWithLimit', { label, elapsed, limit: formatTimecode(maxDurationMs) })}
-      </OverlayText>
+      {/* Where the row is too narrow, the time moves below the label as a whole. */}
+      <View className="shrink flex-row flex-wrap justify-center gap-x-2">
+        <OverlayText variant="secondary" weight="semibold">
+          {label}
+        </OverlayText>
+        <View style={{ direction: 'ltr' }}>
+          <OverlayText variant="secondary" weight="semibold" color={isOverLimit ? 'danger' : 'onScrim'} isTabular>
+            {elapsed}
+            {limit && <OverlayText variant="secondary" color="textMuted" isTabular>{` / ${limit}`}</OverlayText>}
+          </OverlayText>
+        </View>
+      </View>
     </OverlayPill>
   );
 }
