@@ -17,6 +17,9 @@ export const BUTTON_VARIANTS = {
   overlay: { className: 'bg-scrim/50', color: 'onScrim' },
 } as const;
 
+/** Replaces the filled variants, whose label is hard to read at a reduced opacity. */
+const DISABLED_VARIANT = { className: 'bg-surfaceMuted opacity-80', color: 'textMuted' } as const;
+
 export interface ButtonProps {
   label: string;
   /** Replaces `label` for screen readers where the label alone is ambiguous. */
@@ -34,7 +37,8 @@ export interface ButtonProps {
 export function Button(props: ButtonProps) {
   const { label, variant = 'primary', size = 'regular', icon, disabled, isLoading = false } = props;
   const { colors } = useTheme();
-  const { className, color } = BUTTON_VARIANTS[variant];
+  const isFilled = variant === 'primary' || variant === 'accent';
+  const { className, color } = disabled && isFilled && !isLoading ? DISABLED_VARIANT : BUTTON_VARIANTS[variant];
   const isSmall = size === 'small';
   return (
     <Touchable

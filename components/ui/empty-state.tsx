@@ -6,6 +6,7 @@ import { useI18n } from '@/hooks/use-i18n';
 import { useWindowClass } from '@/hooks/use-window-class';
 
 import { Button, type ButtonProps } from './button';
+import { mergeClassNames } from './class-names';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
@@ -31,10 +32,12 @@ function Medallion({ icon }: { icon: IconName }) {
 export function EmptyState({ illustration, title, message, action, secondaryAction }: EmptyStateProps) {
   // In a short window a smaller picture keeps the actions in view.
   const { isShort } = useWindowClass();
+  const isMedallion = typeof illustration === 'string';
+  const shortSpacingClassName = isMedallion ? 'gap-4 py-5' : 'gap-3';
   return (
-    <View className={isShort ? 'grow justify-center gap-3' : 'grow justify-center gap-5 py-6'}>
+    <View className={mergeClassNames('grow justify-center', isShort ? shortSpacingClassName : 'gap-5 py-6')}>
       <View className={isShort ? '-my-4 scale-75 items-center' : 'my-0 scale-100 items-center'}>
-        {typeof illustration === 'string' ? <Medallion icon={illustration} /> : illustration}
+        {isMedallion ? <Medallion icon={illustration} /> : illustration}
       </View>
       <View className="gap-2 px-3">
         <Text role="heading" variant="title" className="text-center">

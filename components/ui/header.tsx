@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useI18n } from '@/hooks/use-i18n';
 
+import { mergeClassNames } from './class-names';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 
@@ -30,7 +31,7 @@ export function Header({ title, status, leading = 'back', trailing }: HeaderProp
           onPress={() => navigation.goBack()}
         />
       </View>
-      <View className="shrink grow items-center">
+      <View className={mergeClassNames('shrink grow items-center', status && 'px-2')}>
         <Text
           role="heading"
           variant="headline"

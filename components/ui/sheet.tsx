@@ -26,6 +26,8 @@ interface SheetProps {
 /** The handle above the content, and the space to keep between a field and the keyboard. */
 const FIELD_CLEARANCE = 64;
 const ANIMATION_CONFIG = { duration: TRANSITION_DURATION_MS };
+/** The border separates a dark sheet from its backdrop. The margin moves its sides off the screen. */
+const BACKGROUND_STYLE = { borderRadius: RADII.sheet, borderWidth: 1, marginHorizontal: -1 };
 
 /**
  * A bottom sheet that is open while it is mounted: `{isEditing && <Sheet … />}`.
@@ -82,7 +84,7 @@ export function Sheet({ title, onClose, isDismissible = true, children }: SheetP
       containerComponent={SheetContainer}
       backdropComponent={isDismissible ? DismissibleBackdrop : FixedBackdrop}
       backgroundComponent={SheetBackground}
-      backgroundStyle={{ backgroundColor: colors.background, borderRadius: RADII.sheet }}
+      backgroundStyle={[BACKGROUND_STYLE, { backgroundColor: colors.background, borderColor: colors.border }]}
       handleComponent={SheetHandle}
       // The library also reports the closing animation that follows an unmount, when another sheet may be open.
       onDismiss={() => isMountedRef.current && onClose()}

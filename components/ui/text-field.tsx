@@ -17,10 +17,22 @@ export interface TextFieldProps extends TextInputProps {
   icon?: IconName;
   /** A unit or a button inside the field. */
   trailing?: ReactNode;
+  /** Keeps `trailing` to the right of the text in every language, as a file extension needs. */
+  isLeftToRight?: boolean;
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, isLabelHidden, hint, error, icon, trailing, className, ...props }: TextFieldProps) {
+export function TextField({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  icon,
+  trailing,
+  isLeftToRight,
+  className,
+  ...props
+}: TextFieldProps) {
   const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const borderClassName = error ? 'border-danger' : isFocused ? 'border-accent' : 'border-border';
@@ -31,6 +43,7 @@ export function TextField({ label, isLabelHidden, hint, error, icon, trailing, c
           'flex-row items-center gap-2 rounded-card border bg-surface px-3.5',
           borderClassName,
         )}
+        style={isLeftToRight && { direction: 'ltr' }}
       >
         {icon && <Icon name={icon} size={18} color="textMuted" />}
         <TextInput

@@ -84,6 +84,7 @@ function NameForm({ form: { setup, naming }, submitLabel, onSaved }: NameFormPro
           autoCapitalize="none"
           autoCorrect={false}
           maxLength={MAX_BASE_NAME_LENGTH}
+          isLeftToRight
           trailing={<Text color="textMuted">.mp4</Text>}
           onChangeText={(text) => setCustomNames(customNames.map((name, other) => (other === index ? text : name)))}
         />

@@ -63,7 +63,7 @@ export function RatioPicker({ form, clip }: { form: ExportForm; clip: Clip }) {
                   </View>
                   <View
                     className={mergeClassNames(
-                      'absolute end-1.5 top-1.5 h-[22px] w-[22px] items-center justify-center rounded-full',
+                      'absolute bottom-1.5 end-1.5 h-[22px] w-[22px] items-center justify-center rounded-full',
                       isSelected ? 'bg-accent' : 'border-2 border-onScrim bg-scrim/20',
                     )}
                   >
