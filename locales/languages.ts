@@ -33,6 +33,9 @@ export const LANGUAGE_NAMES = {
 export type Language = keyof typeof LANGUAGE_NAMES;
 export const LANGUAGES = Object.keys(LANGUAGE_NAMES) as [Language, ...Language[]];
 
+export const listLanguagesByName = () =>
+  [...LANGUAGES].sort((first, second) => LANGUAGE_NAMES[first].localeCompare(LANGUAGE_NAMES[second]));
+
 /** Codes that Android and browsers still report for these languages. */
 const LANGUAGE_CODE_ALIASES: Record<string, string> = { no: 'nb', nn: 'nb', iw: 'he', in: 'id' };
 

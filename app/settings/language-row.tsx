@@ -4,10 +4,7 @@ import { ListRow, RadioRow, RowGroup, Sheet } from '@/components/ui';
 import { useI18n } from '@/hooks/use-i18n';
 import { useLocalMutation } from '@/hooks/use-local-data';
 import { updateSettings, useSettings } from '@/hooks/use-settings';
-import { getTextDirection, LANGUAGE_NAMES, LANGUAGES, type Language } from '@/locales/languages';
-
-const listLanguagesByName = () =>
-  [...LANGUAGES].sort((first, second) => LANGUAGE_NAMES[first].localeCompare(LANGUAGE_NAMES[second]));
+import { getTextDirection, LANGUAGE_NAMES, listLanguagesByName, type Language } from '@/locales/languages';
 
 export function LanguageRow() {
   const { t } = useI18n();

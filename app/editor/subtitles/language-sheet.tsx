@@ -1,5 +1,5 @@
 import { RadioRow, RowGroup, Sheet } from '@/components/ui';
-import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@/locales/languages';
+import { LANGUAGE_NAMES, listLanguagesByName, type Language } from '@/locales/languages';
 
 interface LanguageSheetProps {
   title: string;
@@ -13,14 +13,16 @@ export function LanguageSheet({ title, value, excludedLang, onSelect, onClose }:
   return (
     <Sheet title={title} onClose={onClose}>
       <RowGroup>
-        {LANGUAGES.filter((lang) => lang !== excludedLang).map((lang) => (
-          <RadioRow
-            key={lang}
-            title={LANGUAGE_NAMES[lang]}
-            isSelected={lang === value}
-            onPress={() => onSelect(lang)}
-          />
-        ))}
+        {listLanguagesByName()
+          .filter((lang) => lang !== excludedLang)
+          .map((lang) => (
+            <RadioRow
+              key={lang}
+              title={LANGUAGE_NAMES[lang]}
+              isSelected={lang === value}
+              onPress={() => onSelect(lang)}
+            />
+          ))}
       </RowGroup>
     </Sheet>
   );
