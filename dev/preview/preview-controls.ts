@@ -27,6 +27,7 @@ export function createPreviewControls({ services, queryClient, navigationRef }: 
     updateSettings,
     setFontScale: createFontScaleSetter(),
     refreshQueries,
+    countLoadingVideoFrames: () => queryClient.isFetching({ queryKey: ['videoFrame'] }),
     async loadSampleData() {
       await loadSampleData(services);
       await refreshQueries();

@@ -41,18 +41,19 @@ function markFontScaleLimits() {
   }
 }
 
-/** Resolves once the images have loaded and every sheet has held its position for several frames. */
+/** Resolves once the images and filmstrips have loaded and every sheet has held its position for several frames. */
 async function waitForStableLayout(page: Page) {
   await page.evaluate(async (stableFrameCount) => {
-    await Promise.allSettled([...document.images].map((image) => (image.loading === 'lazy' ? null : image.decode())));
     let previousPositions = '';
     for (let frameCount = 0; frameCount < stableFrameCount;) {
       await new Promise(requestAnimationFrame);
       const dialogs = [...document.querySelectorAll('[role=dialog]')];
       const positions = dialogs.map((dialog) => dialog.getBoundingClientRect().top).join();
-      frameCount = positions === previousPositions ? frameCount + 1 : 0;
+      const isLoading = Boolean(window.sidelight?.countLoadingVideoFrames());
+      frameCount = positions === previousPositions && !isLoading ? frameCount + 1 : 0;
       previousPositions = positions;
     }
+    await Promise.allSettled([...document.images].map((image) => (image.loading === 'lazy' ? null : image.decode())));
   }, STABLE_FRAME_COUNT);
 }
 
