@@ -38,8 +38,14 @@ const CREATOR_BRIEF = `Campaign: Morning Oats
 Hi! We need one vertical 9:16 video, 30 seconds max, with subtitles burned in.
 Please send it by 14 March 2099.`;
 
+/** A click can miss a control whose sheet is still sliding in. */
+async function openSheet(page: Page, buttonName: string) {
+  await getButton(page, buttonName).click();
+  await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.99 });
+}
+
 async function addVideo(page: Page, path: string) {
-  await getButton(page, 'Add a video').click();
+  await openSheet(page, 'Add a video');
   await chooseFiles(page, 'From your files', path);
 }
 
@@ -148,7 +154,7 @@ test('a pet owner saves a portfolio, then creates a room that a recipient opens'
   await getButton(page, 'Create account').click();
   await typeDigits(page, 'Code', await server.readCode(email));
   await expect(page.getByText('Check your email')).toBeHidden();
-  await getButton(page, 'I am 18 or older').click();
+  await openSheet(page, 'I am 18 or older');
   await getButton(page, 'Confirm').click();
   await getButton(page, 'Choose a plan').click();
   await getButton(page, 'Subscribe').click();
