@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 
-import { joinFacts, type Fact } from '@/lib/facts';
+import { attachUnits, joinFacts, type Fact } from '@/lib/facts';
 import { getDeadlineInstant, getTimeLeft } from '@/lib/requirements/deadline';
 import type { Deadline } from '@/lib/requirements/requirements';
 import { UserError } from '@/lib/user-error';
@@ -27,9 +27,11 @@ export function createI18n(language: Language, locale: string) {
     direction,
     formatFacts: (facts: readonly Fact[]) => joinFacts(facts, direction),
     formatSize: (sizeBytes: number) =>
-      sizeBytes >= 10 * GIGABYTE
-        ? t('common.gigabytes', { size: formatter.formatNumber(sizeBytes / GIGABYTE) })
-        : t('common.megabytes', { size: formatter.formatMegabytes(sizeBytes) }),
+      attachUnits(
+        sizeBytes >= 10 * GIGABYTE
+          ? t('common.gigabytes', { size: formatter.formatNumber(sizeBytes / GIGABYTE) })
+          : t('common.megabytes', { size: formatter.formatMegabytes(sizeBytes) }),
+      ),
     /** Formats the deadline in the user's local time. */
     formatDeadline: (deadline: Deadline) =>
       (deadline.time ? formatter.formatDateTime : formatter.formatDate)(getDeadlineInstant(deadline)),

@@ -56,7 +56,7 @@ test('a first room', async ({ page, server }) => {
   await session.send('Network.enable');
   await session.send('Network.emulateNetworkConditions', conditions);
   await getButton(page, 'Upload 1 video').click();
-  await expect(page.getByText(/^[1-9].* of 12 MB/)).toBeVisible();
+  await expect(page.getByText(/^[1-9].* of 12\sMB/)).toBeVisible();
   await captureScreen(page, 'room-uploading');
 
   await getButton(page, /^Change PIN/).click();
