@@ -4,6 +4,9 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Icon, mergeClassNames, type IconName } from '@/components/ui';
 import { useServices } from '@/hooks/use-services';
 
+/** A face is in the upper part of a portrait picture, so a crop removes more from the bottom. */
+export const FACE_POSITION = { top: '35%', left: '50%' } as const;
+
 interface ThumbnailProps extends Pick<ViewProps, 'className' | 'style' | 'children'> {
   /** The stored image's path. Null shows `fallbackIcon`. */
   path: string | null;
@@ -24,6 +27,7 @@ export function Thumbnail({ path, fallbackIcon = 'film-outline', className, styl
           source={files.getUri(path)}
           recyclingKey={path}
           contentFit="cover"
+          contentPosition={FACE_POSITION}
           style={StyleSheet.absoluteFill}
         />
       ) : (

@@ -1,12 +1,10 @@
 import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 
-import { Thumbnail } from '@/components/thumbnail';
+import { FACE_POSITION, Thumbnail } from '@/components/thumbnail';
 import type { RoomVideo } from '@/shared/api/rooms';
 
 export const ROW_THUMBNAIL_CLASS_NAME = 'h-11 w-[72px] rounded-lg';
-/** The face is in the upper part of a vertical video. */
-const FACE_POSITION = { top: '35%', left: '50%' };
 
 /** A hosted video's picture, over the icon that shows while it loads or when there is none. */
 export function Poster({ video, className = ROW_THUMBNAIL_CLASS_NAME }: { video?: RoomVideo; className?: string }) {

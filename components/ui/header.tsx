@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useI18n } from '@/hooks/use-i18n';
 
@@ -57,8 +57,12 @@ export function Header({ title, status, leading = 'back', trailing }: HeaderProp
   );
 }
 
+/** Below this window width, a long title at full size leaves no space for two buttons. */
+const MIN_FULL_SIZE_WIDTH = 340;
+
 /** The header of a root tab. */
 export function LargeHeader({ title, trailing }: Pick<HeaderProps, 'title' | 'trailing'>) {
+  const { width } = useWindowDimensions();
   return (
     <View className="min-h-14 flex-row items-center justify-between gap-2 px-4 pb-1">
       <Text
@@ -68,6 +72,7 @@ export function LargeHeader({ title, trailing }: Pick<HeaderProps, 'title' | 'tr
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.2}
         className="shrink"
+        style={width < MIN_FULL_SIZE_WIDTH && { fontSize: 28 }}
       >
         {title}
       </Text>

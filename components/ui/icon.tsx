@@ -7,7 +7,16 @@ import { useTheme } from '@/hooks/use-theme';
 export type IconName = keyof typeof Ionicons.glyphMap;
 
 /** Icons that point along the reading direction. Media controls keep their direction. */
-const MIRRORED_ICONS: IconName[] = ['chevron-back', 'chevron-forward', 'arrow-back', 'arrow-forward'];
+const MIRRORED_ICONS: IconName[] = [
+  'chevron-back',
+  'chevron-forward',
+  'arrow-back',
+  'arrow-forward',
+  'log-out-outline',
+  'open-outline',
+  'paper-plane',
+  'paper-plane-outline',
+];
 
 interface IconProps {
   name: IconName;
