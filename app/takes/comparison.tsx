@@ -23,9 +23,9 @@ interface ComparisonProps {
 export function Comparison({ takes, onChangeTake }: ComparisonProps) {
   const { t } = useI18n();
   const playback = useComparisonPlayback(takes);
-  const [showsWholePicture, setShowsWholePicture] = useState(true);
   const { positionSec, durationSec, isPlaying } = playback;
   const hasPortraitTake = takes.some(({ width, height }) => height > width);
+  const [showsWholePicture, setShowsWholePicture] = useState(hasPortraitTake);
   // Uncropped landscape takes would be tiny in two columns.
   const isStacked = showsWholePicture && !hasPortraitTake;
   useScreenAwake(isPlaying);

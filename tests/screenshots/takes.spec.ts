@@ -38,8 +38,8 @@ test('takes and their comparison', async ({ page }) => {
   await expect(page.getByText('0:01 / 0:08')).toBeVisible();
   await getButton(page, 'Pause').click();
   await captureScreen(page, 'takes-compare');
-  await getButton(page, 'Fill the frame').click();
-  await captureScreen(page, 'takes-compare-columns');
+  await getButton(page, 'Show the whole picture').click();
+  await captureScreen(page, 'takes-compare-stacked');
 
   await getButton(page, 'Change Take 1').click();
   await captureScreen(page, 'takes-compare-choose');
