@@ -83,6 +83,15 @@ test('opens a protected PDF with the right password after a wrong one', async ({
   await expect(getButton(page, 'Max length, 2:00')).toBeVisible();
 });
 
+test('closing the password sheet returns to the import', async ({ page }) => {
+  await chooseFiles(page, 'Choose a PDF', getFixture('protected.pdf'));
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+
+  await expect(getButton(page, 'Cancel')).toBeHidden();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('explains that a protected scan cannot be read', async ({ page }) => {
   await chooseFiles(page, 'Choose a PDF', getFixture('protected-scan.pdf'));
   await enterPassword(page, 'harbour');

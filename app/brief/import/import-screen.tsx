@@ -27,7 +27,11 @@ export function ImportScreen({ route }: ScreenProps<'BriefImport'>) {
       <Screen header={header} footer={footer}>
         <ReadingState progress={reader.pageProgress} remainingMs={reader.remainingMs} />
         {reader.passwordRequest && (
-          <PasswordSheet key={reader.passwordRequest.failedAttemptCount} request={reader.passwordRequest} />
+          <PasswordSheet
+            key={reader.passwordRequest.fileName}
+            request={reader.passwordRequest}
+            onClose={reader.cancel}
+          />
         )}
       </Screen>
     );

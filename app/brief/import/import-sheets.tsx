@@ -56,23 +56,29 @@ export function PasteSheet({ onSubmit, onClose }: { onSubmit(text: string): void
   );
 }
 
-export function PasswordSheet({ request }: { request: PasswordRequest }) {
+export function PasswordSheet({ request, onClose }: { request: PasswordRequest; onClose(): void }) {
   const { t } = useI18n();
   const [password, setPassword] = useState('');
-  const submitPassword = () => password !== '' && request.answer(password);
+  const { failedAttemptCount, isChecking } = request;
+  const submitPassword = () => password !== '' && request.submit(password);
   return (
-    <Sheet title={t('brief.import.password')} isDismissible={false} onClose={() => request.answer(null)}>
+    <Sheet title={t('brief.import.password')} isDismissible={false} onClose={onClose}>
       <Text color="textMuted">{t('brief.import.passwordHint', { name: request.fileName })}</Text>
       <PasswordField
         label={t('brief.import.password')}
         isLabelHidden
         autoFocus
         autoComplete="off"
-        error={request.failedAttemptCount > 0 && password === '' ? t('brief.import.wrongPassword') : undefined}
+        error={failedAttemptCount > 0 && !isChecking ? t('brief.import.wrongPassword') : undefined}
         onChangeText={setPassword}
         onSubmitEditing={submitPassword}
       />
-      <Button label={t('common.action.continue')} disabled={password === ''} onPress={submitPassword} />
+      <Button
+        label={t('common.action.continue')}
+        disabled={password === ''}
+        isLoading={isChecking}
+        onPress={submitPassword}
+      />
     </Sheet>
   );
 }

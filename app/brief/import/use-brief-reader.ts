@@ -12,8 +12,9 @@ const OCR_PHOTO_OPTIONS = { maxSide: 3000, quality: 0.92 };
 export interface PasswordRequest {
   fileName: string;
   failedAttemptCount: number;
-  /** Null cancels the reading. */
-  answer(password: string | null): void;
+  isChecking: boolean;
+  submit(password: string): void;
+  abandon(): void;
 }
 
 /** Reads sources into text, with progress, password prompts and cancellation. It saves nothing. */
@@ -27,23 +28,28 @@ export function useBriefReader(onError: (error: unknown, sources: BriefSource[])
     return read(jpeg.uri).finally(() => pickers.discard(jpeg));
   }
 
-  const requestPassword = (request: Omit<PasswordRequest, 'answer'>) =>
+  /** The request stays until the password has opened the file, so a wrong one does not close and reopen the sheet. */
+  const requestPassword = (file: Pick<PasswordRequest, 'fileName' | 'failedAttemptCount'>) =>
     new Promise<string>((resolve, reject) => {
-      setPasswordRequest({
-        ...request,
-        answer(password) {
-          setPasswordRequest(null);
-          if (password === null) reject(new CancelledError());
-          else resolve(password);
+      const request: PasswordRequest = {
+        ...file,
+        isChecking: false,
+        submit(password) {
+          setPasswordRequest({ ...request, isChecking: true });
+          resolve(password);
         },
-      });
+        abandon: () => reject(new CancelledError()),
+      };
+      setPasswordRequest(request);
     });
 
   const work = useCancellableWork(async (_services, sources: BriefSource[], { signal, onProgress }) => {
     function reportProgress(progress: ReadingProgress) {
+      setPasswordRequest(null);
       setPageProgress(progress);
       onProgress(progress.pageIndex / progress.pageCount);
     }
+    setPasswordRequest(null);
     setPageProgress(null);
     try {
       const dependencies = { pdfReader, textRecognizer, withUprightPhoto, requestPassword };
@@ -63,6 +69,7 @@ export function useBriefReader(onError: (error: unknown, sources: BriefSource[])
     passwordRequest,
     /** Returns at once, although the page in progress finishes in the background. */
     cancel() {
+      passwordRequest?.abandon();
       work.cancel();
       work.reset();
     },
