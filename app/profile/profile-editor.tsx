@@ -5,7 +5,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 
 import { useHostingBlockers } from '@/app/account';
 import { CopyLinkButton, HeaderLinkButtons } from '@/components/link-buttons';
-import { Button, Header, Notice, Screen, SegmentedControl } from '@/components/ui';
+import { Button, Deferred, Header, Notice, Screen, SegmentedControl } from '@/components/ui';
 import { WorkProgress } from '@/components/work-progress';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useApiRefresh } from '@/hooks/use-api';
@@ -109,7 +109,13 @@ export function ProfileEditor({ userId, query }: ProfileEditorProps) {
         value={isPreviewing}
         onChange={setIsPreviewing}
       />
-      {isPreviewing ? <ProfilePreview editor={editor} /> : <ProfileForm editor={editor} showsErrors={hasTriedSubmit} />}
+      <Deferred>
+        {isPreviewing ? (
+          <ProfilePreview editor={editor} />
+        ) : (
+          <ProfileForm editor={editor} showsErrors={hasTriedSubmit} />
+        )}
+      </Deferred>
       {editor.hasChanges && (
         <Notice message={t('profile.unsent')} action={{ label: t('common.action.discard'), onPress: discardChanges }} />
       )}

@@ -71,15 +71,15 @@ export function BriefTab({ projectId }: { projectId: string }) {
           {values.deadline && (
             <DeadlineCard projectId={projectId} deadline={values.deadline} onPress={() => setEditedField('deadline')} />
           )}
-          <Section title={t('brief.tab.requirements')}>
-            <FieldGrid
-              fields={GRID_FIELDS}
-              values={values}
-              onPress={setEditedField}
-              onAdd={() => setIsAddingField(true)}
-            />
-          </Section>
           <Deferred>
+            <Section title={t('brief.tab.requirements')}>
+              <FieldGrid
+                fields={GRID_FIELDS}
+                values={values}
+                onPress={setEditedField}
+                onAdd={() => setIsAddingField(true)}
+              />
+            </Section>
             <ChecklistSection
               projectId={projectId}
               values={values}

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routes';
-import { Button, Header, Icon, LIST_CONTENT_STYLE, Screen, Text, ThemeScope } from '@/components/ui';
+import { Button, Deferred, Header, Icon, LIST_CONTENT_STYLE, Screen, Text, ThemeScope } from '@/components/ui';
 import { findBrief, getReviewValues } from '@/db/briefs';
 import type { Brief } from '@/db/schema';
 import { useI18n } from '@/hooks/use-i18n';
@@ -77,14 +77,16 @@ export function BriefTextScreen({ route, navigation }: ScreenProps<'BriefText'>)
   );
   return (
     <Screen header={<Header title={t('brief.tab.originalText')} />} footer={footer} isScrollable={false}>
-      <FlashList
-        data={paragraphs}
-        tabIndex={0}
-        contentContainerStyle={LIST_CONTENT_STYLE}
-        ListHeaderComponent={<PageHeading sourceType={brief?.sourceType ?? 'text'} values={values} />}
-        ListFooterComponent={<View className="h-5 rounded-b-sheet border-x border-b border-border bg-surface" />}
-        renderItem={({ item }) => <BriefParagraph {...annotateParagraph(text, item, sourceRanges)} values={values} />}
-      />
+      <Deferred>
+        <FlashList
+          data={paragraphs}
+          tabIndex={0}
+          contentContainerStyle={LIST_CONTENT_STYLE}
+          ListHeaderComponent={<PageHeading sourceType={brief?.sourceType ?? 'text'} values={values} />}
+          ListFooterComponent={<View className="h-5 rounded-b-sheet border-x border-b border-border bg-surface" />}
+          renderItem={({ item }) => <BriefParagraph {...annotateParagraph(text, item, sourceRanges)} values={values} />}
+        />
+      </Deferred>
     </Screen>
   );
 }

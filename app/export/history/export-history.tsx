@@ -6,19 +6,11 @@ import { getTotalSizeBytes } from '@/app/export/email-hint';
 import { ExportSheet } from '@/app/export/export-sheet';
 import { useExportActions } from '@/app/export/use-export-actions';
 import { RatioFanIllustration } from '@/components/performer-illustration';
-import {
-  Button,
-  CardSeparator,
-  Deferred,
-  EmptyState,
-  LIST_CONTENT_STYLE,
-  Screen,
-  Text,
-  type ButtonProps,
-} from '@/components/ui';
+import { Button, CardSeparator, EmptyState, LIST_CONTENT_STYLE, Screen, Text, type ButtonProps } from '@/components/ui';
 import { getExportTotals, listExportHistory, type HistoryEntry } from '@/db/export-history';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useI18n } from '@/hooks/use-i18n';
+import { useIsAfterFirstFrame } from '@/hooks/use-is-after-first-frame';
 import { useLocalQuery } from '@/hooks/use-local-data';
 import { useRowLimit } from '@/hooks/use-row-limit';
 import { toggleItem } from '@/lib/collections';
@@ -40,8 +32,9 @@ export function ExportHistory({ projectId, header, footer, emptyAction }: Export
   const { t, formatSize, formatFacts } = useI18n();
   const actions = useExportActions();
   const { limit: maxProjectCount, raiseLimit } = useRowLimit(INITIAL_PROJECT_COUNT);
-  const entries = useLocalQuery(['exportHistory', projectId, maxProjectCount], (database) =>
-    listExportHistory(database, { projectId, maxProjectCount }),
+  const showsList = useIsAfterFirstFrame();
+  const entries = useLocalQuery(['exportHistory', projectId, maxProjectCount, showsList], (database) =>
+    showsList ? listExportHistory(database, { projectId, maxProjectCount }) : [],
   );
   const totals = useLocalQuery(['exportTotals', projectId], (database) => getExportTotals(database, projectId));
   /** Null outside selection mode. */
@@ -55,7 +48,7 @@ export function ExportHistory({ projectId, header, footer, emptyAction }: Export
   const summary = formatFacts([t('exporting.history.fileCount', { count: fileCount }), formatSize(sizeBytes)]);
   useAnnouncement(selectedEntries ? summary : undefined);
 
-  if (entries.length === 0) {
+  if (totals.fileCount === 0) {
     return (
       <Screen header={header}>
         <EmptyState
@@ -104,7 +97,7 @@ export function ExportHistory({ projectId, header, footer, emptyAction }: Export
           onPress={() => setSelectedIds(selectedIds ? null : [])}
         />
       </View>
-      <Deferred>
+      {showsList && (
         <FlashList
           data={entries}
           extraData={selectedIds}
@@ -116,7 +109,7 @@ export function ExportHistory({ projectId, header, footer, emptyAction }: Export
           contentContainerStyle={LIST_CONTENT_STYLE}
           maintainVisibleContentPosition={{ disabled: true }}
         />
-      </Deferred>
+      )}
       {openEntry && (
         <ExportSheet
           file={openEntry}
