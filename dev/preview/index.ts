@@ -11,13 +11,15 @@ import { createQueryClient } from '@/app/query-client';
 import { createPreviewControls } from './preview-controls';
 import { createBrowserServices } from './stand-ins';
 
-/** A browser scrolls clipped containers to a field that is focused or typed in, which displaces a sheet that is sliding in. */
+/** A browser scrolls `overflow: hidden` to reveal a field or a button, which displaces a sheet that is sliding in. */
 function keepSheetsInPosition(): void {
-  function resetScroll({ target }: Event) {
-    if (!(target instanceof HTMLElement) || !target.querySelector('[role=dialog]')) return;
-    if (getComputedStyle(target).overflowY === 'hidden') target.scrollTop = 0;
+  function clipAncestors(element: Element) {
+    for (let ancestor = element.parentElement; ancestor; ancestor = ancestor.parentElement) {
+      if (getComputedStyle(ancestor).overflow === 'hidden') ancestor.style.overflow = 'clip';
+    }
   }
-  document.addEventListener('scroll', resetScroll, { capture: true });
+  const observer = new MutationObserver(() => document.querySelectorAll('[role=dialog]').forEach(clipAncestors));
+  observer.observe(document.body, { childList: true, subtree: true });
 }
 
 const PHONE_BEHAVIOR_CSS = `
